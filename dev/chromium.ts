@@ -1,0 +1,32 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium, type Browser } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumPath(): string {
+  const candidatePaths = (process.env.PATH ?? '')
+    .split(delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)));
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+  return executablePath;
+}
+
+/** Starts the system's Chromium headless, with software WebGL so that no GPU is needed. */
+export function launchChromium(
+  extraArguments: string[] = [],
+): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: [
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      '--disable-quic',
+      ...extraArguments,
+    ],
+  });
+}

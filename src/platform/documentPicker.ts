@@ -1,0 +1,16 @@
+export interface PickedDocument {
+  bookmark: string;
+  name: string;
+}
+
+export type PickResult<Selection> =
+  | { outcome: 'picked'; selection: Selection }
+  | { outcome: 'canceled' }
+  | { outcome: 'refused' };
+
+/** The system pickers. Every bookmark grants long-term access. */
+export interface DocumentPicker {
+  pickFiles(): Promise<PickResult<PickedDocument[]>>;
+  pickFile(): Promise<PickResult<PickedDocument>>;
+  pickDirectory(): Promise<PickResult<PickedDocument>>;
+}

@@ -1,0 +1,43 @@
+import type { ComponentType } from 'react';
+import type { DocumentPicker } from './documentPicker';
+import type { FileAccess } from './fileAccess';
+import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
+import type {
+  DescriptionGenerator,
+  GeometryAnalyzer,
+  ThumbnailRenderer,
+} from './modelEngine';
+import type { PrivateStorage } from './privateStorage';
+import type { SqlDriver } from './sqlDriver';
+import type {
+  Clock,
+  Connectivity,
+  Haptics,
+  ShareSheet,
+  SplashScreen,
+} from './system';
+import type { DatePickerProps, WebHostProps } from './views';
+
+/** Everything that differs between a phone, the preview and a test. */
+export interface Services {
+  sqlDriver: SqlDriver;
+  keyValueStorage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  privateStorage: PrivateStorage;
+
+  fileAccess: FileAccess;
+  documentPicker: DocumentPicker;
+  shareSheet: ShareSheet;
+
+  geometryAnalyzer: GeometryAnalyzer;
+  thumbnailRenderer: ThumbnailRenderer;
+  descriptionGenerator: DescriptionGenerator;
+
+  clock: Clock;
+  connectivity: Connectivity;
+  haptics: Haptics;
+  splashScreen: SplashScreen;
+
+  WebHost: ComponentType<WebHostProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
