@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DocumentPicker } from './documentPicker';
 import type { FileAccess } from './fileAccess';
+import type { IdentityProvider } from './identityProvider';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 import type {
   DescriptionGenerator,
@@ -9,6 +10,7 @@ import type {
 } from './modelEngine';
 import type { PrivateStorage } from './privateStorage';
 import type { SqlDriver } from './sqlDriver';
+import type { SyncApi } from './syncApi';
 import type {
   Clock,
   Connectivity,
@@ -32,6 +34,10 @@ export interface Services {
   geometryAnalyzer: GeometryAnalyzer;
   thumbnailRenderer: ThumbnailRenderer;
   descriptionGenerator: DescriptionGenerator;
+
+  /** Null in a build that has no server address. */
+  syncApi: SyncApi | null;
+  identityProvider: IdentityProvider;
 
   clock: Clock;
   connectivity: Connectivity;
