@@ -1,15 +1,42 @@
 const ESM_PACKAGES = ['jose', 'meshoptimizer', 'three', 'uuid'];
+const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
-    '\\.(m?js|tsx?)$': ['@swc/jest', { jsc: { target: 'es2022' } }],
+    '\\.(m?js|tsx?)$': SWC_TRANSFORM,
   },
   transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@contracts/(.*)$': '<rootDir>/contracts/$1',
   },
+};
+
+const BABEL_PACKAGES = [
+  '@gorhom/[^/]+',
+  '@react-native[^/]*/[^/]+',
+  'react-native[^/]*',
+];
+const SWC_PACKAGES = [
+  ...ESM_PACKAGES,
+  '@react-navigation/[^/]+',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+// Babel is far slower than SWC, so it gets only the code with Flow types or worklets.
+const appProject = {
+  preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/test/support/jestResolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUpApp.js'],
+  transform: {
+    [`node_modules/(${SWC_PACKAGES.join('|')})/.+\\.m?js$`]: SWC_TRANSFORM,
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${[...BABEL_PACKAGES, ...SWC_PACKAGES].join('|')})/)`,
+  ],
 };
 
 module.exports = {
@@ -19,6 +46,11 @@ module.exports = {
       ...nodeProject,
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts', '!<rootDir>/test/e2e/**'],
+    },
+    {
+      ...appProject,
+      displayName: 'app',
+      testMatch: ['<rootDir>/test/**/*.test.tsx'],
     },
     {
       ...nodeProject,
