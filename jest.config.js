@@ -45,7 +45,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'node',
-      testMatch: ['<rootDir>/test/**/*.test.ts', '!<rootDir>/test/e2e/**'],
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
     },
     {
       ...appProject,
@@ -55,6 +56,8 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'e2e',
+      globalSetup: '<rootDir>/test/e2e/support/globalSetup.mjs',
+      setupFilesAfterEnv: ['<rootDir>/test/e2e/support/matchers.ts'],
       testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
     },
   ],

@@ -1,0 +1,90 @@
+import {
+  createMapKeyValueStorage,
+  createMapSecureStorage,
+} from '../standIns/mapStorage';
+import { createVirtualFileAccess } from '../standIns/virtualFileAccess';
+import { getBaseName, VirtualFileSystem } from '../standIns/virtualFileSystem';
+import { VirtualPrivateStorage } from '../standIns/virtualPrivateStorage';
+import { PersistentDatabase } from './persistentDatabase';
+import { openPersistentMap, waitForPendingWrites } from './persistentMap';
+import { VirtualPicker } from './virtualPicker';
+
+export type PreviewDevice = Awaited<ReturnType<typeof openPreviewDevice>>;
+
+declare global {
+  interface Window {
+    /** Lets the end-to-end tests act as the operating system. */
+    device: PreviewDevice;
+  }
+}
+
+function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+}
+
+function subscribeToConnectivity(
+  listener: (isOnline: boolean) => void,
+): () => void {
+  const controller = new AbortController();
+  const reportState = () => listener(navigator.onLine);
+  addEventListener('online', reportState, controller);
+  addEventListener('offline', reportState, controller);
+  reportState();
+  return () => controller.abort();
+}
+
+/** Opens the storage and system stand-ins of one device; its data survives a reload. */
+export async function openPreviewDevice(
+  deviceName: string,
+  templateDeviceName: string | null,
+) {
+  const openMap = <Value>(mapName: string) =>
+    openPersistentMap<Value>(mapName, deviceName, templateDeviceName);
+  const fileSystem = new VirtualFileSystem(
+    await openMap('files'),
+    await openMap('grants'),
+  );
+  const privateStorage = new VirtualPrivateStorage(
+    fileSystem,
+    await openMap('private'),
+  );
+  const sqlDriver = await PersistentDatabase.open(await openMap('database'));
+  const feedbackKinds: string[] = [];
+  const clock = {
+    offsetMs: 0,
+    getNowMs: (): number => Date.now() + clock.offsetMs,
+  };
+
+  return {
+    fileSystem,
+    feedbackKinds,
+    async saveState(): Promise<void> {
+      sqlDriver.saveSnapshot();
+      await waitForPendingWrites();
+    },
+    services: {
+      sqlDriver,
+      privateStorage,
+      clock,
+      keyValueStorage: createMapKeyValueStorage(await openMap('values')),
+      secureStorage: createMapSecureStorage(await openMap('secrets')),
+      fileAccess: createVirtualFileAccess(fileSystem, privateStorage),
+      documentPicker: new VirtualPicker(fileSystem),
+      shareSheet: {
+        shareFile: async (privatePath: string) =>
+          downloadBlob(
+            privateStorage.getBlob(privatePath),
+            getBaseName(privatePath),
+          ),
+      },
+      connectivity: { subscribe: subscribeToConnectivity },
+      haptics: {
+        triggerFeedback: (kind: string) => void feedbackKinds.push(kind),
+      },
+      splashScreen: { hideSplash: async () => {} },
+    },
+  };
+}
