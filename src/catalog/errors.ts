@@ -1,0 +1,17 @@
+export type CatalogErrorCode =
+  | 'newerDatabase'
+  | 'invalidRecord'
+  | 'recordNotFound'
+  | 'duplicateTagName'
+  | 'fileAlreadyCataloged'
+  | 'grantLimit';
+
+export class CatalogError extends Error {
+  constructor(
+    readonly code: CatalogErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'CatalogError';
+  }
+}

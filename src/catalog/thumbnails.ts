@@ -1,0 +1,72 @@
+import type { Thumbnail } from '@contracts/analysis';
+import type { Item } from '@contracts/records';
+import type { PrivateStorage } from '@/platform/privateStorage';
+import type { Catalog, Transaction } from './catalog';
+import { getItemFiles, updateItemFiles } from './itemFiles';
+import { getLiveRecord, getRecords } from './records';
+import { saveEdits } from './writeRecords';
+
+/**
+ * Writes the image, then runs updateRecord in a transaction. The item adopts the image if its
+ * record then names the image's hash. The image that is no longer referenced is deleted.
+ */
+export async function commitWithThumbnail(
+  catalog: Catalog,
+  privateStorage: PrivateStorage,
+  itemId: string,
+  { pngBase64, thumbnailHash }: Thumbnail,
+  updateRecord?: (tx: Transaction) => Promise<void>,
+): Promise<void> {
+  // The hash in the name keeps image caches from showing a previous thumbnail.
+  const thumbnailPath = `thumbnails/${itemId}-${thumbnailHash}.png`;
+  await privateStorage.writeFile(thumbnailPath, pngBase64, 'base64');
+  const unusedPath = await catalog.write(async tx => {
+    await updateRecord?.(tx);
+    const [item] = await getRecords(tx.db, 'item', [itemId]);
+    const [file] = await getItemFiles(tx.db, [itemId]);
+    if (file?.thumbnailPath === thumbnailPath) {
+      return null;
+    }
+    if (item?.thumbnailHash !== thumbnailHash) {
+      return thumbnailPath;
+    }
+    await updateItemFiles(tx, [{ itemId, thumbnailPath, thumbnailHash }]);
+    return file.thumbnailPath;
+  });
+  if (unusedPath) {
+    await privateStorage.deletePath(unusedPath);
+  }
+}
+
+/** Saves a view that the user chose; analysis keeps it from then on. */
+export function saveCustomThumbnail(
+  catalog: Catalog,
+  privateStorage: PrivateStorage,
+  itemId: string,
+  thumbnail: Thumbnail,
+): Promise<void> {
+  return commitWithThumbnail(
+    catalog,
+    privateStorage,
+    itemId,
+    thumbnail,
+    async tx => {
+      const item: Item = {
+        ...(await getLiveRecord(tx.db, 'item', itemId)),
+        thumbnailHash: thumbnail.thumbnailHash,
+        isThumbnailCustom: true,
+      };
+      await saveEdits(tx, 'item', [item]);
+    },
+  );
+}
+
+/** Saves another device's thumbnail, unless the record names a different one by now. */
+export function saveDownloadedThumbnail(
+  catalog: Catalog,
+  privateStorage: PrivateStorage,
+  itemId: string,
+  thumbnail: Thumbnail,
+): Promise<void> {
+  return commitWithThumbnail(catalog, privateStorage, itemId, thumbnail);
+}
