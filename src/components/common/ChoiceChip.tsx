@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { createThemedStyles, getTint, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ChoiceChipProps {
+  label: string;
+  onPress(): void;
+  /** Makes the chip a checkbox; omit it for a chip that acts as a button. */
+  isSelected?: boolean;
+  /** Draws the label and icons in the accent color. */
+  isAccented?: boolean;
+  icon?: LucideIcon;
+  trailingIcon?: LucideIcon;
+  /** A color value, e.g. one of TAG_SWATCHES. */
+  dotColor?: string;
+  accessibilityLabel?: string;
+}
+
+/** A 36-point pill in a 44-point target, so wrapped chips need only a column gap. */
+export function ChoiceChip({ label, onPress, isSelected, isAccented, icon: Icon, trailingIcon: TrailingIcon, dotColor, accessibilityLabel = label }: ChoiceChipProps) {
+  const palette = usePalette();
+  const styles = useStyles();
+  const color = isSelected || isAccented ? 'accent' : 'text';
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        {Icon && <Icon size={15} color={palette[color]} />}
+        {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {TrailingIcon && <TrailingIcon size={15} color={palette.secondaryText} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  target: { minWidth: SIZE.touchTarget, maxWidth: '100%', paddingVertical: SPACE.xs },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+  selected: { borderColor: palette.accent, backgroundColor: getTint(palette.accent) },
+  dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
+  label: { flexShrink: 1 },
+}));

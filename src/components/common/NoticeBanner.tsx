@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { getTint, RADIUS, SIZE, SPACE, usePalette, type ColorName } from '@/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface NoticeBannerProps {
+  icon: LucideIcon;
+  title: string;
+  message?: string;
+  color?: Extract<ColorName, 'accent' | 'warning' | 'danger' | 'secondaryText'>;
+  action?: { label: string; onPress(): void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A notice that stays in the layout while its condition holds. */
+export function NoticeBanner({ icon: Icon, title, message, color = 'warning', action, style }: NoticeBannerProps) {
+  const colorValue = usePalette()[color];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(colorValue) }, style]}>
+      <Icon size={20} color={colorValue} />
+      <View style={styles.texts}>
+        <AppText variant="label">{title}</AppText>
+        {message !== undefined && (
+          <AppText variant="caption" color="secondaryText">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="label" color={color} isCentered>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { minHeight: SIZE.button, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, borderRadius: RADIUS.md },
+  texts: { flex: 1, paddingVertical: 10 },
+  action: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+});

@@ -1,0 +1,46 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { createThemedStyles, SIZE, SPACE } from '@/theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Shows the back button. */
+  onBack?(): void;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Omits the surface color, as in a tablet column. */
+  isTransparent?: boolean;
+}
+
+/** Includes the top safe-area inset. Navigators draw no header of their own. */
+export function ScreenHeader({ title, onBack, leading, trailing, isTransparent }: ScreenHeaderProps) {
+  const styles = useStyles();
+  return (
+    <SafeAreaView edges={['top']} style={!isTransparent && styles.surface}>
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+          {leading}
+        </View>
+        {title !== undefined && (
+          <AppText role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+        )}
+        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  surface: { backgroundColor: palette.surface },
+  bar: { minHeight: SIZE.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
+  side: { flex: 1, minWidth: 2 * SIZE.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  trailing: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1, fontWeight: '700' },
+}));

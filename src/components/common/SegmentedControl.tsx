@@ -1,0 +1,58 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+  const palette = usePalette();
+  const styles = useStyles();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map(({ icon: Icon, ...option }) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onAccent' : 'text';
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            {Icon && <Icon size={16} color={palette[color]} />}
+            <AppText variant="label" color={color} isCentered style={styles.label}>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  track: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.md, backgroundColor: palette.control },
+  segment: {
+    flex: 1,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.md - 2,
+  },
+  selected: { backgroundColor: palette.accent },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,107 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { createThemedStyles, SIZE, SPACE } from '@/theme';
+import { AppText } from './AppText';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps extends PropsWithChildren {
+  title?: string;
+  /** Shown beside the title, e.g. a count or a Done button. */
+  titleAccessory?: ReactNode;
+  /** The user dismissed the sheet; the caller unmounts it. */
+  onClose(): void;
+}
+
+const ANIMATION = { duration: 240 };
+
+/**
+ * A bottom sheet that opens when mounted and closes when unmounted. It fits its content, which
+ * scrolls. The content renders in a portal, so keep an input's state in a child component.
+ */
+export function Sheet({ title, titleAccessory, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const topInset = insets.top + SPACE.lg;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+  useBackHandler(true, onClose);
+
+  function handleDismiss() {
+    // onDismiss also fires after an unmount, when the caller may have opened another sheet.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      animationConfigs={ANIMATION}
+      topInset={topInset}
+      maxDynamicContentSize={window.height - topInset}
+      style={{ marginHorizontal: Math.max(0, (window.width - SIZE.readableWidth) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      backdropComponent={Backdrop}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+        >
+          {title !== undefined && (
+            <View style={styles.titleRow}>
+              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+                {title}
+              </AppText>
+              {titleAccessory}
+            </View>
+          )}
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessibilityLabel="Close sheet"
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  backdrop: { backgroundColor: palette.scrim },
+  background: { borderTopLeftRadius: 24, borderTopRightRadius: 24, borderBottomLeftRadius: 0, borderBottomRightRadius: 0, backgroundColor: palette.background },
+  handle: { width: 36, backgroundColor: palette.switchTrack },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  titleRow: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import { createThemedStyles, OPACITY, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { AppText } from './AppText';
+
+const TONES = {
+  success: { Icon: CircleCheck, color: 'accent' },
+  info: { Icon: Info, color: 'secondaryText' },
+  warning: { Icon: TriangleAlert, color: 'warning' },
+  error: { Icon: CircleAlert, color: 'danger' },
+} as const;
+
+export interface ToastProps {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress(): void };
+}
+
+export function Toast({ message, tone = 'success', action }: ToastProps) {
+  const palette = usePalette();
+  const styles = useStyles();
+  const { Icon, color } = TONES[tone];
+
+  return (
+    <View role="status" style={styles.toast}>
+      <Icon size={20} color={palette[color]} />
+      <AppText style={styles.message}>{message}</AppText>
+      {action && (
+        // The notifier wraps the toast in a gesture-handler touchable, which cancels a core Pressable.
+        <Pressable accessibilityRole="button" onPress={action.onPress} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+          <AppText variant="bodyStrong" color="accent">
+            {action.label}
+          </AppText>
+        </Pressable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  toast: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.scheme === 'dark' ? palette.control : palette.surface,
+    boxShadow: `0 8px 24px ${palette.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: SPACE.md },
+  action: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  pressed: { opacity: OPACITY.pressed },
+}));

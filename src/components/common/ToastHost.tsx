@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Animated, Keyboard, StyleSheet } from 'react-native';
+import { Notifier, NotifierRoot } from 'react-native-notifier';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+import { SPACE } from '@/theme';
+import { Toast, type ToastProps } from './Toast';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
+const TAB_BAR_CLEARANCE = 68;
+
+const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({ toast: null }));
+
+/** Shows a brief message in place of the current one. Callable outside React. */
+export function showToast(toast: ToastProps): void {
+  useCurrentToast.setState({ toast });
+}
+
+function clearToast(toast: ToastProps): void {
+  if (useCurrentToast.getState().toast === toast) {
+    useCurrentToast.setState({ toast: null });
+  }
+}
+
+function getDurationMs({ action, tone }: ToastProps): number {
+  return action || tone === 'error' || tone === 'warning' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+}
+
+/** The notifier keeps its component mounted off screen, so the content comes from the store. */
+function CurrentToast() {
+  const toast = useCurrentToast(state => state.toast);
+  if (!toast) {
+    return null;
+  }
+  const { action } = toast;
+  const dismissingAction = action && {
+    label: action.label,
+    onPress() {
+      clearToast(toast);
+      action.onPress();
+    },
+  };
+  return <Toast {...toast} action={dismissingAction} />;
+}
+
+export function ToastHost() {
+  const toast = useCurrentToast(state => state.toast);
+  const bottomInset = useSafeAreaInsets().bottom;
+
+  useEffect(() => {
+    if (!toast) {
+      return;
+    }
+    const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+    const bottom = Math.max(keyboardHeight + SPACE.lg, bottomInset + TAB_BAR_CLEARANCE);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    Notifier.showNotification({
+      Component: CurrentToast,
+      duration: getDurationMs(toast),
+      showAnimationDuration: 220,
+      hideAnimationDuration: 120,
+      swipeEnabled: false,
+      containerStyle: translateY => [styles.container, { bottom, transform: [{ translateY: Animated.multiply(translateY, -1) }] }],
+      onHidden: () => clearToast(toast),
+    });
+  }, [toast, bottomInset]);
+
+  return <NotifierRoot />;
+}
+
+const styles = StyleSheet.create({
+  container: { top: 'auto', left: 'auto', maxWidth: 480, alignSelf: 'center', paddingHorizontal: SPACE.md },
+});

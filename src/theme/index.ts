@@ -1,0 +1,3 @@
+export { createThemedStyles } from './createThemedStyles';
+export { PaletteProvider, usePalette } from './PaletteProvider';
+export * from './tokens';
