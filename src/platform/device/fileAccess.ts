@@ -1,0 +1,121 @@
+import { v4 as createUuid } from 'uuid';
+import {
+  FileAccessError,
+  type FileAccess,
+  type FileReference,
+  type FileStat,
+  type ListedFile,
+} from '../fileAccess';
+import { getRejectionCode, runFileOperation } from './fileErrors';
+import { isInTrash, toFileInfo } from './fileLocation';
+import {
+  assertContainedPath,
+  preparePrivatePath,
+  resolvePrivatePath,
+} from './privatePaths';
+import NativeFileAccess, { type NativeStat } from './specs/NativeFileAccess';
+
+const MAXIMUM_COPY_NUMBER = 1000;
+
+function toFileStat(stat: NativeStat, reference: FileReference): FileStat {
+  if (!stat.file || isInTrash(stat.file)) {
+    return { isPresent: false };
+  }
+  return {
+    ...toFileInfo(stat.file, reference.relativePath),
+    isPresent: true,
+    isDownloaded: stat.file.isDownloaded,
+    refreshedBookmark: stat.refreshedBookmark,
+  };
+}
+
+/** Returns "Gear.stl" for copyNumber 1 and "Gear (2).stl" for copyNumber 2. */
+function getNumberedName(fileName: string, copyNumber: number): string {
+  return copyNumber === 1
+    ? fileName
+    : fileName.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`);
+}
+
+async function copyUnderUnusedName(
+  privatePath: string,
+  directoryBookmark: string,
+  fileName: string,
+): Promise<ListedFile> {
+  assertContainedPath(fileName);
+  for (let copyNumber = 1; copyNumber <= MAXIMUM_COPY_NUMBER; copyNumber++) {
+    try {
+      const file = await NativeFileAccess.copyIntoDirectory(
+        resolvePrivatePath(privatePath),
+        directoryBookmark,
+        getNumberedName(fileName, copyNumber),
+      );
+      return { ...toFileInfo(file, file.name), relativePath: file.name };
+    } catch (error) {
+      if (getRejectionCode(error) !== 'alreadyExists') {
+        throw error;
+      }
+    }
+  }
+  throw new FileAccessError(
+    'ioFailure',
+    `fileName "${fileName}" exists with every number up to ${MAXIMUM_COPY_NUMBER}`,
+  );
+}
+
+export const fileAccess: FileAccess = {
+  statFiles: references =>
+    runFileOperation(async () => {
+      const stats = await NativeFileAccess.statFiles(references);
+      return stats.map((stat, index) => toFileStat(stat, references[index]));
+    }),
+
+  listFiles: directoryBookmark =>
+    runFileOperation(async () => {
+      const entries = await NativeFileAccess.listFiles(directoryBookmark);
+      return entries
+        .filter(({ file }) => !isInTrash(file))
+        .map(({ file, relativePath }) => ({
+          ...toFileInfo(file, relativePath),
+          relativePath,
+        }));
+    }),
+
+  readChunk: ({ bookmark, relativePath }, offset, byteCount) =>
+    runFileOperation(() =>
+      NativeFileAccess.readChunk(bookmark, relativePath, offset, byteCount),
+    ),
+
+  copyToCache: ({ bookmark, relativePath }, fileName) =>
+    runFileOperation(async () => {
+      const privatePath = `cache/${createUuid()}/${fileName}`;
+      const destinationPath = await preparePrivatePath(privatePath);
+      await NativeFileAccess.copyToPath(
+        bookmark,
+        relativePath,
+        destinationPath,
+      );
+      return privatePath;
+    }),
+
+  copyIntoDirectory: (privatePath, directoryBookmark, fileName) =>
+    runFileOperation(() =>
+      copyUnderUnusedName(privatePath, directoryBookmark, fileName),
+    ),
+
+  deleteBackupFile: ({ bookmark, relativePath }) =>
+    runFileOperation(() => {
+      if (!relativePath?.endsWith('.json')) {
+        throw new FileAccessError(
+          'accessDenied',
+          `relativePath "${relativePath}" is not a backup file`,
+        );
+      }
+      assertContainedPath(relativePath);
+      return NativeFileAccess.deleteFile(bookmark, relativePath);
+    }),
+
+  getGrantCount: () => runFileOperation(() => NativeFileAccess.getGrantCount()),
+
+  releaseGrants: bookmarks =>
+    runFileOperation(() => NativeFileAccess.releaseGrants(bookmarks)),
+};

@@ -1,0 +1,17 @@
+import { open } from '@op-engineering/op-sqlite';
+import type { SqlDriver, SqlValue } from '../sqlDriver';
+
+export function openSqlDriver(): SqlDriver {
+  const database = open({ name: 'catalog.sqlite' });
+  database.executeSync('PRAGMA journal_mode = WAL');
+  return {
+    async executeSql(sql, parameters, mode) {
+      if (mode === 'write') {
+        await database.execute(sql, parameters);
+        return [];
+      }
+      const { rawRows } = await database.executeRaw(sql, parameters);
+      return rawRows as SqlValue[][];
+    },
+  };
+}
