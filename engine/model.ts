@@ -1,3 +1,4 @@
+import type { Measurements } from '../contracts/analysis';
 import type { ModelMetadata } from '../contracts/records';
 
 /** An encoded image (PNG or JPEG) and its mapping onto a mesh. */
@@ -38,4 +39,30 @@ export interface Model {
   metadata: ModelMetadata | null;
   /** The encoded preview image of a file that has no mesh. */
   embeddedImage: Uint8Array | null;
+  /** Set by a reader that measured while streaming; meshes may then hold a reduced copy. */
+  measurements?: Measurements;
+}
+
+export const IDENTITY_TRANSFORM = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
+
+export function getTriangleCount({ primitive, positions, indices }: Mesh): number {
+  if (primitive === 'points') return 0;
+  return indices ? indices.length / 3 : positions.length / 9;
+}
+
+/** Counts each mesh once per instance. */
+export function getInstancedTriangleCount({ meshes, instances }: Pick<Model, 'meshes' | 'instances'>): number {
+  return instances.reduce((sum, { meshIndex }) => sum + getTriangleCount(meshes[meshIndex]), 0);
+}
+
+/** Returns a model of one part, whose mesh is in millimeters, Z up. */
+export function createSingleMeshModel(mesh: Mesh): Model {
+  return {
+    meshes: [mesh],
+    instances: [{ meshIndex: 0, transform: IDENTITY_TRANSFORM }],
+    partCount: 1,
+    hasNegativeParts: false,
+    metadata: null,
+    embeddedImage: null,
+  };
 }

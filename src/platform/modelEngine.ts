@@ -1,5 +1,6 @@
 import type { ModelAnalysis, Thumbnail } from '@contracts/analysis';
 import type { ModelFormat } from '@contracts/records';
+import type { CallOptions } from '@contracts/rpc';
 import type { FileReference } from './fileAccess';
 
 export interface ModelSource {
@@ -8,10 +9,12 @@ export interface ModelSource {
   fileSize: number;
 }
 
-export interface JobOptions {
-  signal?: AbortSignal;
-  /** Receives the completed fraction, from 0 to 1. */
-  onProgress?: (fraction: number) => void;
+/** A job whose signal is aborted rejects with AbortError. */
+export type JobOptions = CallOptions;
+
+export interface LoadOptions extends JobOptions {
+  /** Keeps every triangle of a large STL in memory, instead of a reduced mesh. */
+  isFullDetail?: boolean;
 }
 
 /** A model that stays in the engine's memory until releaseModel. */
@@ -21,7 +24,7 @@ export interface LoadedModel extends ModelAnalysis {
 
 /** Rejects with ModelFormatError for bad content and FileAccessError for a failed read. */
 export interface GeometryAnalyzer {
-  loadModel(source: ModelSource, options?: JobOptions): Promise<LoadedModel>;
+  loadModel(source: ModelSource, options?: LoadOptions): Promise<LoadedModel>;
   releaseModel(modelId: string): Promise<void>;
   /** Returns the contentHash without parsing the file. */
   hashFile(source: ModelSource, options?: JobOptions): Promise<string>;

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DocumentPicker } from './documentPicker';
+import type { EngineConnection } from './engineConnection';
 import type { FileAccess } from './fileAccess';
 import type { IdentityProvider } from './identityProvider';
 import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
@@ -31,6 +32,7 @@ export interface Services {
   documentPicker: DocumentPicker;
   shareSheet: ShareSheet;
 
+  engineConnection: EngineConnection;
   geometryAnalyzer: GeometryAnalyzer;
   thumbnailRenderer: ThumbnailRenderer;
   descriptionGenerator: DescriptionGenerator;

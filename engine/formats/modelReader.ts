@@ -1,0 +1,10 @@
+import type { ByteSource } from '../io/byteSource';
+import type { Model } from '../model';
+
+export interface ReadOptions {
+  /** False allows a streaming reader to keep a reduced mesh; see Model.measurements. */
+  isFullDetail: boolean;
+}
+
+/** Rejects with ModelFormatError; any other exception is reported as damagedFile. */
+export type ModelReader = (source: ByteSource, options: ReadOptions) => Promise<Model>;

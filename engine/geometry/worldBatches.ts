@@ -1,0 +1,43 @@
+import type { Mesh } from '../model';
+import { BATCH_TRIANGLE_COUNT } from './surfaceMeter';
+import { isMirroring } from './transform';
+
+const batchBuffer = new Float64Array(BATCH_TRIANGLE_COUNT * 9);
+
+function transformCorners({ positions, indices }: Mesh, transform: number[], firstCorner: number, batch: Float64Array): void {
+  const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz, , tx, ty, tz] = transform;
+  for (let target = 0, corner = firstCorner; target < batch.length; target += 3, corner++) {
+    const source = 3 * (indices ? indices[corner] : corner);
+    const x = positions[source];
+    const y = positions[source + 1];
+    const z = positions[source + 2];
+    batch[target] = xx * x + yx * y + zx * z + tx;
+    batch[target + 1] = xy * x + yy * y + zy * z + ty;
+    batch[target + 2] = xz * x + yz * y + zz * z + tz;
+  }
+}
+
+function reverseWinding(batch: Float64Array): void {
+  for (let triangle = 0; triangle < batch.length; triangle += 9) {
+    for (let second = triangle + 3; second < triangle + 6; second++) {
+      const coordinate = batch[second];
+      batch[second] = batch[second + 3];
+      batch[second + 3] = coordinate;
+    }
+  }
+}
+
+/**
+ * Passes the transformed triangle corners (or points) of mesh to visitBatch, three coordinates each.
+ * Mirrored triangles are rewound to keep facing outward. A batch is valid only during its visit.
+ */
+export function forEachWorldBatch(mesh: Mesh, transform: number[], visitBatch: (batch: Float64Array) => void): void {
+  const cornerCount = mesh.indices?.length ?? mesh.positions.length / 3;
+  const isReversed = mesh.primitive === 'triangles' && isMirroring(transform);
+  for (let corner = 0; corner < cornerCount; corner += batchBuffer.length / 3) {
+    const batch = batchBuffer.subarray(0, 3 * (cornerCount - corner));
+    transformCorners(mesh, transform, corner, batch);
+    if (isReversed) reverseWinding(batch);
+    visitBatch(batch);
+  }
+}

@@ -1,0 +1,48 @@
+import { ModelFormatError } from '../contracts/analysis';
+import type { ModelFormat } from '../contracts/records';
+
+const MEBIBYTE = 2 ** 20;
+
+export const MAX_STREAMED_FILE_SIZE = 1024 * MEBIBYTE;
+export const MAX_BUFFERED_FILE_SIZE = 256 * MEBIBYTE;
+export const MAX_INFLATED_SIZE = 4096 * MEBIBYTE;
+export const MAX_TRIANGLE_COUNT = 20_000_000;
+export const MAX_INSTANCE_COUNT = 200_000;
+export const MAX_NESTING_DEPTH = 64;
+
+/** A model with more triangles is previewed with about DECIMATED_TRIANGLE_COUNT. */
+export const MAX_PREVIEW_TRIANGLE_COUNT = 2_000_000;
+export const DECIMATED_TRIANGLE_COUNT = 500_000;
+
+export function checkFileSize(fileSize: number, format: ModelFormat): void {
+  const isStreamed = format === 'stl' || format === '3mf';
+  const limit = isStreamed ? MAX_STREAMED_FILE_SIZE : MAX_BUFFERED_FILE_SIZE;
+  if (fileSize === 0) throw new ModelFormatError('emptyFile', 'fileSize is 0');
+  if (fileSize > limit) {
+    throw new ModelFormatError('fileTooLarge', `fileSize ${fileSize} exceeds ${limit}`);
+  }
+}
+
+export function checkInflatedSize(inflatedSize: number, limit = MAX_INFLATED_SIZE): void {
+  if (inflatedSize > limit) {
+    throw new ModelFormatError('inflatedTooLarge', `inflatedSize ${inflatedSize} exceeds ${limit}`);
+  }
+}
+
+export function checkTriangleCount(triangleCount: number): void {
+  if (triangleCount > MAX_TRIANGLE_COUNT) {
+    throw new ModelFormatError('tooManyTriangles', `triangleCount ${triangleCount} exceeds ${MAX_TRIANGLE_COUNT}`);
+  }
+}
+
+export function checkInstanceCount(instanceCount: number): void {
+  if (instanceCount > MAX_INSTANCE_COUNT) {
+    throw new ModelFormatError('tooManyTriangles', `instanceCount ${instanceCount} exceeds ${MAX_INSTANCE_COUNT}`);
+  }
+}
+
+export function checkNestingDepth(depth: number): void {
+  if (depth > MAX_NESTING_DEPTH) {
+    throw new ModelFormatError('nestingTooDeep', `depth ${depth} exceeds ${MAX_NESTING_DEPTH}`);
+  }
+}

@@ -1,0 +1,3 @@
+import { connectPage } from './pageConnections';
+
+connectPage();
