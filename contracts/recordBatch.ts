@@ -1,0 +1,46 @@
+import { describeValidationError, type Rejection } from './api';
+import { syncRecordSchema, type SyncRecord } from './records';
+
+export function getAnalysisRevision(record: SyncRecord): number {
+  return record.type === 'item' ? record.analysisRevision : 0;
+}
+
+/** Orders two versions of one record: by updatedAt, then by analysisRevision. */
+export function compareVersions(left: SyncRecord, right: SyncRecord): number {
+  return (
+    Date.parse(left.updatedAt) - Date.parse(right.updatedAt) ||
+    getAnalysisRevision(left) - getAnalysisRevision(right)
+  );
+}
+
+function getStringField(candidate: unknown, name: string): string | null {
+  const value: unknown = Object(candidate)[name];
+  return typeof value === 'string' ? value : null;
+}
+
+/** Validates each pushed record alone, and keeps the greatest version of a repeated one. */
+export function parseRecordBatch(candidates: unknown[]): {
+  records: SyncRecord[];
+  rejected: Rejection[];
+} {
+  const recordsByKey = new Map<string, SyncRecord>();
+  const rejected: Rejection[] = [];
+  for (const candidate of candidates) {
+    const result = syncRecordSchema.safeParse(candidate);
+    if (!result.success) {
+      rejected.push({
+        type: getStringField(candidate, 'type'),
+        id: getStringField(candidate, 'id'),
+        reason: describeValidationError(result.error),
+      });
+      continue;
+    }
+    const record = result.data;
+    const key = record.type + record.id.toLowerCase();
+    const previous = recordsByKey.get(key);
+    if (!previous || compareVersions(record, previous) > 0) {
+      recordsByKey.set(key, record);
+    }
+  }
+  return { records: [...recordsByKey.values()], rejected };
+}

@@ -1,0 +1,187 @@
+import type { Readable } from 'node:stream';
+import type { Pool, PoolClient } from 'pg';
+import { MAX_MEDIA_BYTES, type MediaKind } from '../contracts/api';
+import { runTransaction } from './database';
+import { HttpError } from './httpError';
+import type { MediaFiles, MediaKey } from './mediaFiles';
+import { lockUser } from './users';
+
+/** After concurrent edits, the winning record may name a thumbnail older than the last upload. */
+const RETAINED_VERSION_COUNTS: Record<MediaKind, number> = {
+  thumbnail: 3,
+  copy: 1,
+};
+
+const DELETED_ITEM_COPY_RETENTION_DAYS = 30;
+
+export interface MediaUpload {
+  contentType: string;
+  /** The Content-Length header, or 0 for a chunked body. */
+  declaredByteCount: number;
+  chunks: AsyncIterable<Buffer>;
+}
+
+export interface StoredMedia {
+  contentType: string;
+  byteCount: number;
+  stream: Readable;
+}
+
+function assertWithinSizeLimit(kind: MediaKind, byteCount: number): void {
+  if (byteCount > MAX_MEDIA_BYTES[kind]) {
+    throw new HttpError(
+      413,
+      `body: a ${kind} is limited to ${MAX_MEDIA_BYTES[kind]} bytes`,
+    );
+  }
+}
+
+async function* limitChunks(
+  kind: MediaKind,
+  chunks: AsyncIterable<Buffer>,
+): AsyncIterable<Buffer> {
+  let byteCount = 0;
+  for await (const chunk of chunks) {
+    byteCount += chunk.length;
+    assertWithinSizeLimit(kind, byteCount);
+    yield chunk;
+  }
+}
+
+/** Deletes the rows of key's version and of all but the newest otherVersionCount others. */
+async function deleteVersionRows(
+  client: PoolClient,
+  key: MediaKey,
+  otherVersionCount: number,
+): Promise<{ hashes: string[]; byteCount: number }> {
+  const { rows } = await client.query<{ hash: string; byte_count: string }>(
+    `DELETE FROM media
+     WHERE (user_id, item_id, kind) = ($1, $2, $3) AND hash NOT IN (
+       SELECT hash FROM media
+       WHERE (user_id, item_id, kind) = ($1, $2, $3) AND hash <> $4
+       ORDER BY uploaded_at DESC LIMIT $5
+     )
+     RETURNING hash, byte_count`,
+    [key.userId, key.itemId, key.kind, key.hash, otherVersionCount],
+  );
+  return {
+    hashes: rows.map(row => row.hash),
+    byteCount: rows.reduce((sum, row) => sum + Number(row.byte_count), 0),
+  };
+}
+
+/** Returns the user's new total. */
+async function addMediaBytes(
+  client: PoolClient,
+  userId: string,
+  byteCount: number,
+): Promise<number> {
+  const { rows } = await client.query<{ media_byte_count: string }>(
+    `UPDATE users SET media_byte_count = media_byte_count + $2
+     WHERE id = $1 RETURNING media_byte_count`,
+    [userId, byteCount],
+  );
+  return Number(rows[0].media_byte_count);
+}
+
+/** Keeps the media table, the files and each user's quota in step. */
+export class MediaStore {
+  constructor(
+    private readonly pool: Pool,
+    private readonly files: MediaFiles,
+    private readonly quotaBytes: number,
+  ) {}
+
+  async storeMedia(key: MediaKey, upload: MediaUpload): Promise<void> {
+    assertWithinSizeLimit(key.kind, upload.declaredByteCount);
+    await this.files.receiveFile(
+      limitChunks(key.kind, upload.chunks),
+      (temporaryPath, byteCount) =>
+        runTransaction(this.pool, async client => {
+          await lockUser(client, key.userId);
+          const replaced = await deleteVersionRows(
+            client,
+            key,
+            RETAINED_VERSION_COUNTS[key.kind] - 1,
+          );
+          const totalBytes = await addMediaBytes(
+            client,
+            key.userId,
+            byteCount - replaced.byteCount,
+          );
+          if (totalBytes > this.quotaBytes) {
+            throw new HttpError(
+              413,
+              `body: ${byteCount} bytes exceed the media quota of ${this.quotaBytes} bytes`,
+            );
+          }
+          await client.query(
+            `INSERT INTO media (user_id, item_id, kind, hash, content_type, byte_count)
+             VALUES ($1, $2, $3, $4, $5, $6)`,
+            [
+              key.userId,
+              key.itemId,
+              key.kind,
+              key.hash,
+              upload.contentType,
+              byteCount,
+            ],
+          );
+          await this.files.publishFile(temporaryPath, key);
+          await this.deleteFiles(
+            key,
+            replaced.hashes.filter(hash => hash !== key.hash),
+          );
+        }),
+    );
+  }
+
+  /** With an empty key.hash, opens the latest version. */
+  async openMedia(key: MediaKey): Promise<StoredMedia | null> {
+    const { rows } = await this.pool.query<{
+      hash: string;
+      content_type: string;
+    }>(
+      `SELECT hash, content_type FROM media
+       WHERE (user_id, item_id, kind) = ($1, $2, $3) AND $4 IN ('', hash)
+       ORDER BY uploaded_at DESC LIMIT 1`,
+      [key.userId, key.itemId, key.kind, key.hash],
+    );
+    const [row] = rows;
+    const file = row && (await this.files.openFile({ ...key, hash: row.hash }));
+    if (!file) {
+      return null;
+    }
+    return {
+      contentType: row.content_type,
+      byteCount: (await file.stat()).size,
+      stream: file.createReadStream(),
+    };
+  }
+
+  /** Frees the quota of copies whose item was deleted long enough ago for no Undo to follow. */
+  async deleteCopiesOfDeletedItems(): Promise<void> {
+    const { rows } = await this.pool.query<MediaKey>(
+      `SELECT media.user_id AS "userId", item_id AS "itemId", kind, hash
+       FROM media JOIN records
+         ON (records.user_id, id, type) = (media.user_id, item_id, 'item')
+       WHERE kind = 'copy' AND deleted
+         AND to_timestamp(change_time_us / 1000000) < now() - make_interval(days => $1)`,
+      [DELETED_ITEM_COPY_RETENTION_DAYS],
+    );
+    for (const key of rows) {
+      await runTransaction(this.pool, async client => {
+        await lockUser(client, key.userId);
+        const deleted = await deleteVersionRows(client, key, 0);
+        await addMediaBytes(client, key.userId, -deleted.byteCount);
+        await this.deleteFiles(key, deleted.hashes);
+      });
+    }
+  }
+
+  private async deleteFiles(key: MediaKey, hashes: string[]): Promise<void> {
+    await Promise.all(
+      hashes.map(hash => this.files.deleteFile({ ...key, hash })),
+    );
+  }
+}
