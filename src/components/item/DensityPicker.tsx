@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { formatDensity } from '@contracts/formatting';
 import { findMaterial, MATERIALS } from '@contracts/materials';
-import { ListRow } from '@/components/common';
 import {
   createThemedStyles,
   SIZE,
@@ -21,12 +20,9 @@ interface DensityPickerProps {
   onChange(densityGcm3: number): void;
 }
 
-function getMaterialName(densityGcm3: number): string {
-  return findMaterial(densityGcm3)?.name ?? 'Custom';
-}
-
 function describeDensity(densityGcm3: number): string {
-  return `${getMaterialName(densityGcm3)} · ${formatDensity(densityGcm3)}`;
+  const materialName = findMaterial(densityGcm3)?.name ?? 'Custom';
+  return `${materialName} · ${formatDensity(densityGcm3)}`;
 }
 
 /**
@@ -54,11 +50,6 @@ export function DensityPicker({
     }));
   }, [densityGcm3]);
 
-  function selectDensity(selectedDensityGcm3: number) {
-    setIsOpen(false);
-    onChange(selectedDensityGcm3);
-  }
-
   return (
     <DropDownPicker
       items={options}
@@ -75,7 +66,11 @@ export function DensityPicker({
         'aria-label': `${label}: ${describeDensity(densityGcm3)}`,
       }}
       style={styles.trigger}
-      textStyle={styles.triggerText}
+      labelStyle={styles.selectedText}
+      itemProps={{ role: 'button' }}
+      listItemContainerStyle={styles.option}
+      listItemLabelStyle={styles.optionText}
+      selectedItemLabelStyle={styles.selectedText}
       dropDownContainerStyle={styles.list}
       ArrowDownIconComponent={() => (
         <ChevronDown size={18} color={palette.accent} />
@@ -83,22 +78,7 @@ export function DensityPicker({
       ArrowUpIconComponent={() => (
         <ChevronUp size={18} color={palette.accent} />
       )}
-      renderListItem={({ value, isSelected }) => (
-        <ListRow
-          role="radio"
-          aria-checked={isSelected}
-          title={getMaterialName(value)}
-          titleColor={isSelected ? 'accent' : 'text'}
-          value={formatDensity(value)}
-          trailing={
-            <Check
-              size={18}
-              color={isSelected ? palette.accent : 'transparent'}
-            />
-          }
-          onPress={() => selectDensity(value)}
-        />
-      )}
+      TickIconComponent={() => <Check size={18} color={palette.accent} />}
     />
   );
 }
@@ -111,7 +91,13 @@ const useStyles = createThemedStyles(palette => ({
     borderWidth: 0,
     backgroundColor: palette.surface,
   },
-  triggerText: { ...TEXT_STYLES.bodyStrong, color: palette.accent },
+  option: {
+    height: 'auto',
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: 14,
+  },
+  optionText: { ...TEXT_STYLES.body, color: palette.text },
+  selectedText: { ...TEXT_STYLES.bodyStrong, color: palette.accent },
   list: {
     position: 'relative',
     top: 0,
