@@ -9,10 +9,13 @@ export function useBackHandler(isEnabled: boolean, onBack: () => void): void {
     if (!isEnabled) {
       return;
     }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handleBack();
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, [isEnabled]);
 }

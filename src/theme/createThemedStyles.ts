@@ -3,8 +3,12 @@ import { usePalette } from './PaletteProvider';
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from './tokens';
 
 /** Builds a style sheet once for each palette and returns the hook that selects one. */
-export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (palette: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+export function createThemedStyles<
+  Styles extends StyleSheet.NamedStyles<Styles>,
+>(
+  buildStyles: (
+    palette: Palette,
+  ) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const stylesByScheme = {
     dark: StyleSheet.create(buildStyles(DARK_PALETTE)),

@@ -1,5 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { RADIUS, SIZE, SPACE, usePalette, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -22,7 +27,15 @@ export interface ActionButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ActionButton({ label, onPress, variant = 'primary', icon: Icon, isDisabled, isBusy, style }: ActionButtonProps) {
+export function ActionButton({
+  label,
+  onPress,
+  variant = 'primary',
+  icon: Icon,
+  isDisabled,
+  isBusy,
+  style,
+}: ActionButtonProps) {
   const palette = usePalette();
   const { fill, content } = VARIANTS[variant];
 
@@ -32,10 +45,23 @@ export function ActionButton({ label, onPress, variant = 'primary', icon: Icon, 
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, fill ? { backgroundColor: palette[fill] } : styles.plain, style]}
+      style={[
+        styles.button,
+        fill ? { backgroundColor: palette[fill] } : styles.plain,
+        style,
+      ]}
     >
-      {isBusy ? <ActivityIndicator color={palette[content]} /> : Icon && <Icon size={19} color={palette[content]} />}
-      <AppText variant="bodyStrong" color={content} isCentered style={styles.label}>
+      {isBusy ? (
+        <ActivityIndicator color={palette[content]} />
+      ) : (
+        Icon && <Icon size={19} color={palette[content]} />
+      )}
+      <AppText
+        variant="bodyStrong"
+        color={content}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

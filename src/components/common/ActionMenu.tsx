@@ -41,7 +41,9 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps) {
             titleColor={action.isDestructive ? 'danger' : 'text'}
             isDisabled={action.isDisabled}
             hasChevron={false}
-            trailing={action.isChecked && <Check size={20} color={palette.accent} />}
+            trailing={
+              action.isChecked && <Check size={20} color={palette.accent} />
+            }
             onPress={() => {
               onClose();
               action.onPress();

@@ -1,5 +1,10 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TEXT_STYLES, usePalette, type ColorName, type TextVariant } from '@/theme';
+import {
+  TEXT_STYLES,
+  usePalette,
+  type ColorName,
+  type TextVariant,
+} from '@/theme';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -9,12 +14,25 @@ export interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({ variant = 'body', color = 'text', isTabular, isCentered, style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  isTabular,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps) {
   const palette = usePalette();
   return (
     <Text
       {...textProps}
-      style={[TEXT_STYLES[variant], { color: palette[color] }, isTabular && styles.tabular, isCentered && styles.centered, style]}
+      style={[
+        TEXT_STYLES[variant],
+        { color: palette[color] },
+        isTabular && styles.tabular,
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }

@@ -27,5 +27,9 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
 }
 
 const styles = StyleSheet.create({
-  input: { fontSize: TEXT_STYLES.body.fontSize, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    fontSize: TEXT_STYLES.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

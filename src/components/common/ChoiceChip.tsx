@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { createThemedStyles, getTint, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import {
+  createThemedStyles,
+  getTint,
+  RADIUS,
+  SIZE,
+  SPACE,
+  usePalette,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -19,7 +26,16 @@ interface ChoiceChipProps {
 }
 
 /** A 36-point pill in a 44-point target, so wrapped chips need only a column gap. */
-export function ChoiceChip({ label, onPress, isSelected, isAccented, icon: Icon, trailingIcon: TrailingIcon, dotColor, accessibilityLabel = label }: ChoiceChipProps) {
+export function ChoiceChip({
+  label,
+  onPress,
+  isSelected,
+  isAccented,
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+  dotColor,
+  accessibilityLabel = label,
+}: ChoiceChipProps) {
   const palette = usePalette();
   const styles = useStyles();
   const color = isSelected || isAccented ? 'accent' : 'text';
@@ -34,18 +50,31 @@ export function ChoiceChip({ label, onPress, isSelected, isAccented, icon: Icon,
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
         {Icon && <Icon size={15} color={palette[color]} />}
-        {dotColor !== undefined && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        {dotColor !== undefined && (
+          <View style={[styles.dot, { backgroundColor: dotColor }]} />
+        )}
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
-        {TrailingIcon && <TrailingIcon size={15} color={palette.secondaryText} />}
+        {TrailingIcon && (
+          <TrailingIcon size={15} color={palette.secondaryText} />
+        )}
       </View>
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
-  target: { minWidth: SIZE.touchTarget, maxWidth: '100%', paddingVertical: SPACE.xs },
+  target: {
+    minWidth: SIZE.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: SPACE.xs,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',
@@ -58,7 +87,10 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  selected: { borderColor: palette.accent, backgroundColor: getTint(palette.accent) },
+  selected: {
+    borderColor: palette.accent,
+    backgroundColor: getTint(palette.accent),
+  },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },
 }));

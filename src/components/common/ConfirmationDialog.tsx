@@ -13,16 +13,40 @@ interface ConfirmationDialogProps {
 }
 
 /** A question in a modal dialog, open while mounted. */
-export function ConfirmationDialog({ title, message, actions, cancelLabel = 'Cancel', onClose }: ConfirmationDialogProps) {
+export function ConfirmationDialog({
+  title,
+  message,
+  actions,
+  cancelLabel = 'Cancel',
+  onClose,
+}: ConfirmationDialogProps) {
   const styles = useStyles();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.center} keyboardShouldPersistTaps="handled">
-        <View role="alertdialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={styles.center}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={styles.dialog}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          {message !== undefined && <AppText color="secondaryText">{message}</AppText>}
+          {message !== undefined && (
+            <AppText color="secondaryText">{message}</AppText>
+          )}
           <View style={styles.actions}>
             {actions.map(action => (
               <ActionButton
@@ -34,7 +58,11 @@ export function ConfirmationDialog({ title, message, actions, cancelLabel = 'Can
                 }}
               />
             ))}
-            <ActionButton variant="secondary" label={cancelLabel} onPress={onClose} />
+            <ActionButton
+              variant="secondary"
+              label={cancelLabel}
+              onPress={onClose}
+            />
           </View>
         </View>
       </ScrollView>
@@ -44,7 +72,22 @@ export function ConfirmationDialog({ title, message, actions, cancelLabel = 'Can
 
 const useStyles = createThemedStyles(palette => ({
   scrim: { backgroundColor: palette.scrim },
-  center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.xxl, paddingVertical: 2 * SPACE.xxxl },
-  dialog: { width: '100%', maxWidth: 380, gap: SPACE.sm, padding: SPACE.xl, borderRadius: 24, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  center: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xxl,
+    paddingVertical: 2 * SPACE.xxxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: SPACE.sm,
+    padding: SPACE.xl,
+    borderRadius: 24,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   actions: { gap: SPACE.sm, marginTop: SPACE.md },
 }));

@@ -4,7 +4,9 @@ import { ActionButton, type ActionButtonProps } from './ActionButton';
 /** The bottom padding that keeps a list's last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = SIZE.button + 2 * SPACE.xxl;
 
-export function FloatingButton(props: Pick<ActionButtonProps, 'label' | 'icon' | 'onPress'>) {
+export function FloatingButton(
+  props: Pick<ActionButtonProps, 'label' | 'icon' | 'onPress'>,
+) {
   const styles = useStyles();
   return <ActionButton {...props} style={styles.button} />;
 }

@@ -4,7 +4,12 @@ import { AppText } from './AppText';
 
 export function GroupHeading({ children }: { children: string }) {
   return (
-    <AppText role="heading" variant="label" color="secondaryText" style={styles.heading}>
+    <AppText
+      role="heading"
+      variant="label"
+      color="secondaryText"
+      style={styles.heading}
+    >
       {children}
     </AppText>
   );

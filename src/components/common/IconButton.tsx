@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { createThemedStyles, RADIUS, SIZE, usePalette, type ColorName } from '@/theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZE,
+  usePalette,
+  type ColorName,
+} from '@/theme';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -17,17 +23,41 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({ icon: Icon, label, onPress, color = 'text', isFilled, isFloating, isDisabled, style }: IconButtonProps) {
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  color = 'text',
+  isFilled,
+  isFloating,
+  isDisabled,
+  style,
+}: IconButtonProps) {
   const palette = usePalette();
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={() => onPress()} style={[styles.button, isFloating && styles.floating, style]}>
-      <Icon size={isFloating ? 20 : 22} color={palette[color]} fill={isFilled ? palette[color] : 'none'} />
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, isFloating && styles.floating, style]}
+    >
+      <Icon
+        size={isFloating ? 20 : 22}
+        color={palette[color]}
+        fill={isFilled ? palette[color] : 'none'}
+      />
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
-  button: { width: SIZE.touchTarget, height: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  button: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   floating: { backgroundColor: palette.floatingControl },
 }));

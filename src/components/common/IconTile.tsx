@@ -9,10 +9,21 @@ interface IconTileProps {
   isRound?: boolean;
 }
 
-export function IconTile({ icon: Icon, color = 'accent', size = 36, isRound }: IconTileProps) {
+export function IconTile({
+  icon: Icon,
+  color = 'accent',
+  size = 36,
+  isRound,
+}: IconTileProps) {
   const colorValue = usePalette()[color];
   return (
-    <View style={[styles.tile, { width: size, height: size, backgroundColor: getTint(colorValue) }, isRound && styles.round]}>
+    <View
+      style={[
+        styles.tile,
+        { width: size, height: size, backgroundColor: getTint(colorValue) },
+        isRound && styles.round,
+      ]}
+    >
       <Icon size={size * (isRound ? 0.44 : 0.52)} color={colorValue} />
     </View>
   );

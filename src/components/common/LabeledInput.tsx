@@ -9,7 +9,14 @@ interface LabeledInputProps extends BareInputProps {
   error?: string;
 }
 
-export function LabeledInput({ label, error, style, onFocus, onBlur, ...inputProps }: LabeledInputProps) {
+export function LabeledInput({
+  label,
+  error,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: LabeledInputProps) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -29,10 +36,21 @@ export function LabeledInput({ label, error, style, onFocus, onBlur, ...inputPro
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, isFocused && styles.focused, error !== undefined && styles.invalid, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+          style,
+        ]}
       />
       {error !== undefined && (
-        <AppText role="alert" variant="caption" color="danger" style={styles.caption}>
+        <AppText
+          role="alert"
+          variant="caption"
+          color="danger"
+          style={styles.caption}
+        >
           {error}
         </AppText>
       )}

@@ -7,8 +7,15 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps
-  extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress' | 'accessibilityActions' | 'onAccessibilityAction'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  | 'role'
+  | 'aria-checked'
+  | 'aria-label'
+  | 'onLongPress'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+> {
   title: string;
   subtitle?: string;
   /** Secondary text at the trailing edge, e.g. a count. */
@@ -26,9 +33,19 @@ export interface ListRowProps
 }
 
 export function ListRow({
-  title, subtitle, value, icon, iconColor, titleColor, isTitleStrong, leading, trailing, onPress,
+  title,
+  subtitle,
+  value,
+  icon,
+  iconColor,
+  titleColor,
+  isTitleStrong,
+  leading,
+  trailing,
+  onPress,
   hasChevron = onPress !== undefined && trailing === undefined,
-  isDisabled, ...touchableProps
+  isDisabled,
+  ...touchableProps
 }: ListRowProps) {
   const palette = usePalette();
   const styles = useStyles();
@@ -38,7 +55,11 @@ export function ListRow({
       {icon && <IconTile icon={icon} color={iconColor} />}
       {leading}
       <View style={styles.texts}>
-        <AppText variant={isTitleStrong ? 'bodyStrong' : 'body'} color={titleColor} numberOfLines={3}>
+        <AppText
+          variant={isTitleStrong ? 'bodyStrong' : 'body'}
+          color={titleColor}
+          numberOfLines={3}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (
@@ -61,14 +82,27 @@ export function ListRow({
     return <View style={styles.row}>{content}</View>;
   }
   return (
-    <Touchable {...touchableProps} disabled={isDisabled} onPress={() => onPress()} style={styles.row} pressedStyle={styles.pressed}>
+    <Touchable
+      {...touchableProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+      pressedStyle={styles.pressed}
+    >
       {content}
     </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: 10 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
   pressed: { backgroundColor: palette.control },
   texts: { flex: 1 },
   value: { maxWidth: '55%', textAlign: 'right' },

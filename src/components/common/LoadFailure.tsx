@@ -8,8 +8,18 @@ interface LoadFailureProps {
   onRetry(): void;
 }
 
-export function LoadFailure({ title, message = 'Your catalog and your files are unchanged.', onRetry }: LoadFailureProps) {
+export function LoadFailure({
+  title,
+  message = 'Your catalog and your files are unchanged.',
+  onRetry,
+}: LoadFailureProps) {
   return (
-    <StatusMessage icon={CircleAlert} iconColor="danger" title={title} message={message} action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }} />
+    <StatusMessage
+      icon={CircleAlert}
+      iconColor="danger"
+      title={title}
+      message={message}
+      action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
+    />
   );
 }

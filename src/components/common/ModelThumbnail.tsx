@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Box from 'lucide-react-native/icons/box';
 import { useId, type PropsWithChildren } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Image,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { OPACITY, RADIUS, usePalette } from '@/theme';
 
@@ -16,12 +22,29 @@ interface ModelThumbnailProps extends PropsWithChildren {
 }
 
 /** A model's transparent thumbnail on the stage gradient. Children are drawn over it. */
-export function ModelThumbnail({ uri, size, isDimmed, fallbackIcon: FallbackIcon = Box, style, children }: ModelThumbnailProps) {
+export function ModelThumbnail({
+  uri,
+  size,
+  isDimmed,
+  fallbackIcon: FallbackIcon = Box,
+  style,
+  children,
+}: ModelThumbnailProps) {
   const palette = usePalette();
   const gradientId = useId();
 
   return (
-    <View style={[styles.stage, size !== undefined && { width: size, height: size, borderRadius: size < 56 ? RADIUS.sm : RADIUS.md }, style]}>
+    <View
+      style={[
+        styles.stage,
+        size !== undefined && {
+          width: size,
+          height: size,
+          borderRadius: size < 56 ? RADIUS.sm : RADIUS.md,
+        },
+        style,
+      ]}
+    >
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <RadialGradient id={gradientId} cx="50%" cy="42%" r="70%">
@@ -33,10 +56,21 @@ export function ModelThumbnail({ uri, size, isDimmed, fallbackIcon: FallbackIcon
       </Svg>
       {uri === null ? (
         <View style={styles.dimmed}>
-          <FallbackIcon size={size === undefined ? 44 : size * 0.42} strokeWidth={1.4} color={palette.secondaryText} />
+          <FallbackIcon
+            size={size === undefined ? 44 : size * 0.42}
+            strokeWidth={1.4}
+            color={palette.secondaryText}
+          />
         </View>
       ) : (
-        <Image testID="thumbnail" source={{ uri }} resizeMode="contain" resizeMethod="resize" fadeDuration={0} style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]} />
+        <Image
+          testID="thumbnail"
+          source={{ uri }}
+          resizeMode="contain"
+          resizeMethod="resize"
+          fadeDuration={0}
+          style={[StyleSheet.absoluteFill, isDimmed && styles.dimmed]}
+        />
       )}
       {children}
     </View>

@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { getTint, RADIUS, SIZE, SPACE, usePalette, type ColorName } from '@/theme';
+import {
+  getTint,
+  RADIUS,
+  SIZE,
+  SPACE,
+  usePalette,
+  type ColorName,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -14,10 +21,20 @@ interface NoticeBannerProps {
 }
 
 /** A notice that stays in the layout while its condition holds. */
-export function NoticeBanner({ icon: Icon, title, message, color = 'warning', action, style }: NoticeBannerProps) {
+export function NoticeBanner({
+  icon: Icon,
+  title,
+  message,
+  color = 'warning',
+  action,
+  style,
+}: NoticeBannerProps) {
   const colorValue = usePalette()[color];
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(colorValue) }, style]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: getTint(colorValue) }, style]}
+    >
       <Icon size={20} color={colorValue} />
       <View style={styles.texts}>
         <AppText variant="label">{title}</AppText>
@@ -39,7 +56,19 @@ export function NoticeBanner({ icon: Icon, title, message, color = 'warning', ac
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: SIZE.button, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, borderRadius: RADIUS.md },
+  banner: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.md,
+  },
   texts: { flex: 1, paddingVertical: 10 },
-  action: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, maxWidth: '40%', justifyContent: 'center' },
+  action: {
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    maxWidth: '40%',
+    justifyContent: 'center',
+  },
 });

@@ -26,7 +26,11 @@ export function RowGroup({ title, footnote, style, children }: RowGroupProps) {
         ))}
       </View>
       {footnote !== undefined && (
-        <AppText variant="caption" color="secondaryText" style={styles.footnote}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          style={styles.footnote}
+        >
           {footnote}
         </AppText>
       )}
@@ -36,7 +40,13 @@ export function RowGroup({ title, footnote, style, children }: RowGroupProps) {
 
 const useStyles = createThemedStyles(palette => ({
   group: { gap: SPACE.sm },
-  card: { overflow: 'hidden', borderRadius: RADIUS.lg, borderWidth: 1, borderColor: palette.border, backgroundColor: palette.surface },
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   separator: { borderTopWidth: 1, borderTopColor: palette.border },
   footnote: { paddingHorizontal: 2 },
 }));

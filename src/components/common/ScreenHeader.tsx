@@ -17,17 +17,30 @@ interface ScreenHeaderProps {
 }
 
 /** Includes the top safe-area inset. Navigators draw no header of their own. */
-export function ScreenHeader({ title, onBack, leading, trailing, isTransparent }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  onBack,
+  leading,
+  trailing,
+  isTransparent,
+}: ScreenHeaderProps) {
   const styles = useStyles();
   return (
     <SafeAreaView edges={['top']} style={!isTransparent && styles.surface}>
       <View style={styles.bar}>
         <View style={styles.side}>
-          {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
+          {onBack && (
+            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+          )}
           {leading}
         </View>
         {title !== undefined && (
-          <AppText role="heading" variant="headline" numberOfLines={1} style={styles.title}>
+          <AppText
+            role="heading"
+            variant="headline"
+            numberOfLines={1}
+            style={styles.title}
+          >
             {title}
           </AppText>
         )}
@@ -39,8 +52,18 @@ export function ScreenHeader({ title, onBack, leading, trailing, isTransparent }
 
 const useStyles = createThemedStyles(palette => ({
   surface: { backgroundColor: palette.surface },
-  bar: { minHeight: SIZE.header, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.xs },
-  side: { flex: 1, minWidth: 2 * SIZE.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  bar: {
+    minHeight: SIZE.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.xs,
+  },
+  side: {
+    flex: 1,
+    minWidth: 2 * SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1, fontWeight: '700' },
 }));

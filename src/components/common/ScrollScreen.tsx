@@ -1,16 +1,30 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 
-interface ScrollScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
+interface ScrollScreenProps
+  extends
+    PropsWithChildren,
+    Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator, e.g. a Save button. */
   footer?: ReactNode;
 }
 
 /** A screen whose padded content scrolls and stays clear of the keyboard. */
-export function ScrollScreen({ header, footer, contentContainerStyle, refreshControl, children }: ScrollScreenProps) {
+export function ScrollScreen({
+  header,
+  footer,
+  contentContainerStyle,
+  refreshControl,
+  children,
+}: ScrollScreenProps) {
   const styles = useStyles();
   const bottomPadding = { paddingBottom: useBottomInset() + SPACE.lg };
 
@@ -20,17 +34,31 @@ export function ScrollScreen({ header, footer, contentContainerStyle, refreshCon
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.column, !footer && bottomPadding, contentContainerStyle]}
+        contentContainerStyle={[
+          styles.column,
+          !footer && bottomPadding,
+          contentContainerStyle,
+        ]}
       >
         {children}
       </ScrollView>
-      {footer && <View style={[styles.column, styles.footer, bottomPadding]}>{footer}</View>}
+      {footer && (
+        <View style={[styles.column, styles.footer, bottomPadding]}>
+          {footer}
+        </View>
+      )}
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.background },
-  column: { width: '100%', maxWidth: SIZE.readableWidth, alignSelf: 'center', gap: SPACE.lg, padding: SPACE.lg },
+  column: {
+    width: '100%',
+    maxWidth: SIZE.readableWidth,
+    alignSelf: 'center',
+    gap: SPACE.lg,
+    padding: SPACE.lg,
+  },
   footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
 }));

@@ -14,7 +14,13 @@ interface SearchFieldProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ label, value, onChangeText, placeholder = label, style }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  placeholder = label,
+  style,
+}: SearchFieldProps) {
   const palette = usePalette();
   const styles = useStyles();
   return (
@@ -31,7 +37,14 @@ export function SearchField({ label, value, onChangeText, placeholder = label, s
         enterKeyHint="search"
         style={styles.input}
       />
-      {value !== '' && <IconButton icon={CircleX} label="Clear search" color="secondaryText" onPress={() => onChangeText('')} />}
+      {value !== '' && (
+        <IconButton
+          icon={CircleX}
+          label="Clear search"
+          color="secondaryText"
+          onPress={() => onChangeText('')}
+        />
+      )}
     </View>
   );
 }
@@ -46,5 +59,10 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: SIZE.touchTarget, paddingHorizontal: SPACE.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.touchTarget,
+    paddingHorizontal: SPACE.md,
+  },
 }));

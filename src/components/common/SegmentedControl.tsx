@@ -12,7 +12,12 @@ interface SegmentedControlProps<Value> {
   onChange(value: Value): void;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const styles = useStyles();
 
@@ -31,7 +36,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
             style={[styles.segment, isSelected && styles.selected]}
           >
             {Icon && <Icon size={16} color={palette[color]} />}
-            <AppText variant="label" color={color} isCentered style={styles.label}>
+            <AppText
+              variant="label"
+              color={color}
+              isCentered
+              style={styles.label}
+            >
               {option.label}
             </AppText>
           </Touchable>
@@ -42,7 +52,12 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
 }
 
 const useStyles = createThemedStyles(palette => ({
-  track: { flexDirection: 'row', padding: 2, borderRadius: RADIUS.md, backgroundColor: palette.control },
+  track: {
+    flexDirection: 'row',
+    padding: 2,
+    borderRadius: RADIUS.md,
+    backgroundColor: palette.control,
+  },
   segment: {
     flex: 1,
     minHeight: SIZE.touchTarget,

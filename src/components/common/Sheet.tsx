@@ -1,5 +1,16 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -22,7 +33,12 @@ const ANIMATION = { duration: 240 };
  * A bottom sheet that opens when mounted and closes when unmounted. It fits its content, which
  * scrolls. The content renders in a portal, so keep an input's state in a child component.
  */
-export function Sheet({ title, titleAccessory, onClose, children }: SheetProps) {
+export function Sheet({
+  title,
+  titleAccessory,
+  onClose,
+  children,
+}: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -54,7 +70,9 @@ export function Sheet({ title, titleAccessory, onClose, children }: SheetProps) 
       animationConfigs={ANIMATION}
       topInset={topInset}
       maxDynamicContentSize={window.height - topInset}
-      style={{ marginHorizontal: Math.max(0, (window.width - SIZE.readableWidth) / 2) }}
+      style={{
+        marginHorizontal: Math.max(0, (window.width - SIZE.readableWidth) / 2),
+      }}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
       backdropComponent={Backdrop}
@@ -70,7 +88,12 @@ export function Sheet({ title, titleAccessory, onClose, children }: SheetProps) 
         >
           {title !== undefined && (
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={2}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               {titleAccessory}
@@ -99,9 +122,20 @@ function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
 
 const useStyles = createThemedStyles(palette => ({
   backdrop: { backgroundColor: palette.scrim },
-  background: { borderTopLeftRadius: 24, borderTopRightRadius: 24, borderBottomLeftRadius: 0, borderBottomRightRadius: 0, backgroundColor: palette.background },
+  background: {
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: palette.background,
+  },
   handle: { width: 36, backgroundColor: palette.switchTrack },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  titleRow: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  titleRow: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
   title: { flex: 1 },
 }));

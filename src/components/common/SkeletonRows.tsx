@@ -20,5 +20,11 @@ export function SkeletonRows({ rowCount }: { rowCount: number }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingHorizontal: 14, paddingVertical: 10 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
 });

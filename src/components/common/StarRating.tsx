@@ -12,13 +12,29 @@ interface StarRatingProps {
 export const MAXIMUM_RATING = 5;
 
 /** A read-only rating. */
-export function StarRating({ rating, size = 12, hasEmptyStars }: StarRatingProps) {
+export function StarRating({
+  rating,
+  size = 12,
+  hasEmptyStars,
+}: StarRatingProps) {
   const palette = usePalette();
   return (
-    <View role="img" aria-label={`${rating} of ${MAXIMUM_RATING} stars`} style={styles.row}>
-      {Array.from({ length: hasEmptyStars ? MAXIMUM_RATING : rating }, (_, index) => (
-        <Star key={index} size={size} color={index < rating ? palette.star : palette.secondaryText} fill={index < rating ? palette.star : 'none'} />
-      ))}
+    <View
+      role="img"
+      aria-label={`${rating} of ${MAXIMUM_RATING} stars`}
+      style={styles.row}
+    >
+      {Array.from(
+        { length: hasEmptyStars ? MAXIMUM_RATING : rating },
+        (_, index) => (
+          <Star
+            key={index}
+            size={size}
+            color={index < rating ? palette.star : palette.secondaryText}
+            fill={index < rating ? palette.star : 'none'}
+          />
+        ),
+      )}
     </View>
   );
 }

@@ -15,7 +15,12 @@ interface StarRatingInputProps {
 
 const RATINGS = Array.from({ length: MAXIMUM_RATING }, (_, index) => index + 1);
 
-export function StarRatingInput({ label, rating, onChange, isClearable }: StarRatingInputProps) {
+export function StarRatingInput({
+  label,
+  rating,
+  onChange,
+  isClearable,
+}: StarRatingInputProps) {
   const palette = usePalette();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
@@ -28,7 +33,12 @@ export function StarRatingInput({ label, rating, onChange, isClearable }: StarRa
           onPress={() => onChange(isClearable && value === rating ? 0 : value)}
           style={styles.star}
         >
-          <Star size={26} strokeWidth={1.6} color={value <= rating ? palette.star : palette.secondaryText} fill={value <= rating ? palette.star : 'none'} />
+          <Star
+            size={26}
+            strokeWidth={1.6}
+            color={value <= rating ? palette.star : palette.secondaryText}
+            fill={value <= rating ? palette.star : 'none'}
+          />
         </Touchable>
       ))}
     </View>
@@ -37,5 +47,10 @@ export function StarRatingInput({ label, rating, onChange, isClearable }: StarRa
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  star: { width: SIZE.touchTarget, height: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  star: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

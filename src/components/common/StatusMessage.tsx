@@ -18,9 +18,20 @@ export interface StatusMessageProps extends PropsWithChildren {
 }
 
 /** An empty or error state, centered in the available space. */
-export function StatusMessage({ icon, iconColor, title, message, action, chapterId, children }: StatusMessageProps) {
+export function StatusMessage({
+  icon,
+  iconColor,
+  title,
+  message,
+  action,
+  chapterId,
+  children,
+}: StatusMessageProps) {
   return (
-    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.container}
+      keyboardShouldPersistTaps="handled"
+    >
       <IconTile icon={icon} color={iconColor} size={72} isRound />
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>
@@ -42,7 +53,13 @@ export function StatusMessage({ icon, iconColor, title, message, action, chapter
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.lg, padding: SPACE.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.lg,
+    padding: SPACE.xxl,
+  },
   texts: { width: '100%', maxWidth: 320, gap: SPACE.sm },
   actions: { maxWidth: '100%', alignItems: 'center', gap: SPACE.xs },
   action: { paddingHorizontal: SPACE.xxl },

@@ -2,12 +2,20 @@ import { Switch } from 'react-native';
 import { usePalette } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'
+> {
   isOn: boolean;
   onChange(isOn: boolean): void;
 }
 
-export function SwitchRow({ isOn, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({
+  isOn,
+  onChange,
+  isDisabled,
+  ...rowProps
+}: SwitchRowProps) {
   const palette = usePalette();
   return (
     <ListRow

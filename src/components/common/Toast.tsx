@@ -4,7 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
-import { createThemedStyles, OPACITY, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import {
+  createThemedStyles,
+  OPACITY,
+  RADIUS,
+  SIZE,
+  SPACE,
+  usePalette,
+} from '@/theme';
 import { AppText } from './AppText';
 
 const TONES = {
@@ -31,7 +38,11 @@ export function Toast({ message, tone = 'success', action }: ToastProps) {
       <AppText style={styles.message}>{message}</AppText>
       {action && (
         // The notifier wraps the toast in a gesture-handler touchable, which cancels a core Pressable.
-        <Pressable accessibilityRole="button" onPress={action.onPress} style={({ pressed }) => [styles.action, pressed && styles.pressed]}>
+        <Pressable
+          accessibilityRole="button"
+          onPress={action.onPress}
+          style={({ pressed }) => [styles.action, pressed && styles.pressed]}
+        >
           <AppText variant="bodyStrong" color="accent">
             {action.label}
           </AppText>
@@ -51,10 +62,15 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: palette.border,
-    backgroundColor: palette.scheme === 'dark' ? palette.control : palette.surface,
+    backgroundColor:
+      palette.scheme === 'dark' ? palette.control : palette.surface,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },
   message: { flex: 1, paddingVertical: SPACE.md },
-  action: { minWidth: SIZE.touchTarget, minHeight: SIZE.touchTarget, justifyContent: 'center' },
+  action: {
+    minWidth: SIZE.touchTarget,
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+  },
   pressed: { opacity: OPACITY.pressed },
 }));

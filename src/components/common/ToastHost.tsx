@@ -1,5 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Animated, Keyboard, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Keyboard,
+  StyleSheet,
+} from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -10,7 +15,9 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 const TAB_BAR_CLEARANCE = 68;
 
-const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({ toast: null }));
+const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({
+  toast: null,
+}));
 
 /** Shows a brief message in place of the current one. Callable outside React. */
 export function showToast(toast: ToastProps): void {
@@ -24,7 +31,9 @@ function clearToast(toast: ToastProps): void {
 }
 
 function getDurationMs({ action, tone }: ToastProps): number {
-  return action || tone === 'error' || tone === 'warning' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  return action || tone === 'error' || tone === 'warning'
+    ? LONG_DURATION_MS
+    : SHORT_DURATION_MS;
 }
 
 /** The notifier keeps its component mounted off screen, so the content comes from the store. */
@@ -52,8 +61,13 @@ export function ToastHost() {
     if (!toast) {
       return;
     }
-    const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
-    const bottom = Math.max(keyboardHeight + SPACE.lg, bottomInset + TAB_BAR_CLEARANCE);
+    const keyboardHeight = Keyboard.isVisible()
+      ? (Keyboard.metrics()?.height ?? 0)
+      : 0;
+    const bottom = Math.max(
+      keyboardHeight + SPACE.lg,
+      bottomInset + TAB_BAR_CLEARANCE,
+    );
     AccessibilityInfo.announceForAccessibility(toast.message);
     Notifier.showNotification({
       Component: CurrentToast,
@@ -61,7 +75,13 @@ export function ToastHost() {
       showAnimationDuration: 220,
       hideAnimationDuration: 120,
       swipeEnabled: false,
-      containerStyle: translateY => [styles.container, { bottom, transform: [{ translateY: Animated.multiply(translateY, -1) }] }],
+      containerStyle: translateY => [
+        styles.container,
+        {
+          bottom,
+          transform: [{ translateY: Animated.multiply(translateY, -1) }],
+        },
+      ],
       onHidden: () => clearToast(toast),
     });
   }, [toast, bottomInset]);
@@ -70,5 +90,11 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  container: { top: 'auto', left: 'auto', maxWidth: 480, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  container: {
+    top: 'auto',
+    left: 'auto',
+    maxWidth: 480,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.md,
+  },
 });

@@ -1,4 +1,10 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { OPACITY } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -8,12 +14,20 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** A Pressable with the button role and the app's pressed and disabled states. */
-export function Touchable({ style, pressedStyle = styles.pressed, ...pressableProps }: TouchableProps) {
+export function Touchable({
+  style,
+  pressedStyle = styles.pressed,
+  ...pressableProps
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      style={({ pressed }) => [style, pressed && pressedStyle, pressableProps.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && pressedStyle,
+        pressableProps.disabled && styles.disabled,
+      ]}
     />
   );
 }

@@ -1,0 +1,61 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import { useMemo, useState } from 'react';
+import { usePalette, type Palette } from '@/theme';
+import { AppOverlays } from './AppOverlays';
+import { Home } from './Home';
+import type { AppStackParams } from './routes';
+import { navigationRef } from './useAppNavigation';
+
+const Stack = createNativeStackNavigator<AppStackParams>();
+
+/** Not `presentation: 'modal'`: on iOS a native modal covers the app's sheets and toasts. */
+export const MODAL_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 280,
+  gestureEnabled: false,
+};
+
+function createNavigationTheme(palette: Palette): Theme {
+  return {
+    dark: palette.scheme === 'dark',
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: palette.accent,
+      background: palette.background,
+      card: palette.surface,
+      text: palette.text,
+      border: palette.border,
+      notification: palette.warning,
+    },
+  };
+}
+
+export function AppNavigator() {
+  const palette = usePalette();
+  const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+  const [isReady, setIsReady] = useState(false);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Home" component={Home} />
+        </Stack.Navigator>
+        {isReady && <AppOverlays />}
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,5 @@
+import { PhoneTabs } from './PhoneTabs';
+
+export function Home() {
+  return <PhoneTabs />;
+}

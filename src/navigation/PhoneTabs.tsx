@@ -1,0 +1,42 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Library from 'lucide-react-native/icons/library';
+import { TEXT_STYLES, usePalette } from '@/theme';
+import { LibrariesScreen } from '@/screens/LibrariesScreen';
+import type { TabParams } from './routes';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function createTabOptions(
+  title: string,
+  Icon: LucideIcon,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon size={23} color={color} />,
+  };
+}
+
+export function PhoneTabs() {
+  const palette = usePalette();
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.secondaryText,
+        tabBarLabelStyle: TEXT_STYLES.micro,
+        tabBarAllowFontScaling: false,
+      }}
+    >
+      <Tabs.Screen
+        name="LibrariesTab"
+        component={LibrariesScreen}
+        options={createTabOptions('Libraries', Library)}
+      />
+    </Tabs.Navigator>
+  );
+}

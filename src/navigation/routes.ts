@@ -1,0 +1,27 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GridLocation } from '@/store/browseState';
+
+export type LibraryStackParams = {
+  Libraries: undefined;
+  ItemGrid: GridLocation;
+};
+
+export type TabParams = {
+  LibrariesTab: NavigatorScreenParams<LibraryStackParams> | undefined;
+  SearchTab: undefined;
+  SettingsTab: undefined;
+};
+
+/** Home is the tabs on a phone and the columns on a tablet. Every other route covers it. */
+export type AppStackParams = {
+  Home: NavigatorScreenParams<TabParams> | undefined;
+  ItemDetail: { itemId: string };
+  Tags: undefined;
+  Settings: undefined;
+  Handbook: undefined;
+  HandbookChapter: { chapterId: string };
+};
+
+export type AppScreenProps<Name extends keyof AppStackParams> =
+  NativeStackScreenProps<AppStackParams, Name>;

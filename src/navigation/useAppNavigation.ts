@@ -1,0 +1,83 @@
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import { Dimensions } from 'react-native';
+import type { ItemScope } from '@/catalog/types';
+import { getLayout } from '@/hooks/useLayout';
+import {
+  setSearchText,
+  useBrowseState,
+  type GridLocation,
+} from '@/store/browseState';
+import type { AppStackParams, TabParams } from './routes';
+
+export const navigationRef = createNavigationContainerRef<AppStackParams>();
+
+function hasColumns(): boolean {
+  return getLayout(Dimensions.get('window')) !== 'tabs';
+}
+
+function popToHome(params?: NavigatorScreenParams<TabParams>): void {
+  navigationRef.navigate('Home', params, { pop: true });
+}
+
+/** Returns the Home params that put the grid on top of the list of libraries. */
+export function getGridParams(
+  location: GridLocation,
+): NavigatorScreenParams<TabParams> {
+  return {
+    screen: 'LibrariesTab',
+    params: { screen: 'ItemGrid', params: location, initial: false },
+  };
+}
+
+function openLocation(location: GridLocation): void {
+  if (hasColumns()) {
+    useBrowseState.setState({ location, searchText: '' });
+    popToHome();
+  } else {
+    popToHome(getGridParams(location));
+  }
+}
+
+function openScope(scope: ItemScope): void {
+  openLocation({ scope });
+}
+
+function openItem(itemId: string): void {
+  const isHomeVisible = navigationRef.getRootState()?.index === 0;
+  if (hasColumns() && isHomeVisible) {
+    useBrowseState.setState({ detailItemId: itemId });
+  } else {
+    navigationRef.navigate('ItemDetail', { itemId });
+  }
+}
+
+function openSearch(searchText: string): void {
+  setSearchText(searchText);
+  popToHome(hasColumns() ? undefined : { screen: 'SearchTab' });
+}
+
+function openSettings(): void {
+  if (hasColumns()) {
+    navigationRef.navigate('Settings', undefined, { pop: true });
+  } else {
+    popToHome({ screen: 'SettingsTab' });
+  }
+}
+
+const appNavigation = {
+  navigate: navigationRef.navigate,
+  goBack: (): void => navigationRef.goBack(),
+  openLocation,
+  openScope,
+  openItem,
+  openSearch,
+  openSettings,
+};
+
+/** Returns stable navigation functions that work with both tabs and columns. */
+export function useAppNavigation(): typeof appNavigation {
+  return appNavigation;
+}

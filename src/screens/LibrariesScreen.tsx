@@ -1,0 +1,5 @@
+import { ScreenHeader } from '@/components/common';
+
+export function LibrariesScreen() {
+  return <ScreenHeader title="Libraries" />;
+}
