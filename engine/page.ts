@@ -1,3 +1,5 @@
 import { connectPage } from './pageConnections';
+import { registerRenderHandlers } from './render/renderHandlers';
 
-connectPage();
+const { app, worker } = connectPage();
+registerRenderHandlers(app, worker);
