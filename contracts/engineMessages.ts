@@ -1,12 +1,10 @@
-import type { ModelAnalysis, Thumbnail } from './analysis';
+import type { Measurements, ModelAnalysis, Thumbnail } from './analysis';
 import type { ModelFormat } from './records';
 import { defineMethod, type RpcMessage } from './rpc';
 
 /** What the engine page posts, as JSON. The app posts only RpcMessage, and only after `ready`. */
 export type EnginePageMessage =
-  | RpcMessage
-  | { kind: 'ready' }
-  | { kind: 'crashed'; reason: string };
+  RpcMessage | { kind: 'ready' } | { kind: 'crashed'; reason: string };
 
 /** A file that the app serves through READ_CHUNK for the duration of one call. */
 export interface ServedFile {
@@ -20,19 +18,20 @@ export interface LoadModelParams extends ServedFile {
   isFullDetail: boolean;
 }
 
-export interface LoadModelResult extends ModelAnalysis {
-  /** The time from the request to the measurements. */
-  durationMs: number;
-}
-
 /** Reads and measures a file. The model stays in memory, with fileId as its modelId. */
-export const LOAD_MODEL = defineMethod<LoadModelParams, LoadModelResult>(
+export const LOAD_MODEL = defineMethod<LoadModelParams, ModelAnalysis>(
   'loadModel',
 );
 
 export const RELEASE_MODEL = defineMethod<{ modelId: string }, void>(
   'releaseModel',
 );
+
+/** Transfers the whole file first, so that durationMs covers only reading and measuring it. */
+export const MEASURE_FILE = defineMethod<
+  ServedFile & { format: ModelFormat },
+  { measurements: Measurements; durationMs: number }
+>('measureFile');
 
 export const HASH_FILE = defineMethod<ServedFile, string>('hashFile');
 

@@ -61,7 +61,12 @@ export class RpcPeer implements RpcEndpoint {
 
   notify<Params>(method: RpcMethod<Params, void>, params: Params): void {
     const requestId = this.nextRequestId++;
-    this.sendMessage({ kind: 'request', requestId, method: method.name, params });
+    this.sendMessage({
+      kind: 'request',
+      requestId,
+      method: method.name,
+      params,
+    });
   }
 
   handle<Params, Result>(

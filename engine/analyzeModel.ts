@@ -17,7 +17,10 @@ export async function analyzeModel(
   try {
     const model = await readModel(source, options);
     const { measurements } = model;
-    return { ...model, ...(measurements ? { measurements } : measureModel(model)) };
+    return {
+      ...model,
+      ...(measurements ? { measurements } : measureModel(model)),
+    };
   } catch (error) {
     if (error instanceof ModelFormatError) throw error;
     throw new ModelFormatError('damagedFile', String(error));

@@ -19,30 +19,48 @@ export function checkFileSize(fileSize: number, format: ModelFormat): void {
   const limit = isStreamed ? MAX_STREAMED_FILE_SIZE : MAX_BUFFERED_FILE_SIZE;
   if (fileSize === 0) throw new ModelFormatError('emptyFile', 'fileSize is 0');
   if (fileSize > limit) {
-    throw new ModelFormatError('fileTooLarge', `fileSize ${fileSize} exceeds ${limit}`);
+    throw new ModelFormatError(
+      'fileTooLarge',
+      `fileSize ${fileSize} exceeds ${limit}`,
+    );
   }
 }
 
-export function checkInflatedSize(inflatedSize: number, limit = MAX_INFLATED_SIZE): void {
+export function checkInflatedSize(
+  inflatedSize: number,
+  limit = MAX_INFLATED_SIZE,
+): void {
   if (inflatedSize > limit) {
-    throw new ModelFormatError('inflatedTooLarge', `inflatedSize ${inflatedSize} exceeds ${limit}`);
+    throw new ModelFormatError(
+      'inflatedTooLarge',
+      `inflatedSize ${inflatedSize} exceeds ${limit}`,
+    );
   }
 }
 
 export function checkTriangleCount(triangleCount: number): void {
   if (triangleCount > MAX_TRIANGLE_COUNT) {
-    throw new ModelFormatError('tooManyTriangles', `triangleCount ${triangleCount} exceeds ${MAX_TRIANGLE_COUNT}`);
+    throw new ModelFormatError(
+      'tooManyTriangles',
+      `triangleCount ${triangleCount} exceeds ${MAX_TRIANGLE_COUNT}`,
+    );
   }
 }
 
 export function checkInstanceCount(instanceCount: number): void {
   if (instanceCount > MAX_INSTANCE_COUNT) {
-    throw new ModelFormatError('tooManyTriangles', `instanceCount ${instanceCount} exceeds ${MAX_INSTANCE_COUNT}`);
+    throw new ModelFormatError(
+      'tooManyTriangles',
+      `instanceCount ${instanceCount} exceeds ${MAX_INSTANCE_COUNT}`,
+    );
   }
 }
 
 export function checkNestingDepth(depth: number): void {
   if (depth > MAX_NESTING_DEPTH) {
-    throw new ModelFormatError('nestingTooDeep', `depth ${depth} exceeds ${MAX_NESTING_DEPTH}`);
+    throw new ModelFormatError(
+      'nestingTooDeep',
+      `depth ${depth} exceeds ${MAX_NESTING_DEPTH}`,
+    );
   }
 }

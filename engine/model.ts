@@ -43,16 +43,28 @@ export interface Model {
   measurements?: Measurements;
 }
 
-export const IDENTITY_TRANSFORM = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1];
+export const IDENTITY_TRANSFORM = [
+  1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1,
+];
 
-export function getTriangleCount({ primitive, positions, indices }: Mesh): number {
+export function getTriangleCount({
+  primitive,
+  positions,
+  indices,
+}: Mesh): number {
   if (primitive === 'points') return 0;
   return indices ? indices.length / 3 : positions.length / 9;
 }
 
 /** Counts each mesh once per instance. */
-export function getInstancedTriangleCount({ meshes, instances }: Pick<Model, 'meshes' | 'instances'>): number {
-  return instances.reduce((sum, { meshIndex }) => sum + getTriangleCount(meshes[meshIndex]), 0);
+export function getInstancedTriangleCount({
+  meshes,
+  instances,
+}: Pick<Model, 'meshes' | 'instances'>): number {
+  return instances.reduce(
+    (sum, { meshIndex }) => sum + getTriangleCount(meshes[meshIndex]),
+    0,
+  );
 }
 
 /** Returns a model of one part, whose mesh is in millimeters, Z up. */

@@ -1,6 +1,7 @@
 import {
   HASH_FILE,
   LOAD_MODEL,
+  MEASURE_FILE,
   READ_CHUNK,
   RELEASE_MODEL,
   type ServedFile,
@@ -13,14 +14,21 @@ import { WORKER_READERS } from './formats/workerReaders';
 import { decimateModel } from './geometry/decimateModel';
 import { GET_PREVIEW_MODEL, READ_MODEL_IN_PAGE } from './internalMessages';
 import { decodeBase64 } from './io/base64';
-import { readBytes } from './io/byteSource';
+import { createMemorySource, readBytes } from './io/byteSource';
 import { ChunkedFile } from './io/chunkedFile';
+import { checkFileSize } from './limits';
 import type { ModelStore } from './modelStore';
 
-function openFile(page: RpcEndpoint, { fileId, fileSize }: ServedFile, options: CallOptions): ChunkedFile {
+function openFile(
+  page: RpcEndpoint,
+  { fileId, fileSize }: ServedFile,
+  options: CallOptions,
+): ChunkedFile {
   const { signal } = options;
   const fetchRange = (offset: number, byteCount: number) =>
-    page.call(READ_CHUNK, { fileId, offset, byteCount }, { signal }).then(decodeBase64);
+    page
+      .call(READ_CHUNK, { fileId, offset, byteCount }, { signal })
+      .then(decodeBase64);
   return new ChunkedFile(fileSize, fetchRange, options);
 }
 
@@ -30,20 +38,41 @@ function getReader(page: RpcEndpoint, format: ModelFormat): ModelReader {
   return WORKER_READERS[format] ?? readInPage;
 }
 
-export function registerModelHandlers(page: RpcEndpoint, models: ModelStore): void {
+export function registerModelHandlers(
+  page: RpcEndpoint,
+  models: ModelStore,
+): void {
   page.handle(LOAD_MODEL, async (params, context) => {
     const { fileId, format, isFullDetail } = params;
-    const startMs = performance.now();
     const file = openFile(page, params, context);
-    const model = await analyzeModel(file, format, getReader(page, format), { isFullDetail });
+    const model = await analyzeModel(file, format, getReader(page, format), {
+      isFullDetail,
+    });
     const contentHash = await file.computeHash();
     context.signal.throwIfAborted();
     models.addModel(fileId, model);
     const { measurements, metadata } = model;
-    return { contentHash, measurements, metadata, durationMs: performance.now() - startMs };
+    return { contentHash, measurements, metadata };
   });
 
-  page.handle(HASH_FILE, (file, context) => openFile(page, file, context).computeHash());
+  page.handle(MEASURE_FILE, async (params, context) => {
+    const { fileSize, format } = params;
+    checkFileSize(fileSize, format);
+    const source = createMemorySource(
+      await readBytes(openFile(page, params, context)),
+    );
+    const startMs = performance.now();
+    const { measurements } = await analyzeModel(
+      source,
+      format,
+      getReader(page, format),
+    );
+    return { measurements, durationMs: performance.now() - startMs };
+  });
+
+  page.handle(HASH_FILE, (file, context) =>
+    openFile(page, file, context).computeHash(),
+  );
 
   page.handle(RELEASE_MODEL, ({ modelId }) => models.deleteModel(modelId));
 

@@ -16,7 +16,10 @@ export class ModelStore {
   getModel(modelId: string): MeasuredModel {
     const model = this.models.get(modelId);
     if (!model) {
-      throw new ModelFormatError('engineCrashed', `modelId ${modelId} is not loaded`);
+      throw new ModelFormatError(
+        'engineCrashed',
+        `modelId ${modelId} is not loaded`,
+      );
     }
     return model;
   }

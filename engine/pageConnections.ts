@@ -23,13 +23,20 @@ export function startWorker(onError: (reason: string) => void): RpcPeer {
   const script = new Blob([WORKER_SOURCE], { type: 'text/javascript' });
   const thread = new Worker(URL.createObjectURL(script));
   const worker = new RpcPeer(message => thread.postMessage(message));
-  thread.addEventListener('message', event => worker.receiveMessage(event.data));
-  thread.addEventListener('error', event => onError(`The worker failed: ${event.message}`));
+  thread.addEventListener('message', event =>
+    worker.receiveMessage(event.data),
+  );
+  thread.addEventListener('error', event =>
+    onError(`The worker failed: ${event.message}`),
+  );
 
   worker.handle(READ_MODEL_IN_PAGE, ({ format, bytes }) => {
     const readModel = PAGE_READERS[format];
     if (!readModel) {
-      throw new ModelFormatError('unsupportedVariant', `No reader for format ${format}`);
+      throw new ModelFormatError(
+        'unsupportedVariant',
+        `No reader for format ${format}`,
+      );
     }
     return readModel(createMemorySource(bytes), { isFullDetail: true });
   });
@@ -44,7 +51,11 @@ export function connectPage(): { app: RpcEndpoint; worker: RpcEndpoint } {
   worker.forwardUnhandledRequests(app);
 
   // iOS dispatches on window and Android on document; a capturing listener receives both.
-  window.addEventListener('message', event => app.receiveMessage(JSON.parse(event.data)), { capture: true });
+  window.addEventListener(
+    'message',
+    event => app.receiveMessage(JSON.parse(event.data)),
+    { capture: true },
+  );
   worker.call(PING_WORKER, null).then(() => postToApp({ kind: 'ready' }));
   return { app, worker };
 }

@@ -3,7 +3,10 @@ import { dirname, resolve } from 'node:path';
 import { build } from 'esbuild';
 
 const PROJECT_DIRECTORY = resolve(__dirname, '..');
-const OUTPUT_PATH = resolve(PROJECT_DIRECTORY, 'src/engineClient/generated/enginePage.json');
+const OUTPUT_PATH = resolve(
+  PROJECT_DIRECTORY,
+  'src/engineClient/generated/enginePage.json',
+);
 
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
@@ -17,7 +20,10 @@ const CONTENT_SECURITY_POLICY = [
 ].join('; ');
 
 /** Bundles entryPath, relative to the project, into one script for the oldest supported WebView. */
-export async function bundleScript(entryPath: string, define: Record<string, string> = {}): Promise<string> {
+export async function bundleScript(
+  entryPath: string,
+  define: Record<string, string> = {},
+): Promise<string> {
   const { outputFiles } = await build({
     absWorkingDir: PROJECT_DIRECTORY,
     entryPoints: [entryPath],
@@ -32,9 +38,13 @@ export async function bundleScript(entryPath: string, define: Record<string, str
 }
 
 /** Returns one offline HTML document that runs entryPath and can start the engine's worker. */
-export async function buildPageHtml(entryPath = 'engine/page.ts'): Promise<string> {
+export async function buildPageHtml(
+  entryPath = 'engine/page.ts',
+): Promise<string> {
   const workerSource = await bundleScript('engine/worker.ts');
-  const pageSource = await bundleScript(entryPath, { WORKER_SOURCE: JSON.stringify(workerSource) });
+  const pageSource = await bundleScript(entryPath, {
+    WORKER_SOURCE: JSON.stringify(workerSource),
+  });
   // esbuild escapes `</script`, but `<!--` would also change how the HTML parser finds the script's end.
   const inlineSource = pageSource.replaceAll('<!--', '\\x3C!--');
   return `<!doctype html>

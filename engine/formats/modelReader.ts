@@ -7,4 +7,7 @@ export interface ReadOptions {
 }
 
 /** Rejects with ModelFormatError; any other exception is reported as damagedFile. */
-export type ModelReader = (source: ByteSource, options: ReadOptions) => Promise<Model>;
+export type ModelReader = (
+  source: ByteSource,
+  options: ReadOptions,
+) => Promise<Model>;

@@ -22,13 +22,21 @@ export function mergeBounds(bounds: Bounds, other: Bounds): void {
 }
 
 export function getDimensions({ minimum, maximum }: Bounds): Vector {
-  return [maximum[0] - minimum[0], maximum[1] - minimum[1], maximum[2] - minimum[2]];
+  return [
+    maximum[0] - minimum[0],
+    maximum[1] - minimum[1],
+    maximum[2] - minimum[2],
+  ];
 }
 
 /** Returns the bounds of all points, which have three coordinates each. */
 export function computeBounds(points: Float32Array | Float64Array): Bounds {
-  let minX = Infinity, minY = Infinity, minZ = Infinity;
-  let maxX = -Infinity, maxY = -Infinity, maxZ = -Infinity;
+  let minX = Infinity,
+    minY = Infinity,
+    minZ = Infinity;
+  let maxX = -Infinity,
+    maxY = -Infinity,
+    maxZ = -Infinity;
   for (let offset = 0; offset < points.length; offset += 3) {
     const x = points[offset];
     const y = points[offset + 1];

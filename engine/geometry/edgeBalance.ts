@@ -12,7 +12,11 @@ function getCoordinateBits(bits: Int32Array, index: number): number {
 
 /** Writes two independent 32-bit hashes of each vertex, with -0 equal to 0. */
 function hashVertices(corners: Float32Array, hashes: Int32Array): void {
-  const bits = new Int32Array(corners.buffer, corners.byteOffset, corners.length);
+  const bits = new Int32Array(
+    corners.buffer,
+    corners.byteOffset,
+    corners.length,
+  );
   for (let source = 0, target = 0; source < bits.length; source += 3) {
     const x = getCoordinateBits(bits, source);
     const y = getCoordinateBits(bits, source + 1);
@@ -22,8 +26,16 @@ function hashVertices(corners: Float32Array, hashes: Int32Array): void {
   }
 }
 
-function hashCoordinates(first: number, second: number, third: number, multiplier: number): number {
-  const hash = mixBits(mixBits(first ^ multiplier, multiplier) + second, multiplier);
+function hashCoordinates(
+  first: number,
+  second: number,
+  third: number,
+  multiplier: number,
+): number {
+  const hash = mixBits(
+    mixBits(first ^ multiplier, multiplier) + second,
+    multiplier,
+  );
   return mixBits(hash + third, multiplier);
 }
 
@@ -58,7 +70,11 @@ export class EdgeBalance {
 }
 
 /** Returns the terms of a triangle's three edges modulo 2³², factored into two products. Each shift gives an independent sum. */
-function sumEdgeTerms(hashes: Int32Array, offset: number, shift: number): number {
+function sumEdgeTerms(
+  hashes: Int32Array,
+  offset: number,
+  shift: number,
+): number {
   const pa = hashes[offset] >> shift;
   const qa = hashes[offset + 1] >> shift;
   const pb = hashes[offset + 2] >> shift;

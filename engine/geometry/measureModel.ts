@@ -1,7 +1,17 @@
-import { ModelFormatError, type Measurements, type ModelAnalysis } from '../../contracts/analysis';
+import {
+  ModelFormatError,
+  type Measurements,
+  type ModelAnalysis,
+} from '../../contracts/analysis';
 import { checkInstanceCount, checkTriangleCount } from '../limits';
 import { getInstancedTriangleCount, type Model } from '../model';
-import { computeBounds, createEmptyBounds, getDimensions, mergeBounds, type Bounds } from './bounds';
+import {
+  computeBounds,
+  createEmptyBounds,
+  getDimensions,
+  mergeBounds,
+  type Bounds,
+} from './bounds';
 import { SurfaceMeter } from './surfaceMeter';
 import { forEachWorldBatch } from './worldBatches';
 
@@ -37,20 +47,35 @@ function measureSurface(model: Model): MeasuredFields {
       return bounds ? { ...plate, dimensionsMm: getDimensions(bounds) } : plate;
     }),
   };
-  return { measurements: meter.getMeasurements(model.partCount, model.hasNegativeParts), metadata };
+  return {
+    measurements: meter.getMeasurements(
+      model.partCount,
+      model.hasNegativeParts,
+    ),
+    metadata,
+  };
 }
 
-function measurePointCloud({ meshes, instances, partCount }: Model): Measurements {
+function measurePointCloud({
+  meshes,
+  instances,
+  partCount,
+}: Model): Measurements {
   const bounds = createEmptyBounds();
   let pointCount = 0;
   for (const { meshIndex, transform } of instances) {
     pointCount += meshes[meshIndex].positions.length / 3;
     checkTriangleCount(Math.floor(pointCount / 3));
-    forEachWorldBatch(meshes[meshIndex], transform, points => mergeBounds(bounds, computeBounds(points)));
+    forEachWorldBatch(meshes[meshIndex], transform, points =>
+      mergeBounds(bounds, computeBounds(points)),
+    );
   }
   const dimensionsMm = getDimensions(bounds);
   if (!dimensionsMm.every(Number.isFinite)) {
-    throw new ModelFormatError('noGeometry', 'The model has no triangles and no finite points');
+    throw new ModelFormatError(
+      'noGeometry',
+      'The model has no triangles and no finite points',
+    );
   }
   return { ...NO_MEASUREMENTS, dimensionsMm, partCount };
 }
@@ -63,6 +88,10 @@ export function measureModel(model: Model): MeasuredFields {
   checkTriangleCount(triangleCount);
   if (triangleCount > 0) return measureSurface(model);
 
-  const isSlicedFile = embeddedImage !== null || Boolean(metadata?.plates.length);
-  return { measurements: isSlicedFile ? NO_MEASUREMENTS : measurePointCloud(model), metadata };
+  const isSlicedFile =
+    embeddedImage !== null || Boolean(metadata?.plates.length);
+  return {
+    measurements: isSlicedFile ? NO_MEASUREMENTS : measurePointCloud(model),
+    metadata,
+  };
 }

@@ -1,5 +1,12 @@
 import { ModelFormatError, type Measurements } from '../../contracts/analysis';
-import { computeBounds, createEmptyBounds, getDimensions, mergeBounds, type Bounds, type Vector } from './bounds';
+import {
+  computeBounds,
+  createEmptyBounds,
+  getDimensions,
+  mergeBounds,
+  type Bounds,
+  type Vector,
+} from './bounds';
 import { EdgeBalance } from './edgeBalance';
 
 /** Small enough that a batch stays in the processor's cache between the passes over it. */
@@ -36,7 +43,10 @@ export class SurfaceMeter {
       throw new ModelFormatError('noGeometry', 'triangleCount is 0');
     }
     if (!Number.isFinite(this.doubleArea + this.sixfoldVolume)) {
-      throw new ModelFormatError('damagedFile', 'A vertex coordinate is not finite');
+      throw new ModelFormatError(
+        'damagedFile',
+        'A vertex coordinate is not finite',
+      );
     }
     const { isClosed } = this.edgeBalance;
     return {
@@ -69,8 +79,13 @@ export class SurfaceMeter {
       const normalX = abY * acZ - abZ * acY;
       const normalY = abZ * acX - abX * acZ;
       const normalZ = abX * acY - abY * acX;
-      doubleArea += Math.sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ);
-      sixfoldVolume += (ax - originX) * normalX + (ay - originY) * normalY + (az - originZ) * normalZ;
+      doubleArea += Math.sqrt(
+        normalX * normalX + normalY * normalY + normalZ * normalZ,
+      );
+      sixfoldVolume +=
+        (ax - originX) * normalX +
+        (ay - originY) * normalY +
+        (az - originZ) * normalZ;
     }
     this.doubleArea += doubleArea;
     this.sixfoldVolume += sixfoldVolume;

@@ -20,5 +20,10 @@ export function createScaleTransform(scale: number): number[] {
 /** True when the transform has a negative determinant, and so reverses the winding of triangles. */
 export function isMirroring(transform: number[]): boolean {
   const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz] = transform;
-  return xx * (yy * zz - yz * zy) - xy * (yx * zz - yz * zx) + xz * (yx * zy - yy * zx) < 0;
+  return (
+    xx * (yy * zz - yz * zy) -
+      xy * (yx * zz - yz * zx) +
+      xz * (yx * zy - yy * zx) <
+    0
+  );
 }

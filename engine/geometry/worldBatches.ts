@@ -4,9 +4,18 @@ import { isMirroring } from './transform';
 
 const batchBuffer = new Float64Array(BATCH_TRIANGLE_COUNT * 9);
 
-function transformCorners({ positions, indices }: Mesh, transform: number[], firstCorner: number, batch: Float64Array): void {
+function transformCorners(
+  { positions, indices }: Mesh,
+  transform: number[],
+  firstCorner: number,
+  batch: Float64Array,
+): void {
   const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz, , tx, ty, tz] = transform;
-  for (let target = 0, corner = firstCorner; target < batch.length; target += 3, corner++) {
+  for (
+    let target = 0, corner = firstCorner;
+    target < batch.length;
+    target += 3, corner++
+  ) {
     const source = 3 * (indices ? indices[corner] : corner);
     const x = positions[source];
     const y = positions[source + 1];
@@ -31,7 +40,11 @@ function reverseWinding(batch: Float64Array): void {
  * Passes the transformed triangle corners (or points) of mesh to visitBatch, three coordinates each.
  * Mirrored triangles are rewound to keep facing outward. A batch is valid only during its visit.
  */
-export function forEachWorldBatch(mesh: Mesh, transform: number[], visitBatch: (batch: Float64Array) => void): void {
+export function forEachWorldBatch(
+  mesh: Mesh,
+  transform: number[],
+  visitBatch: (batch: Float64Array) => void,
+): void {
   const cornerCount = mesh.indices?.length ?? mesh.positions.length / 3;
   const isReversed = mesh.primitive === 'triangles' && isMirroring(transform);
   for (let corner = 0; corner < cornerCount; corner += batchBuffer.length / 3) {

@@ -4,7 +4,10 @@ interface NativeBase64 {
   prototype: { toBase64?(this: Uint8Array): string };
 }
 
-const { fromBase64, prototype: { toBase64 } } = Uint8Array as NativeBase64;
+const {
+  fromBase64,
+  prototype: { toBase64 },
+} = Uint8Array as NativeBase64;
 
 /** Stays well below the argument limit of String.fromCharCode. */
 const ENCODE_BATCH_SIZE = 8192;
@@ -23,7 +26,9 @@ export function encodeBase64(bytes: Uint8Array): string {
   if (toBase64) return toBase64.call(bytes);
   let binary = '';
   for (let offset = 0; offset < bytes.length; offset += ENCODE_BATCH_SIZE) {
-    binary += String.fromCharCode(...bytes.subarray(offset, offset + ENCODE_BATCH_SIZE));
+    binary += String.fromCharCode(
+      ...bytes.subarray(offset, offset + ENCODE_BATCH_SIZE),
+    );
   }
   return btoa(binary);
 }

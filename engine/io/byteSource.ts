@@ -5,7 +5,10 @@ export interface ByteSource {
   readChunks(start: number, end: number): AsyncIterable<Uint8Array>;
 }
 
-export function createMemorySource(bytes: Uint8Array, chunkSize = 2 ** 20): ByteSource {
+export function createMemorySource(
+  bytes: Uint8Array,
+  chunkSize = 2 ** 20,
+): ByteSource {
   return {
     fileSize: bytes.length,
     async *readChunks(start, end) {

@@ -8,7 +8,10 @@ const PREFETCH_CHUNK_COUNT = 3;
 /** A ZIP archive of up to this many chunks is transferred once, although it is read out of order. */
 const CACHED_CHUNK_COUNT = 32;
 
-export type RangeFetcher = (offset: number, byteCount: number) => Promise<Uint8Array>;
+export type RangeFetcher = (
+  offset: number,
+  byteCount: number,
+) => Promise<Uint8Array>;
 
 /** A file that is fetched in pipelined chunks, and hashed as they pass in order. */
 export class ChunkedFile implements ByteSource {
@@ -28,7 +31,11 @@ export class ChunkedFile implements ByteSource {
 
   async *readChunks(start: number, end: number): AsyncIterable<Uint8Array> {
     const endIndex = Math.ceil(end / CHUNK_SIZE);
-    for (let index = Math.floor(start / CHUNK_SIZE); index < endIndex; index++) {
+    for (
+      let index = Math.floor(start / CHUNK_SIZE);
+      index < endIndex;
+      index++
+    ) {
       const chunk = await this.consumeChunk(index, endIndex);
       const offset = index * CHUNK_SIZE;
       yield chunk.subarray(Math.max(start - offset, 0), end - offset);
@@ -43,10 +50,16 @@ export class ChunkedFile implements ByteSource {
     return (await this.hasher).digest();
   }
 
-  private async consumeChunk(index: number, endIndex: number): Promise<Uint8Array> {
+  private async consumeChunk(
+    index: number,
+    endIndex: number,
+  ): Promise<Uint8Array> {
     this.options.signal?.throwIfAborted();
     const pendingChunk = this.requestChunk(index);
-    const prefetchEndIndex = Math.min(index + 1 + PREFETCH_CHUNK_COUNT, endIndex);
+    const prefetchEndIndex = Math.min(
+      index + 1 + PREFETCH_CHUNK_COUNT,
+      endIndex,
+    );
     for (let nextIndex = index + 1; nextIndex < prefetchEndIndex; nextIndex++) {
       // A failed prefetch stays in the cache, and rejects when its chunk is consumed.
       this.requestChunk(nextIndex).catch(() => undefined);

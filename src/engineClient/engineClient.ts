@@ -47,7 +47,8 @@ export function createEngineClient(
           throw error;
         }
       }),
-    releaseModel: async modelId => connection.notify(RELEASE_MODEL, { modelId }),
+    releaseModel: async modelId =>
+      connection.notify(RELEASE_MODEL, { modelId }),
     hashFile: (source, options) =>
       fileServer.serveFile(source, file =>
         connection.call(HASH_FILE, file, options),

@@ -1,0 +1,52 @@
+import { open } from 'node:fs/promises';
+import type { Browser, Page } from 'playwright-core';
+import type { EngineConnection } from '@/platform/engineConnection';
+import type { FileAccess } from '@/platform/fileAccess';
+
+const PAGE_URL = 'https://engine.invalid/';
+
+/** Reads the computer's own files; a reference's bookmark is the file's path. */
+export const diskFileAccess: Pick<FileAccess, 'readChunk'> = {
+  async readChunk({ bookmark }, offset, byteCount) {
+    const file = await open(bookmark);
+    try {
+      const { buffer, bytesRead } = await file.read(
+        Buffer.allocUnsafe(byteCount),
+        0,
+        byteCount,
+        offset,
+      );
+      return buffer.toString('base64', 0, bytesRead);
+    } finally {
+      await file.close();
+    }
+  },
+};
+
+/** Hosts the engine page in a new Chromium page, as the WebView does on a phone. */
+export async function mountHeadlessEngine(
+  browser: Browser,
+  html: string,
+  connection: EngineConnection,
+): Promise<Page> {
+  const page = await browser.newPage();
+  await page.exposeFunction('postToApp', connection.receiveMessage);
+  await page.addInitScript(
+    'window.ReactNativeWebView = { postMessage: message => void postToApp(message) }',
+  );
+  await page.route(PAGE_URL, route =>
+    route.fulfill({ contentType: 'text/html', body: html }),
+  );
+  page.on('crash', connection.reportTermination);
+
+  const session = await page.context().newCDPSession(page);
+  connection.attachHost({
+    postMessage(message) {
+      const expression = `dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
+      // Delivery fails only once the page has crashed or closed, and a crash is reported above.
+      session.send('Runtime.evaluate', { expression }).catch(() => undefined);
+    },
+  });
+  await page.goto(PAGE_URL);
+  return page;
+}
