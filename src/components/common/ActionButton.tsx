@@ -14,6 +14,7 @@ const VARIANTS = {
   secondary: { fill: 'control', content: 'text' },
   destructive: { fill: 'danger', content: 'onDanger' },
   plain: { fill: null, content: 'accent' },
+  plainDestructive: { fill: null, content: 'danger' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;
 
 export interface ActionButtonProps {

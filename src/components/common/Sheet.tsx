@@ -6,8 +6,10 @@ import {
 } from '@gorhom/bottom-sheet';
 import {
   createContext,
+  useCallback,
   useEffect,
   useRef,
+  useState,
   type PropsWithChildren,
   type ReactNode,
 } from 'react';
@@ -16,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
+import { ConfirmationDialog } from './ConfirmationDialog';
 
 export const IsInSheetContext = createContext(false);
 
@@ -23,6 +26,8 @@ interface SheetProps extends PropsWithChildren {
   title?: string;
   /** Shown beside the title, e.g. a count or a Done button. */
   titleAccessory?: ReactNode;
+  /** Asks before a dismissal discards typed text. */
+  hasUnsavedInput?: boolean;
   /** The user dismissed the sheet; the caller unmounts it. */
   onClose(): void;
 }
@@ -36,6 +41,7 @@ const ANIMATION = { duration: 240 };
 export function Sheet({
   title,
   titleAccessory,
+  hasUnsavedInput,
   onClose,
   children,
 }: SheetProps) {
@@ -49,7 +55,28 @@ export function Sheet({
     Keyboard.dismiss();
     modalRef.current?.present();
   }, []);
-  useBackHandler(true, onClose);
+
+  const [isDiscardPending, setIsDiscardPending] = useState(false);
+  const requestClose = hasUnsavedInput
+    ? () => setIsDiscardPending(true)
+    : onClose;
+  useBackHandler(true, requestClose);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessibilityLabel="Close sheet"
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        pressBehavior={hasUnsavedInput ? 0 : 'close'}
+        onPress={hasUnsavedInput ? () => setIsDiscardPending(true) : undefined}
+        style={[backdropProps.style, styles.backdrop]}
+      />
+    ),
+    [hasUnsavedInput, styles],
+  );
 
   function handleDismiss() {
     // onDismiss also fires after an unmount, when the caller may have opened another sheet.
@@ -59,64 +86,70 @@ export function Sheet({
   }
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      stackBehavior="push"
-      keyboardBlurBehavior="restore"
-      enableBlurKeyboardOnGesture
-      animationConfigs={ANIMATION}
-      topInset={topInset}
-      maxDynamicContentSize={window.height - topInset}
-      style={{
-        marginHorizontal: Math.max(0, (window.width - SIZE.readableWidth) / 2),
-      }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      backdropComponent={Backdrop}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
-        >
-          {title !== undefined && (
-            <View style={styles.titleRow}>
-              <AppText
-                role="heading"
-                variant="title"
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </AppText>
-              {titleAccessory}
-            </View>
-          )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
-  );
-}
-
-function Backdrop({ style, ...backdropProps }: BottomSheetBackdropProps) {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessibilityLabel="Close sheet"
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, styles.backdrop]}
-    />
+    <>
+      {' '}
+      <BottomSheetModal
+        ref={modalRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        stackBehavior="push"
+        keyboardBlurBehavior="restore"
+        enableBlurKeyboardOnGesture
+        animationConfigs={ANIMATION}
+        topInset={topInset}
+        maxDynamicContentSize={window.height - topInset}
+        style={{
+          marginHorizontal: Math.max(
+            0,
+            (window.width - SIZE.readableWidth) / 2,
+          ),
+        }}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        backdropComponent={renderBackdrop}
+        enablePanDownToClose={!hasUnsavedInput}
+        onDismiss={handleDismiss}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + SPACE.lg },
+            ]}
+          >
+            {title !== undefined && (
+              <View style={styles.titleRow}>
+                <AppText
+                  role="heading"
+                  variant="title"
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </AppText>
+                {titleAccessory}
+              </View>
+            )}
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheetModal>
+      {isDiscardPending && (
+        <ConfirmationDialog
+          title="Discard changes?"
+          cancelLabel="Keep editing"
+          actions={[
+            { label: 'Discard', variant: 'destructive', onPress: onClose },
+          ]}
+          onClose={() => setIsDiscardPending(false)}
+        />
+      )}
+    </>
   );
 }
 
