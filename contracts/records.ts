@@ -43,7 +43,11 @@ const timestampSchema = z.iso.datetime();
 const measurementSchema = z.number().nonnegative().nullable();
 const pathSchema = z.string().max(TEXT_LIMITS.path);
 const longTextSchema = z.string().max(TEXT_LIMITS.longText);
-const hashSchema = z.string().max(64).nullable();
+/** Restricted, since a hash becomes part of a file name. */
+const hashSchema = z
+  .string()
+  .regex(/^[\w-]{1,64}$/)
+  .nullable();
 
 const versionFields = {
   id: z.uuid(),

@@ -14,7 +14,7 @@ export type ItemAspect =
   | 'directory'
   | 'printed'
   | 'thumbnail'
-  | 'pendingWork';
+  | 'queued';
 
 /** What one committed transaction changed. */
 export interface CatalogChange {

@@ -24,7 +24,7 @@ export const itemFileColumn: SQL<ItemFile> = sql`json_object(
   'observedModifiedAtMs', ${itemFiles.observedModifiedAtMs},
   'isMissing', json(iif(${itemFiles.isMissing}, 'true', 'false')),
   'errorCode', ${itemFiles.errorCode},
-  'pendingWork', ${itemFiles.pendingWork},
+  'isQueued', json(iif(${itemFiles.isQueued}, 'true', 'false')),
   'attemptCount', ${itemFiles.attemptCount},
   'thumbnailPath', ${itemFiles.thumbnailPath},
   'thumbnailHash', ${itemFiles.thumbnailHash}
@@ -63,6 +63,12 @@ export type FilePatch = Partial<
   Omit<typeof itemFiles.$inferSelect, 'itemId'>
 > & { itemId: string };
 
+export const QUEUED_STATE = {
+  isQueued: true,
+  errorCode: null,
+  attemptCount: 0,
+} as const;
+
 /** The only function that updates item_files. Patches for unknown items are ignored. */
 export async function updateItemFiles(
   { db, change }: Transaction,
@@ -98,8 +104,8 @@ export async function updateItemFiles(
       if (next.thumbnailPath !== previous.thumbnailPath) {
         change.itemAspects.add('thumbnail');
       }
-      if (next.pendingWork !== previous.pendingWork) {
-        change.itemAspects.add('pendingWork');
+      if (next.isQueued !== previous.isQueued) {
+        change.itemAspects.add('queued');
       }
     }
     await insertRows(db, itemFiles, rows, 'update');
@@ -141,9 +147,7 @@ export async function linkFiles(
       ...(info ? createObservation(itemId, info) : { itemId, isMissing: true }),
       grantId: grantIdByBookmark.get(reference.bookmark) ?? null,
       relativePath: reference.relativePath,
-      errorCode: null,
-      pendingWork: 'verification',
-      attemptCount: 0,
+      ...QUEUED_STATE,
     })),
   );
 }

@@ -3,7 +3,13 @@ import type { Item, PrintRecord } from '@contracts/records';
 import { insertRows, isInList } from './bulkSql';
 import type { Database, Transaction } from './catalog';
 import type { ItemAspect } from './changes';
-import { itemFiles, itemIndex, itemTags, printIndex } from './schema';
+import {
+  itemFiles,
+  itemIndex,
+  itemMerges,
+  itemTags,
+  printIndex,
+} from './schema';
 import { createSortKey, foldText } from './textKeys';
 
 export interface Revision<Shape> {
@@ -86,6 +92,26 @@ async function indexItemTags(db: Database, items: Item[]): Promise<void> {
   await insertRows(db, itemTags, rows, 'ignore');
 }
 
+async function indexMerges(
+  db: Database,
+  revisions: Revision<Item>[],
+): Promise<void> {
+  const formerlyMergedIds = revisions.flatMap(({ previous }) =>
+    previous?.mergedIntoId ? [previous.id] : [],
+  );
+  if (formerlyMergedIds.length > 0) {
+    await db
+      .delete(itemMerges)
+      .where(isInList(itemMerges.mergedItemId, formerlyMergedIds));
+  }
+  const rows = revisions.flatMap(({ next }) =>
+    next.deleted && next.mergedIntoId
+      ? [{ mergedItemId: next.id, keptItemId: next.mergedIntoId }]
+      : [],
+  );
+  await insertRows(db, itemMerges, rows, 'update');
+}
+
 /** Updates the derived tables for written items, and notes what changed. */
 export async function indexItems(
   { db, change }: Transaction,
@@ -118,6 +144,7 @@ export async function indexItems(
   }
   await insertRows(db, itemIndex, indexedItems.map(createIndexRow), 'update');
   await indexItemTags(db, retaggedItems);
+  await indexMerges(db, revisions);
   const unlinkedFiles = addedItems.map(item => ({
     itemId: item.id,
     displayPath: item.lastKnownPath,

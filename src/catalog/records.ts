@@ -6,14 +6,12 @@ import { CatalogError } from './errors';
 import { items, libraries, prints, tags } from './schema';
 import type { RecordByType } from './types';
 
-export const RECORD_TABLES = {
+export const RECORD_TABLES: Record<RecordType, typeof items> = {
   library: libraries,
   item: items,
   tag: tags,
   print: prints,
 };
-
-type RecordTable = (typeof RECORD_TABLES)[RecordType];
 
 /** Returns the records that exist, tombstones included, in no particular order. */
 export function getRecords<Type extends RecordType>(
@@ -21,7 +19,7 @@ export function getRecords<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<RecordByType[Type][]> {
-  const table: RecordTable = RECORD_TABLES[type];
+  const table = RECORD_TABLES[type];
   return loadInBatches(ids, async batch => {
     const rows = await db
       .select({ record: table.record })
@@ -56,7 +54,7 @@ export async function listRecords<Type extends RecordType>(
   type: Type,
   { afterId = '', limit = -1, includeDeleted = false }: RecordRange = {},
 ): Promise<RecordByType[Type][]> {
-  const table: RecordTable = RECORD_TABLES[type];
+  const table = RECORD_TABLES[type];
   const rows = await db
     .select({ record: table.record })
     .from(table)

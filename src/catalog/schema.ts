@@ -7,34 +7,24 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
-import type {
-  Item,
-  Library,
-  ModelFormat,
-  PrintRecord,
-  RecordType,
-  Tag,
-} from '@contracts/records';
-import type { ItemErrorCode, PendingWork } from './types';
+import type { ModelFormat, RecordType } from '@contracts/records';
+import type { ItemErrorCode } from './types';
 
 const booleanColumn = () => integer({ mode: 'boolean' }).notNull();
 
 /** A synced record is stored whole, as the JSON that contracts/records.ts validates. */
-function createRecordColumns<RecordShape>() {
-  return {
+function createRecordTable(name: string) {
+  return sqliteTable(name, {
     id: text().primaryKey(),
     deleted: booleanColumn(),
-    record: text({ mode: 'json' }).$type<RecordShape>().notNull(),
-  };
+    record: text({ mode: 'json' }).notNull(),
+  });
 }
 
-export const libraries = sqliteTable(
-  'libraries',
-  createRecordColumns<Library>(),
-);
-export const tags = sqliteTable('tags', createRecordColumns<Tag>());
-export const items = sqliteTable('items', createRecordColumns<Item>());
-export const prints = sqliteTable('prints', createRecordColumns<PrintRecord>());
+export const libraries = createRecordTable('libraries');
+export const tags = createRecordTable('tags');
+export const items = createRecordTable('items');
+export const prints = createRecordTable('prints');
 
 /** Derived: one narrow row per live item, with the values that lists filter and sort by. */
 export const itemIndex = sqliteTable(
@@ -94,6 +84,12 @@ export const itemTags = sqliteTable(
   ],
 );
 
+/** Derived: one row per tombstone of a merged duplicate. */
+export const itemMerges = sqliteTable('item_merges', {
+  mergedItemId: text().primaryKey(),
+  keptItemId: text().notNull(),
+});
+
 /** Derived: one row per live print. */
 export const printIndex = sqliteTable(
   'print_index',
@@ -137,7 +133,7 @@ export const itemFiles = sqliteTable(
     observedModifiedAtMs: integer(),
     isMissing: booleanColumn().default(true),
     errorCode: text().$type<ItemErrorCode>(),
-    pendingWork: text().$type<PendingWork>(),
+    isQueued: booleanColumn().default(false),
     attemptCount: integer().notNull().default(0),
     thumbnailPath: text(),
     thumbnailHash: text(),
@@ -145,9 +141,9 @@ export const itemFiles = sqliteTable(
   table => [
     index('file_location').on(table.locationKey),
     index('file_grant').on(table.grantId),
-    index('file_pending')
-      .on(table.attemptCount)
-      .where(sql`pendingWork is not null`),
+    index('file_queued')
+      .on(table.isQueued)
+      .where(sql`isQueued = 1`),
   ],
 );
 
@@ -166,4 +162,10 @@ export const localChanges = sqliteTable(
 export const stateValues = sqliteTable('state_values', {
   key: text().primaryKey(),
   value: text().notNull(),
+});
+
+/** The thumbnail of each item that the server is known to hold. */
+export const syncedThumbnails = sqliteTable('synced_thumbnails', {
+  itemId: text().primaryKey(),
+  thumbnailHash: text().notNull(),
 });

@@ -58,3 +58,8 @@ export function compareNames(left: string, right: string): number {
   const rightKey = createSortKey(foldText(right));
   return Number(leftKey > rightKey) - Number(leftKey < rightKey);
 }
+
+/** Returns what a search looks for; surrounding whitespace is not part of it. */
+export function foldSearchText(searchText: string): string {
+  return foldText(searchText).trim();
+}

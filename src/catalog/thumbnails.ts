@@ -7,8 +7,8 @@ import { getLiveRecord, getRecords } from './records';
 import { saveEdits } from './writeRecords';
 
 /**
- * Writes the image, then runs updateRecord in a transaction. The item adopts the image if its
- * record then names the image's hash. The image that is no longer referenced is deleted.
+ * Writes the image, then runs updateRecord in a transaction. The item adopts the image if it has
+ * none, or if its record then names the image's hash. The unreferenced image is deleted.
  */
 export async function commitWithThumbnail(
   catalog: Catalog,
@@ -27,7 +27,7 @@ export async function commitWithThumbnail(
     if (file?.thumbnailPath === thumbnailPath) {
       return null;
     }
-    if (item?.thumbnailHash !== thumbnailHash) {
+    if (!file || (file.thumbnailPath && item.thumbnailHash !== thumbnailHash)) {
       return thumbnailPath;
     }
     await updateItemFiles(tx, [{ itemId, thumbnailPath, thumbnailHash }]);

@@ -18,9 +18,6 @@ export interface RecordByType {
 export type ItemStatus = 'ok' | 'missing' | 'unreadable';
 export type ItemErrorCode = ModelErrorCode | 'readFailed';
 
-/** `verification` hashes the file first, and analyzes it only if the content changed. */
-export type PendingWork = 'analysis' | 'verification' | 'description';
-
 /** The device-local state of an item. It never syncs. */
 export interface ItemFile {
   itemId: string;
@@ -34,8 +31,9 @@ export interface ItemFile {
   observedModifiedAtMs: number | null;
   isMissing: boolean;
   errorCode: ItemErrorCode | null;
-  pendingWork: PendingWork | null;
-  /** The number of started attempts at pendingWork. */
+  /** True while the item is in the analysis queue. */
+  isQueued: boolean;
+  /** The number of analysis attempts that started and did not finish. */
   attemptCount: number;
   /** A private path; see PrivateStorage. */
   thumbnailPath: string | null;

@@ -11,7 +11,8 @@ import {
 import { insertRows, splitIntoBatches } from './bulkSql';
 import type { Transaction } from './catalog';
 import { CatalogError } from './errors';
-import { requeueUnanalyzedItems } from './pendingWork';
+import { adoptMergedFiles } from './mergedFiles';
+import { requeueUnanalyzedItems } from './analysisState';
 import { indexItems, indexPrints, type Revision } from './recordIndexes';
 import { getRecords, indexById, RECORD_TABLES } from './records';
 import { localChanges } from './schema';
@@ -100,7 +101,7 @@ async function storeRevisions<Type extends RecordType>(
     deleted: next.deleted,
     record: next,
   }));
-  await insertRows(tx.db, RECORD_TABLES[type as RecordType], rows, 'update');
+  await insertRows(tx.db, RECORD_TABLES[type], rows, 'update');
   await RECORD_INDEXERS[type]?.(tx, revisions);
   tx.change.recordIds[type].push(...rows.map(row => row.id));
   if (origin === 'local') {
@@ -114,13 +115,20 @@ async function storeRevisions<Type extends RecordType>(
 export function saveEdits<Type extends RecordType>(
   tx: Transaction,
   type: Type,
-  records: RecordByType[Type][],
+  records: Omit<RecordByType[Type], 'updatedAt'>[],
 ): Promise<void> {
-  return writeRecords(tx, type, records, 'local', (record, previous) => {
-    const minimumMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
-    const updatedAt = new Date(Math.max(tx.nowMs, minimumMs)).toISOString();
-    return { ...record, updatedAt };
-  });
+  const unstampedRecords = records as RecordByType[Type][];
+  return writeRecords(
+    tx,
+    type,
+    unstampedRecords,
+    'local',
+    (record, previous) => {
+      const minimumMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+      const updatedAt = new Date(Math.max(tx.nowMs, minimumMs)).toISOString();
+      return { ...record, updatedAt };
+    },
+  );
 }
 
 /** Saves background results. updatedAt is unchanged, so that they never beat a user's edit. */
@@ -165,5 +173,6 @@ export async function applyRemoteRecords(
         !previous || compareVersions(record, previous) >= 0 ? record : null,
     );
   }
+  await adoptMergedFiles(tx);
   await requeueUnanalyzedItems(tx, tx.change.recordIds.item);
 }

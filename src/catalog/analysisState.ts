@@ -16,7 +16,7 @@ export async function requeueUnanalyzedItems(
   itemIds: string[],
 ): Promise<void> {
   const idleIds = (await getItemFiles(tx.db, itemIds))
-    .filter(file => file.reference && !file.pendingWork && !file.errorCode)
+    .filter(file => file.reference && !file.isQueued && !file.errorCode)
     .map(file => file.itemId);
   const unanalyzedItems = (await getRecords(tx.db, 'item', idleIds)).filter(
     item =>
@@ -24,6 +24,6 @@ export async function requeueUnanalyzedItems(
   );
   await updateItemFiles(
     tx,
-    unanalyzedItems.map(item => ({ itemId: item.id, pendingWork: 'analysis' })),
+    unanalyzedItems.map(item => ({ itemId: item.id, isQueued: true })),
   );
 }

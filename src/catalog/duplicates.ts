@@ -1,0 +1,139 @@
+import { sql } from 'drizzle-orm';
+import type { Item } from '@contracts/records';
+import { isInList } from './bulkSql';
+import type { Catalog, Transaction } from './catalog';
+import { loadItems } from './catalogItems';
+import { adoptMergedFiles } from './mergedFiles';
+import { getFileName } from './paths';
+import { getRecords, indexById, listRecords } from './records';
+import { itemIndex, printIndex } from './schema';
+import type { CatalogItem, Undo } from './types';
+import { patchRecords, writeUndoably, type Revert } from './undoableEdits';
+
+export interface DuplicateGroup {
+  contentHash: string;
+  /** Oldest first on every device, so that devices that merge at once keep the same record. */
+  items: CatalogItem[];
+  /** True when the records describe one file, as after an import on each of two devices. */
+  isSameFile: boolean;
+}
+
+export interface Merge {
+  keptItemId: string;
+  mergedItemIds: string[];
+}
+
+function isSameFile(items: CatalogItem[]): boolean {
+  const fileNames = items.map(item =>
+    getFileName(item.lastKnownPath).normalize('NFC'),
+  );
+  const localLocations = items.flatMap(item => item.file.locationKey ?? []);
+  return new Set(fileNames).size === 1 && new Set(localLocations).size <= 1;
+}
+
+/** Returns the sets of live items with identical content, in name order. */
+export function listDuplicates(catalog: Catalog): Promise<DuplicateGroup[]> {
+  return catalog.read(async db => {
+    const rows = await db.values<[string, string]>(sql`
+      select ${itemIndex.contentHash},
+        json_group_array(${itemIndex.id} order by ${itemIndex.dateRank} desc, ${itemIndex.sortName}, ${itemIndex.id})
+      from ${itemIndex}
+      where ${itemIndex.contentHash} in (
+        select contentHash from ${itemIndex} where contentHash is not null
+        group by contentHash having count(*) > 1)
+      group by ${itemIndex.contentHash} order by min(${itemIndex.sortName})`);
+    const idLists = rows.map(([, json]): string[] => JSON.parse(json));
+    const itemById = indexById(await loadItems(db, idLists.flat()));
+    return rows.map(([contentHash], index) => {
+      const items = idLists[index].flatMap(id => itemById.get(id) ?? []);
+      return { contentHash, items, isSameFile: isSameFile(items) };
+    });
+  });
+}
+
+function combineItems(
+  kept: Item,
+  duplicates: Item[],
+  libraryIds: Set<string | null>,
+): Partial<Item> {
+  const items = [kept, ...duplicates];
+  const notes = new Set(items.map(item => item.notes.trim()).filter(Boolean));
+  const described = items.find(item => item.isDescriptionEdited) ?? kept;
+  const filed = items.find(item => libraryIds.has(item.libraryId)) ?? kept;
+  return {
+    tagIds: [...new Set(items.flatMap(item => item.tagIds))],
+    notes: [...notes].join('\n\n'),
+    rating: kept.rating || Math.max(...items.map(item => item.rating)),
+    favorite: items.some(item => item.favorite),
+    libraryId: filed.libraryId,
+    cloudCopyPath: items.find(item => item.cloudCopyPath)?.cloudCopyPath,
+    description: described.description,
+    descriptionState: described.descriptionState,
+    isDescriptionEdited: described.isDescriptionEdited,
+  };
+}
+
+async function movePrints(
+  tx: Transaction,
+  keptIdByMergedId: Map<string, string>,
+): Promise<Revert> {
+  const rows = await tx.db
+    .select({ id: printIndex.id })
+    .from(printIndex)
+    .where(isInList(printIndex.itemId, [...keptIdByMergedId.keys()]));
+  const printIds = rows.map(row => row.id);
+  return patchRecords(tx, 'print', printIds, print => ({
+    itemId: keptIdByMergedId.get(print.itemId),
+  }));
+}
+
+/**
+ * Moves the tags, notes and prints of the merged items to the kept ones, and tombstones the
+ * merged items. An item that was deleted or whose content changed since the listing is skipped.
+ */
+export function mergeDuplicates(
+  catalog: Catalog,
+  merges: Merge[],
+): Promise<Undo> {
+  return writeUndoably(catalog, async tx => {
+    const itemIds = merges.flatMap(merge => [
+      merge.keptItemId,
+      ...merge.mergedItemIds,
+    ]);
+    const records = await getRecords(tx.db, 'item', itemIds);
+    const itemById = indexById(records.filter(item => !item.deleted));
+    const libraries = await listRecords(tx.db, 'library');
+    const libraryIds = new Set(libraries.map(library => library.id));
+
+    const patchById = new Map<string, Partial<Item>>();
+    const keptIdByMergedId = new Map<string, string>();
+    for (const { keptItemId, mergedItemIds } of merges) {
+      const kept = itemById.get(keptItemId);
+      const duplicates = mergedItemIds
+        .flatMap(id => itemById.get(id) ?? [])
+        .filter(
+          item => item !== kept && item.contentHash === kept?.contentHash,
+        );
+      if (!kept || duplicates.length === 0) {
+        continue;
+      }
+      patchById.set(keptItemId, combineItems(kept, duplicates, libraryIds));
+      for (const { id } of duplicates) {
+        patchById.set(id, { deleted: true, mergedIntoId: keptItemId });
+        keptIdByMergedId.set(id, keptItemId);
+      }
+    }
+
+    const reverts = [
+      await patchRecords(
+        tx,
+        'item',
+        [...patchById.keys()],
+        item => patchById.get(item.id) ?? null,
+      ),
+      await movePrints(tx, keptIdByMergedId),
+    ];
+    await adoptMergedFiles(tx);
+    return reverts;
+  });
+}

@@ -1,0 +1,48 @@
+import { and, eq } from 'drizzle-orm';
+import type { Transaction } from './catalog';
+import { getItemFiles, QUEUED_STATE, updateItemFiles } from './itemFiles';
+import { itemFiles, itemIndex, itemMerges } from './schema';
+
+/**
+ * Gives each kept item that is missing the file of a duplicate merged into it. When two devices
+ * imported the same file, only the merged record is linked on one of them.
+ */
+export async function adoptMergedFiles(tx: Transaction): Promise<void> {
+  if (!tx.change.itemAspects.has('existence')) {
+    return;
+  }
+  const merges = await tx.db
+    .select({
+      mergedItemId: itemMerges.mergedItemId,
+      keptItemId: itemMerges.keptItemId,
+    })
+    .from(itemMerges)
+    .crossJoin(itemIndex)
+    .crossJoin(itemFiles)
+    .where(
+      and(
+        eq(itemIndex.id, itemMerges.keptItemId),
+        eq(itemIndex.isMissing, true),
+        eq(itemFiles.itemId, itemMerges.mergedItemId),
+        eq(itemFiles.isMissing, false),
+      ),
+    );
+  const keptIdByMergedId = new Map(
+    merges.map(merge => [merge.mergedItemId, merge.keptItemId]),
+  );
+  const mergedFiles = await getItemFiles(tx.db, [...keptIdByMergedId.keys()]);
+  await updateItemFiles(
+    tx,
+    mergedFiles.map(file => ({
+      itemId: keptIdByMergedId.get(file.itemId)!,
+      grantId: file.grantId,
+      relativePath: file.reference?.relativePath ?? null,
+      locationKey: file.locationKey,
+      displayPath: file.displayPath,
+      observedSize: file.observedSize,
+      observedModifiedAtMs: file.observedModifiedAtMs,
+      isMissing: false,
+      ...QUEUED_STATE,
+    })),
+  );
+}
