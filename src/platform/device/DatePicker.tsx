@@ -1,9 +1,8 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { endOfDay } from 'date-fns/endOfDay';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
+import { parseCalendarDate, toCalendarDate } from '@/utils/calendarDate';
 import type { DatePickerProps } from '../views';
 
 export function DatePicker(props: DatePickerProps) {
@@ -13,7 +12,7 @@ export function DatePicker(props: DatePickerProps) {
     propsRef.current = props;
   });
   const handleValueChange = useCallback((_event: unknown, date: Date) => {
-    propsRef.current.onChange(formatISO(date, { representation: 'date' }));
+    propsRef.current.onChange(toCalendarDate(date));
     // The Android dialog has closed itself, so the caller must unmount it.
     if (Platform.OS === 'android') {
       propsRef.current.onDismiss();
@@ -25,8 +24,8 @@ export function DatePicker(props: DatePickerProps) {
     <DateTimePicker
       mode="date"
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={parseISO(props.value)}
-      maximumDate={endOfDay(parseISO(props.maximumDate))}
+      value={parseCalendarDate(props.value)}
+      maximumDate={endOfDay(parseCalendarDate(props.maximumDate))}
       themeVariant={props.colorScheme}
       accentColor={props.accentColor}
       onValueChange={handleValueChange}

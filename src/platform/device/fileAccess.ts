@@ -6,13 +6,14 @@ import {
   type FileStat,
   type ListedFile,
 } from '../fileAccess';
-import { getRejectionCode, runFileOperation } from './fileErrors';
+import { runFileOperation } from './fileErrors';
 import { isInTrash, toFileInfo } from './fileLocation';
 import {
   assertContainedPath,
   preparePrivatePath,
   resolvePrivatePath,
 } from './privatePaths';
+import { getRejectionCode } from './rejections';
 import NativeFileAccess, { type NativeStat } from './specs/NativeFileAccess';
 
 const MAXIMUM_COPY_NUMBER = 1000;

@@ -1,4 +1,5 @@
 import { FileAccessError, type FileErrorCode } from '../fileAccess';
+import { getRejectionCode } from './rejections';
 
 /** The rejection codes of our native module and of react-native-fs. */
 const ERROR_CODES: Record<string, FileErrorCode | undefined> = {
@@ -11,13 +12,18 @@ const ERROR_CODES: Record<string, FileErrorCode | undefined> = {
   'NSCocoaErrorDomain:640': 'storageFull',
 };
 
-interface NativeRejection {
-  code?: string;
-  message?: string;
-}
-
-export function getRejectionCode(error: unknown): string | undefined {
-  return (error as NativeRejection).code;
+export function toFileAccessError(error: unknown): FileAccessError {
+  if (error instanceof FileAccessError) {
+    return error;
+  }
+  const code = getRejectionCode(error) ?? '';
+  const { message = code } = error as { message?: string };
+  // On Android, react-native-fs reports a full disk only in the message.
+  const isStorageFull = message.includes('ENOSPC');
+  return new FileAccessError(
+    isStorageFull ? 'storageFull' : (ERROR_CODES[code] ?? 'ioFailure'),
+    message,
+  );
 }
 
 /** Runs a native file operation and converts its rejection to a FileAccessError. */
@@ -27,15 +33,6 @@ export async function runFileOperation<Result>(
   try {
     return await operation();
   } catch (error) {
-    if (error instanceof FileAccessError) {
-      throw error;
-    }
-    const { code = '', message = String(error) } = error as NativeRejection;
-    // On Android, react-native-fs reports a full disk only in the message.
-    const isStorageFull = message.includes('ENOSPC');
-    throw new FileAccessError(
-      isStorageFull ? 'storageFull' : (ERROR_CODES[code] ?? 'ioFailure'),
-      message,
-    );
+    throw toFileAccessError(error);
   }
 }

@@ -1,8 +1,8 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
-  /** Shows the account sheet. Returns null when it is dismissed or the device has no account. */
-  requestIdentityToken(webClientId: string): Promise<string | null>;
+  /** Shows the account sheet. Rejections have the code canceled, noAccount or failed. */
+  requestIdentityToken(webClientId: string): Promise<string>;
 }
 
 export default TurboModuleRegistry.get<Spec>('GoogleIdentityAndroid');
