@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Box from 'lucide-react-native/icons/box';
-import { useId, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import {
   Image,
   StyleSheet,
@@ -8,8 +8,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { OPACITY, RADIUS, usePalette } from '@/theme';
+import { StageBackdrop } from './StageBackdrop';
 
 interface ModelThumbnailProps extends PropsWithChildren {
   uri: string | null;
@@ -31,7 +31,6 @@ export function ModelThumbnail({
   children,
 }: ModelThumbnailProps) {
   const palette = usePalette();
-  const gradientId = useId();
 
   return (
     <View
@@ -45,15 +44,7 @@ export function ModelThumbnail({
         style,
       ]}
     >
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <RadialGradient id={gradientId} cx="50%" cy="42%" r="70%">
-            <Stop offset={0} stopColor={palette.stageCenter} />
-            <Stop offset={1} stopColor={palette.stageEdge} />
-          </RadialGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <StageBackdrop />
       {uri === null ? (
         <View style={styles.dimmed}>
           <FallbackIcon

@@ -26,6 +26,7 @@ export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './SkeletonRows';
+export * from './StageBackdrop';
 export * from './StarRating';
 export * from './StarRatingInput';
 export * from './StatusMessage';
