@@ -26,6 +26,14 @@ export class SyncApiError extends Error {
   }
 }
 
+/** True when repeating the request would get the same refusal. */
+export function isPermanentRefusal(error: unknown): boolean {
+  return (
+    error instanceof SyncApiError &&
+    (error.code === 'tooLarge' || error.code === 'invalidRequest')
+  );
+}
+
 export interface SyncCall {
   /** An identity token or a device token. */
   token: string;

@@ -1,0 +1,70 @@
+import { MAX_BATCH_RECORD_COUNT } from '@contracts/api';
+import type { SyncRecord } from '@contracts/records';
+import type { SyncCall } from '@/platform/syncApi';
+import { readEntryRecords } from './entryRecords';
+import { describeRecordRejection } from './syncMessages';
+import type { SyncContext } from './syncContext';
+import { listUnsyncedThumbnails } from './syncedThumbnails';
+import type { QueueEntry } from './syncQueue';
+
+/** Keeps a batch of long notes within the call timeout on a slow connection. */
+const MAX_BATCH_JSON_LENGTH = 600_000;
+
+/** Returns the first pending entries, and the current content of their records. */
+async function readBatch({ catalog, queue }: SyncContext): Promise<{
+  entries: QueueEntry[];
+  records: SyncRecord[];
+}> {
+  const candidates = queue.listPending('record', MAX_BATCH_RECORD_COUNT);
+  const stored = await catalog.read(db => readEntryRecords(db, candidates));
+  let entryCount = 0;
+  let jsonLength = 0;
+  while (entryCount < stored.length && jsonLength < MAX_BATCH_JSON_LENGTH) {
+    jsonLength += JSON.stringify(stored[entryCount] ?? null).length;
+    entryCount += 1;
+  }
+  return {
+    entries: candidates.slice(0, entryCount),
+    records: stored.slice(0, entryCount).filter(record => record !== undefined),
+  };
+}
+
+async function pushBatch(context: SyncContext, call: SyncCall): Promise<void> {
+  const { catalog, queue, syncApi } = context;
+  const { entries, records } = await readBatch(context);
+  const { rejected } = await syncApi.push(call, records);
+
+  const accepted: QueueEntry[] = [];
+  for (const entry of entries) {
+    const rejection = rejected.find(
+      ({ type, id }) => type === entry.kind && id === entry.id,
+    );
+    if (rejection) {
+      await queue.rejectEntry(entry, describeRecordRejection(rejection));
+    } else {
+      accepted.push(entry);
+    }
+  }
+
+  // An item's thumbnail is queued before the item leaves the queue, so a crash loses neither.
+  const itemIds = accepted.flatMap(({ kind, id }) =>
+    kind === 'item' ? [id] : [],
+  );
+  const thumbnails = await catalog.read(db =>
+    listUnsyncedThumbnails(db, itemIds),
+  );
+  await queue.addEntries(
+    thumbnails.map(({ itemId }) => ({ kind: 'thumbnail', id: itemId })),
+  );
+  await queue.removeEntries(accepted);
+}
+
+/** Pushes every pending record. An entry leaves the queue only after the server's reply. */
+export async function pushRecords(
+  context: SyncContext,
+  call: SyncCall,
+): Promise<void> {
+  while (context.queue.countPending('record') > 0) {
+    await pushBatch(context, call);
+  }
+}

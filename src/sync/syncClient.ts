@@ -1,0 +1,185 @@
+import { createStore } from 'zustand/vanilla';
+import type { Catalog } from '@/catalog/catalog';
+import type { CloudIdentity } from '@/platform/identityProvider';
+import type { MediaTransfer } from '@/platform/syncApi';
+import { CopyUploader } from './copyUploader';
+import { pullRecords } from './pullRecords';
+import type { SyncContext, SyncServices } from './syncContext';
+import { SyncQueue } from './syncQueue';
+import { SyncRunner } from './syncRunner';
+import { SyncScheduler, type CycleOutcome } from './syncScheduler';
+import { SyncSession } from './syncSession';
+import { INITIAL_SYNC_STATE, type SyncStore } from './syncState';
+import { ThumbnailDownloader } from './thumbnailDownloader';
+
+/** Everything that the app asks of sync. docs/sync.md describes the protocol. */
+export class SyncClient {
+  readonly store: SyncStore = createStore(() => INITIAL_SYNC_STATE);
+  private readonly context: SyncContext;
+  private readonly session: SyncSession;
+  private readonly runner: SyncRunner;
+  private readonly scheduler: SyncScheduler;
+  private readonly thumbnailDownloader: ThumbnailDownloader;
+  private readonly copyUploader: CopyUploader;
+
+  private constructor(catalog: Catalog, services: SyncServices) {
+    const queue = new SyncQueue(services.keyValueStorage, () =>
+      this.publishQueue(),
+    );
+    this.context = { ...services, catalog, queue };
+    this.session = new SyncSession(services, this.store);
+    this.runner = new SyncRunner(this.context, this.session, this.store);
+    this.copyUploader = new CopyUploader(this.context, this.runner, this.store);
+    this.scheduler = new SyncScheduler({
+      runCycle: () => this.runCycle(),
+      queueEdits: () => this.runner.queueEdits(),
+    });
+    this.thumbnailDownloader = new ThumbnailDownloader(this.context, transfer =>
+      this.runner
+        .runWithCall(transfer)
+        .catch(error => this.runner.reportFailure(error)),
+    );
+  }
+
+  static async open(
+    catalog: Catalog,
+    services: SyncServices,
+  ): Promise<SyncClient> {
+    const client = new SyncClient(catalog, services);
+    await client.session.loadSettings();
+    await client.context.queue.loadEntries();
+    return client;
+  }
+
+  /** Syncs now, after edits, on reconnect and periodically; returns the stop function. */
+  start(): () => void {
+    const { catalog, connectivity } = this.context;
+    const unsubscribeCatalog = catalog.subscribe(change => {
+      if (change.hasLocalChanges && this.store.getState().isEnabled) {
+        this.scheduler.handleEdit();
+      }
+    });
+    const unsubscribeConnectivity = connectivity.subscribe(isOnline => {
+      if (isOnline !== this.store.getState().isOnline) {
+        this.store.setState({ isOnline });
+        this.scheduler.requestCycle();
+      }
+    });
+    this.scheduler.start();
+    return () => {
+      unsubscribeCatalog();
+      unsubscribeConnectivity();
+      this.scheduler.stop();
+      this.session.abortCalls();
+    };
+  }
+
+  setForeground(isForeground: boolean): void {
+    if (isForeground) {
+      this.runner.requireAccountCheck();
+    }
+    this.scheduler.setForeground(isForeground);
+  }
+
+  /** True when this catalog was synced with a different account: ask before enableSync. */
+  isOtherAccount(identity: CloudIdentity): boolean {
+    return this.session.isOtherAccount(identity);
+  }
+
+  /** Turns sync on, or resumes it when paused. */
+  async enableSync(identity: CloudIdentity): Promise<void> {
+    await this.session.startSession(identity);
+    this.store.setState({ failureMessage: null });
+    this.scheduler.requestCycle();
+  }
+
+  /** Keeps the catalog, the queue and the server's data. */
+  disableSync(): Promise<void> {
+    return this.session.endSession();
+  }
+
+  /** Never rejects: a failure shows in the store. */
+  syncNow(): Promise<void> {
+    return this.scheduler.runCycle();
+  }
+
+  /** Rejects with SyncApiError when sync is on but paused, offline or failing. */
+  async pullIfEnabled(): Promise<void> {
+    if (this.store.getState().isEnabled) {
+      await this.runner.runExclusively(() =>
+        this.runner.runWithCall(call => pullRecords(this.context, call)),
+      );
+    }
+  }
+
+  /** Deletes the server's data and turns sync off. While off or paused, it needs an identity. */
+  async deleteSyncedData(identity?: CloudIdentity): Promise<void> {
+    const { context, runner, session } = this;
+    session.abortCalls();
+    try {
+      await runner.runExclusively(async () => {
+        await (identity
+          ? context.syncApi.deleteUserData({ token: identity.identityToken })
+          : runner.runWithCall(call => context.syncApi.deleteUserData(call)));
+        await session.updateSettings({ isEnabled: false, lastSyncAtMs: null });
+        await session.discardToken();
+        await context.queue.removeEntries(context.queue.listPending('copy'));
+      });
+    } finally {
+      // After a failure, this restarts the cycle that abortCalls ended.
+      this.scheduler.requestCycle();
+    }
+  }
+
+  async retryRejectedEntries(): Promise<void> {
+    const { queue } = this.context;
+    await queue.addEntries(queue.listRejected());
+    await this.syncNow();
+  }
+
+  /** Gives up on the rejected entries. A record is sent again after its next edit. */
+  dismissRejectedEntries(): Promise<void> {
+    const { queue } = this.context;
+    return queue.clearRejections(queue.listRejected());
+  }
+
+  /** Returns the function that withdraws the request. */
+  requestThumbnail(itemId: string, thumbnailHash: string): () => void {
+    return this.thumbnailDownloader.requestThumbnail(itemId, thumbnailHash);
+  }
+
+  /** Resolves once the copy is queued. Its progress and outcome show in the store. */
+  async queueCopyUpload(itemId: string): Promise<void> {
+    await this.context.queue.addEntries([{ kind: 'copy', id: itemId }]);
+    void this.copyUploader.uploadPendingCopies();
+  }
+
+  /** Returns false when the server has no copy of the item. */
+  downloadCopy(transfer: Omit<MediaTransfer, 'kind'>): Promise<boolean> {
+    return this.runner.runWithCall(call =>
+      this.context.syncApi.getMedia(call, { ...transfer, kind: 'copy' }),
+    );
+  }
+
+  private async runCycle(): Promise<CycleOutcome> {
+    const outcome = await this.runner.runCycle();
+    if (outcome === 'complete' || outcome === 'incomplete') {
+      this.thumbnailDownloader.retryRequests();
+      void this.copyUploader.uploadPendingCopies();
+    }
+    return outcome;
+  }
+
+  private publishQueue(): void {
+    const { queue } = this.context;
+    this.store.setState({
+      pendingCount:
+        queue.countPending('record') +
+        queue.countPending('thumbnail') +
+        queue.countPending('copy'),
+      pendingCopyIds: queue.listPending('copy').map(entry => entry.id),
+      rejectedEntries: queue.listRejected(),
+    });
+    this.runner.publishProgress();
+  }
+}
