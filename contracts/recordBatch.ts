@@ -1,12 +1,14 @@
 import { describeValidationError, type Rejection } from './api';
 import { syncRecordSchema, type SyncRecord } from './records';
 
-export function getAnalysisRevision(record: SyncRecord): number {
-  return record.type === 'item' ? record.analysisRevision : 0;
+type Version = { updatedAt: string; analysisRevision?: number };
+
+export function getAnalysisRevision(record: Version): number {
+  return record.analysisRevision ?? 0;
 }
 
 /** Orders two versions of one record: by updatedAt, then by analysisRevision. */
-export function compareVersions(left: SyncRecord, right: SyncRecord): number {
+export function compareVersions(left: Version, right: Version): number {
   return (
     Date.parse(left.updatedAt) - Date.parse(right.updatedAt) ||
     getAnalysisRevision(left) - getAnalysisRevision(right)

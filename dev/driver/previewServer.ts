@@ -1,4 +1,4 @@
-import { build, preview } from 'vite';
+import { build, preview, type InlineConfig } from 'vite';
 
 const configFile = 'dev/vite.config.mts';
 
@@ -10,9 +10,11 @@ export interface PreviewServer {
 /** Builds the preview and serves it on a free port. Development mode keeps React's warnings. */
 export async function startPreviewServer(
   mode: 'production' | 'development',
+  extraConfig: InlineConfig = {},
 ): Promise<PreviewServer> {
   process.env.NODE_ENV = mode;
   const options = {
+    ...extraConfig,
     configFile,
     mode,
     logLevel: 'error',

@@ -5,6 +5,7 @@ import {
 import { createVirtualFileAccess } from '../standIns/virtualFileAccess';
 import { getBaseName, VirtualFileSystem } from '../standIns/virtualFileSystem';
 import { VirtualPrivateStorage } from '../standIns/virtualPrivateStorage';
+import { createPreviewSyncServices } from '../sync/previewSyncServices';
 import { PersistentDatabase } from './persistentDatabase';
 import { openPersistentMap, waitForPendingWrites } from './persistentMap';
 import { VirtualPicker } from './virtualPicker';
@@ -80,6 +81,7 @@ export async function openPreviewDevice(
             getBaseName(privatePath),
           ),
       },
+      ...createPreviewSyncServices(privateStorage),
       connectivity: { subscribe: subscribeToConnectivity },
       haptics: {
         triggerFeedback: (kind: string) => void feedbackKinds.push(kind),

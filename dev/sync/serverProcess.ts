@@ -18,7 +18,7 @@ export async function spawnServer(
     env: { ...process.env, ...environment, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exitEvent = once(child, 'exit');
+  const exitEvent = once(child, 'close');
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
       onLogLine?.(line);

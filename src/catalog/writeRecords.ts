@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { compareVersions } from '@contracts/recordBatch';
 import {
   itemSchema,
   librarySchema,
@@ -147,15 +148,6 @@ export function saveRestored<Type extends RecordType>(
   records: RecordByType[Type][],
 ): Promise<void> {
   return writeRecords(tx, type, records, 'local', record => record);
-}
-
-type Version = { updatedAt: string; analysisRevision?: number };
-
-function compareVersions(left: Version, right: Version): number {
-  return (
-    Date.parse(left.updatedAt) - Date.parse(right.updatedAt) ||
-    (left.analysisRevision ?? 0) - (right.analysisRevision ?? 0)
-  );
 }
 
 /** Stores each pulled record whose version is at least the stored one. */

@@ -1,0 +1,180 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { PassThrough, Readable } from 'node:stream';
+import { buildItem } from '../fakes/records';
+import {
+  PNG_BYTES,
+  setUpTestServer,
+  startTestServer,
+  waitUntil,
+} from './support/testServer';
+
+const QUOTA_BYTES = 1000;
+
+const server = setUpTestServer({ MEDIA_QUOTA_BYTES: String(QUOTA_BYTES) });
+let client;
+let itemId;
+
+beforeEach(async () => {
+  client = await server.createClient();
+  itemId = randomUUID();
+});
+
+const putThumbnail = (bytes, contentType = 'image/png', query = '') =>
+  client.send('PUT', `/media/${itemId}/thumbnail${query}`, bytes, contentType);
+
+const listItemFiles = async () =>
+  (await server.listMediaPaths()).filter(path => path.includes(itemId));
+
+/** Starts a chunked upload, and resolves once the server writes it to disk. */
+async function startCopyUpload() {
+  const body = new PassThrough();
+  body.write('first half');
+  const response = client.putCopy(itemId, body);
+  await waitUntil(async () => (await server.countIncomingFiles()) > 0);
+  return { body, response };
+}
+
+describe('a thumbnail', () => {
+  it.each([
+    ['image/png', PNG_BYTES],
+    ['image/jpeg', Buffer.from('ffd8ffe000', 'hex')],
+    ['image/webp', Buffer.from('RIFF\0\0\0\0WEBPVP8 ')],
+  ])('is served as %s', async (contentType, bytes) => {
+    await putThumbnail(bytes, contentType);
+    const response = await client.send('GET', `/media/${itemId}/thumbnail`);
+    expect(response.headers.get('Content-Type')).toBe(contentType);
+  });
+
+  it.each(['text/html', 'application/octet-stream'])(
+    'gets 415 as %s',
+    async contentType => {
+      const response = await putThumbnail(PNG_BYTES, contentType);
+      expect(response.status).toBe(415);
+      expect((await response.json()).message).toMatch(/^Content-Type/);
+    },
+  );
+
+  it('gets 400 when its bytes are not an image', async () => {
+    expect((await putThumbnail('<html>')).status).toBe(400);
+  });
+
+  it('gets 400 with a hash that is not a plain word', async () => {
+    const response = await putThumbnail(PNG_BYTES, 'image/png', '?hash=a/b');
+    expect((await response.json()).message).toMatch(/^hash/);
+  });
+
+  it('keeps its three latest versions', async () => {
+    for (const hash of ['a', 'b', 'c', 'd']) {
+      await putThumbnail(PNG_BYTES, 'image/png', `?hash=${hash}`);
+    }
+    const hashes = (await listItemFiles()).map(path => path.at(-1));
+    expect(hashes.sort()).toEqual(['b', 'c', 'd']);
+  });
+});
+
+describe('a copy', () => {
+  it('gets 400 with an itemId that is not a UUID', async () => {
+    const response = await client.putCopy('model.stl', 'content');
+    expect((await response.json()).message).toMatch(/^itemId/);
+  });
+
+  it('gets 413 before its body when it declares over 1 GiB', async () => {
+    const upload = request(`${server.url}/media/${itemId}/copy`, {
+      method: 'PUT',
+      headers: {
+        Authorization: `Bearer ${client.token}`,
+        'Content-Type': 'application/octet-stream',
+        'Content-Length': 2 ** 30 + 1,
+      },
+    });
+    upload.flushHeaders();
+    const [response] = await once(upload, 'response');
+    upload.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
+  it('replaces the previous one only once complete', async () => {
+    await client.putCopy(itemId, 'previous');
+    const { body, response } = await startCopyUpload();
+    expect(await (await client.getCopy(itemId)).text()).toBe('previous');
+    body.end(', second half');
+    await response;
+    expect(await (await client.getCopy(itemId)).text()).toBe(
+      'first half, second half',
+    );
+  });
+
+  it('leaves no file when the client disconnects', async () => {
+    const { body, response } = await startCopyUpload();
+    body.destroy(new Error('disconnected'));
+    await expect(response).rejects.toThrow();
+    await waitUntil(async () => (await server.countIncomingFiles()) === 0);
+    expect(await listItemFiles()).toEqual([]);
+  });
+
+  it('leaves no file when the user is deleted during the upload', async () => {
+    const { body, response } = await startCopyUpload();
+    await client.send('DELETE', '/user-data');
+    body.end();
+    expect((await response).status).toBe(401);
+    expect(await listItemFiles()).toEqual([]);
+  });
+
+  it("is not replaced by another user's copy with the same itemId", async () => {
+    await client.putCopy(itemId, 'mine');
+    await (await server.createClient()).putCopy(itemId, 'theirs');
+    expect(await (await client.getCopy(itemId)).text()).toBe('mine');
+  });
+
+  it.each([
+    [29, 200],
+    [31, 404],
+  ])(
+    'of an item deleted %d days ago gets %d after maintenance',
+    async (dayCount, expectedStatus) => {
+      await client.putCopy(itemId, 'content');
+      await client.push([
+        { type: 'item', ...buildItem({ id: itemId, deleted: true }) },
+      ]);
+      await server.query(
+        'UPDATE records SET change_time_us = change_time_us - $2 WHERE id = $1',
+        [itemId, dayCount * 86_400_000_000],
+      );
+      await (await startTestServer(server.environment)).stop();
+      expect((await client.getCopy(itemId)).status).toBe(expectedStatus);
+    },
+  );
+});
+
+describe('the quota', () => {
+  it('refuses an upload past it, and keeps the previous copy', async () => {
+    await client.putCopy(itemId, 'previous');
+    const body = Readable.from(Buffer.alloc(QUOTA_BYTES + 1));
+    expect((await client.putCopy(itemId, body)).status).toBe(413);
+    expect(await (await client.getCopy(itemId)).text()).toBe('previous');
+  });
+
+  it('does not count a replaced copy', async () => {
+    await client.putCopy(itemId, Buffer.alloc(QUOTA_BYTES));
+    const response = await client.putCopy(itemId, Buffer.alloc(QUOTA_BYTES));
+    expect(response.status).toBe(204);
+  });
+
+  it('holds against concurrent uploads', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 5 }, () =>
+        client.putCopy(randomUUID(), Buffer.alloc(400)),
+      ),
+    );
+    expect(responses.filter(response => response.ok)).toHaveLength(2);
+  });
+});
+
+it("deletes the user's files with the user's data", async () => {
+  await putThumbnail(PNG_BYTES);
+  await client.putCopy(itemId, 'content');
+  await client.send('DELETE', '/user-data');
+  expect(await listItemFiles()).toEqual([]);
+});
