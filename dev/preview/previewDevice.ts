@@ -4,6 +4,7 @@ import {
 } from '../standIns/mapStorage';
 import { createVirtualFileAccess } from '../standIns/virtualFileAccess';
 import { getBaseName, VirtualFileSystem } from '../standIns/virtualFileSystem';
+import { VirtualIncomingRequests } from '../standIns/virtualIncomingRequests';
 import { VirtualPrivateStorage } from '../standIns/virtualPrivateStorage';
 import { createPreviewSyncServices } from '../sync/previewSyncServices';
 import { PersistentDatabase } from './persistentDatabase';
@@ -74,6 +75,8 @@ export async function openPreviewDevice(
       secureStorage: createMapSecureStorage(await openMap('secrets')),
       fileAccess: createVirtualFileAccess(fileSystem, privateStorage),
       documentPicker: new VirtualPicker(fileSystem),
+      incomingRequests: new VirtualIncomingRequests(fileSystem),
+      entityIndex: null,
       shareSheet: {
         shareFile: async (privatePath: string) =>
           downloadBlob(

@@ -1,6 +1,8 @@
 export interface PickedDocument {
   bookmark: string;
   name: string;
+  /** Present when bookmark refers to a directory and the document is one file below it. */
+  relativePath?: string;
 }
 
 export type PickResult<Selection> =

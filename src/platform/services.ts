@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { EntityIndex, IncomingRequests } from './automation';
 import type { DocumentPicker } from './documentPicker';
 import type { EngineConnection } from './engineConnection';
 import type { FileAccess } from './fileAccess';
@@ -40,6 +41,10 @@ export interface Services {
   /** Null in a build that has no server address. */
   syncApi: SyncApi | null;
   identityProvider: IdentityProvider;
+
+  incomingRequests: IncomingRequests;
+  /** Null where the system's assistant needs no index. */
+  entityIndex: EntityIndex | null;
 
   clock: Clock;
   connectivity: Connectivity;
