@@ -83,6 +83,8 @@ export const printSchema = z.object({
 });
 export type PrintRecord = z.infer<typeof printSchema>;
 
+export const MAX_PLATE_COUNT = 100;
+
 const plateSchema = z.object({
   plateNumber: z.int().positive(),
   name: z.string().max(TEXT_LIMITS.itemName).nullable(),
@@ -96,7 +98,7 @@ export type Plate = z.infer<typeof plateSchema>;
 export const modelMetadataSchema = z.object({
   designer: z.string().max(TEXT_LIMITS.itemName).nullable(),
   license: z.string().max(TEXT_LIMITS.itemName).nullable(),
-  plates: z.array(plateSchema).max(100),
+  plates: z.array(plateSchema).max(MAX_PLATE_COUNT),
 });
 export type ModelMetadata = z.infer<typeof modelMetadataSchema>;
 

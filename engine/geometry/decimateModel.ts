@@ -9,45 +9,26 @@ import {
   type Mesh,
   type Model,
 } from '../model';
+import { gatherValues, reindexVertices } from './reindexVertices';
 
 /** Simplifying below this would erase small parts. */
 const MIN_MESH_TRIANGLE_COUNT = 100;
 const UNLIMITED_ERROR = 1;
 
-/** Returns the values of the vertices that vertexIndices lists, in that order. */
-function gatherVertices<Values extends Float32Array | Uint8Array>(
-  values: Values,
-  vertexIndices: number[],
-  stride: number,
-): Values {
-  const gathered = values.slice(0, vertexIndices.length * stride) as Values;
-  vertexIndices.forEach((vertexIndex, target) => {
-    for (let component = 0; component < stride; component++) {
-      gathered[target * stride + component] =
-        values[vertexIndex * stride + component];
-    }
-  });
-  return gathered;
-}
-
-/** Returns mesh with the given indices, and only the vertices that they use. */
-function compactMesh(mesh: Mesh, indices: Uint32Array): Mesh {
-  const newIndexByOld = new Int32Array(mesh.positions.length / 3).fill(-1);
-  const usedVertices: number[] = [];
-  const compactIndices = indices.map(oldIndex => {
-    if (newIndexByOld[oldIndex] < 0)
-      newIndexByOld[oldIndex] = usedVertices.push(oldIndex) - 1;
-    return newIndexByOld[oldIndex];
-  });
+function compactMesh(mesh: Mesh, keptIndices: Uint32Array): Mesh {
   const { positions, vertexColors, texture } = mesh;
+  const { indices, sourceVertices } = reindexVertices(
+    keptIndices,
+    positions.length / 3,
+  );
   return {
     ...mesh,
-    indices: compactIndices,
-    positions: gatherVertices(positions, usedVertices, 3),
-    vertexColors: vertexColors && gatherVertices(vertexColors, usedVertices, 3),
+    indices,
+    positions: gatherValues(positions, sourceVertices, 3),
+    vertexColors: vertexColors && gatherValues(vertexColors, sourceVertices, 3),
     texture: texture && {
       ...texture,
-      uvs: gatherVertices(texture.uvs, usedVertices, 2),
+      uvs: gatherValues(texture.uvs, sourceVertices, 2),
     },
   };
 }

@@ -10,6 +10,7 @@ const SPACE = 0x20;
 // A keyword is recognized by its first four letters, in either case.
 const LOWERCASE_BITS = 0x20202020;
 const OUTER = packAscii('oute');
+const LOOP = packAscii('loop');
 const VERTEX = packAscii('vert');
 const END_LOOP = packAscii('endl');
 const END_FACET = packAscii('endf');
@@ -21,6 +22,7 @@ class AsciiStlParser {
   isSolidEnded = false;
   /** The vertices read in the open loop, or -1 outside a loop. */
   private loopVertexCount = -1;
+  private previousKeyword = 0;
   private batchLength = 0;
 
   constructor(
@@ -50,7 +52,7 @@ class AsciiStlParser {
           return;
         }
         offset = scanner.offset;
-      } else if (keyword === OUTER) {
+      } else if (keyword === LOOP && this.previousKeyword === OUTER) {
         this.closeLoop();
         this.loopVertexCount = 0;
       } else if (
@@ -61,6 +63,7 @@ class AsciiStlParser {
         this.closeLoop();
         if (keyword === END_SOLID) this.isSolidEnded = true;
       }
+      this.previousKeyword = keyword;
     }
     scanner.offset = end;
   }

@@ -45,7 +45,7 @@ export const readStl: ModelReader = async (source, { isFullDetail }) => {
   }
   // The high byte of a binary file's triangle count is 0 or 1.
   const isText = head.every(byte => byte >= TAB);
-  const hasFacet = /\bouter\s*loop\s+vertex\s/i.test(text);
+  const hasFacet = /\bouter\s+loop\s+vertex\s/i.test(text);
   if (hasFacet || (isText && /^\W*solid/i.test(text)))
     return readAsciiStl(source, maxKeptCount);
   if (isText) {
