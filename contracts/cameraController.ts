@@ -37,6 +37,10 @@ export class CameraController {
     this.pose = options.initialPose;
   }
 
+  getPose(): CameraPose {
+    return this.pose;
+  }
+
   rotateBy(drag: ScreenVector): void {
     this.setPose(rotatePose(this.pose, drag));
   }

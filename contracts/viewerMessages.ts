@@ -24,11 +24,11 @@ export interface ViewerScene {
 }
 
 /**
- * Draws a loaded model as its thumbnail shows it, and keeps a copy that outlives releaseModel.
- * Returns null for a model without geometry.
+ * Draws a loaded model as its thumbnail shows it, unless plateNumber names another plate. Returns
+ * null for a model without geometry. A page shows one model, and frees it by being unloaded.
  */
 export const OPEN_VIEWER = defineMethod<
-  { modelId: string; style: ViewerStyle },
+  { modelId: string; style: ViewerStyle; plateNumber?: number },
   ViewerScene | null
 >('openViewer');
 
@@ -46,9 +46,6 @@ export const SET_VIEWER_STYLE = defineMethod<ViewerStyle, void>(
 
 /** Returns the centered square of the current view, shaded and without the grid. */
 export const CAPTURE_VIEW = defineMethod<null, Thumbnail>('captureView');
-
-/** Frees the viewer's GPU memory. */
-export const CLOSE_VIEWER = defineMethod<null, void>('closeViewer');
 
 /** The engine calls this on the app when the system takes the WebGL context away. */
 export const REPORT_CONTEXT_LOSS = defineMethod<null, void>(

@@ -8,6 +8,11 @@ const OUTPUT_PATH = resolve(
   'src/engineClient/generated/enginePage.json',
 );
 
+const QUICK_LOOK_OUTPUT_PATH = resolve(
+  PROJECT_DIRECTORY,
+  'engine/generated/quickLook.html',
+);
+
 const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   "script-src 'unsafe-inline' 'wasm-unsafe-eval'",
@@ -60,11 +65,16 @@ export async function buildPageHtml(
 </html>`;
 }
 
-/** Writes the engine page where the app imports it. */
+/** Writes the engine page where the app imports it, and the Quick Look page where Xcode copies it from. */
 export async function buildEngine(): Promise<void> {
   const html = await buildPageHtml();
   await mkdir(dirname(OUTPUT_PATH), { recursive: true });
   await writeFile(OUTPUT_PATH, JSON.stringify({ html }));
+  await mkdir(dirname(QUICK_LOOK_OUTPUT_PATH), { recursive: true });
+  await writeFile(
+    QUICK_LOOK_OUTPUT_PATH,
+    await buildPageHtml('engine/quickLook/page.ts'),
+  );
 }
 
 if (require.main === module) buildEngine();

@@ -47,10 +47,19 @@ export function listPlateNumbers(model: Model): number[] {
   return [...new Set(plateNumbers)].sort((first, second) => first - second);
 }
 
-/** A project with several plates opens on its first, since all together would be too small to read. */
-export function getDefaultPlateNumber(model: Model): number | null {
+/**
+ * Returns the plate to show first, or null for the whole model. A project with several plates
+ * defaults to its first, since all of them together would be too small to read.
+ */
+export function choosePlateNumber(
+  model: Model,
+  requestedNumber?: number,
+): number | null {
   const plateNumbers = listPlateNumbers(model);
-  return plateNumbers.length > 1 ? plateNumbers[0] : null;
+  if (plateNumbers.length < 2) return null;
+  return (
+    plateNumbers.find(number => number === requestedNumber) ?? plateNumbers[0]
+  );
 }
 
 function groupByMesh(meshes: Mesh[], instances: MeshInstance[]): MeshCopies[] {

@@ -26,10 +26,9 @@ interface LiveViewerOptions {
 /** Shows one model in a canvas that fills container, and draws only after a change. */
 export class LiveViewer {
   private readonly renderer = new SceneRenderer();
-  private readonly resizeObserver = new ResizeObserver(() => this.drawView());
   private view: { scene: ModelScene; pose: CameraPose } | null = null;
   private style: ViewerStyle;
-  private frameRequestId: number | null = null;
+  private isDrawRequested = false;
 
   constructor(private readonly options: LiveViewerOptions) {
     const { canvas } = this.renderer;
@@ -38,7 +37,7 @@ export class LiveViewer {
       'position: absolute; inset: 0; width: 100%; height: 100%';
     canvas.addEventListener('webglcontextlost', options.onContextLost);
     options.container.append(canvas);
-    this.resizeObserver.observe(canvas);
+    new ResizeObserver(() => this.drawView()).observe(canvas);
   }
 
   /** Draws a plate, or all when plateNumber is null, from its home view. Returns null without geometry. */
@@ -49,7 +48,7 @@ export class LiveViewer {
 
     const views = fitNamedViews(layout);
     const scene = await createModelScene(layout);
-    this.clearView();
+    if (this.view) disposeModelScene(this.view.scene);
     this.view = { scene, pose: views.home };
     this.drawView();
     return {
@@ -89,23 +88,11 @@ export class LiveViewer {
     return thumbnail;
   }
 
-  dispose(): void {
-    const { canvas } = this.renderer;
-    this.resizeObserver.disconnect();
-    canvas.removeEventListener('webglcontextlost', this.options.onContextLost);
-    canvas.remove();
-    this.clearView();
-    this.renderer.dispose();
-  }
-
-  private clearView(): void {
-    if (this.view) disposeModelScene(this.view.scene);
-    this.view = null;
-  }
-
   private requestDraw(): void {
-    this.frameRequestId ??= requestAnimationFrame(() => {
-      this.frameRequestId = null;
+    if (this.isDrawRequested) return;
+    this.isDrawRequested = true;
+    requestAnimationFrame(() => {
+      this.isDrawRequested = false;
       this.drawView();
     });
   }

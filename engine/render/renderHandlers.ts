@@ -2,7 +2,6 @@ import { RENDER_THUMBNAIL } from '../../contracts/engineMessages';
 import type { RpcEndpoint } from '../../contracts/rpc';
 import {
   CAPTURE_VIEW,
-  CLOSE_VIEWER,
   OPEN_VIEWER,
   REPORT_CONTEXT_LOSS,
   SET_CAMERA_POSE,
@@ -10,7 +9,8 @@ import {
   SHOW_PLATE,
 } from '../../contracts/viewerMessages';
 import { GET_PREVIEW_MODEL } from '../internalMessages';
-import { getDefaultPlateNumber } from './layout';
+import { DECIMATED_TRIANGLE_COUNT } from '../limits';
+import { choosePlateNumber } from './layout';
 import { LiveViewer } from './liveViewer';
 import { renderThumbnail } from './thumbnail';
 
@@ -26,26 +26,32 @@ export function registerRenderHandlers(
     return viewer;
   }
 
-  function closeViewer(): void {
-    viewer?.dispose();
-    viewer = null;
-  }
-
   app.handle(RENDER_THUMBNAIL, async ({ modelId }) =>
-    renderThumbnail(await worker.call(GET_PREVIEW_MODEL, { modelId })),
+    renderThumbnail(
+      await worker.call(GET_PREVIEW_MODEL, {
+        modelId,
+        maxTriangleCount: DECIMATED_TRIANGLE_COUNT,
+      }),
+    ),
   );
 
-  app.handle(OPEN_VIEWER, async ({ modelId, style }, { signal }) => {
-    const model = await worker.call(GET_PREVIEW_MODEL, { modelId }, { signal });
-    closeViewer();
-    viewer = new LiveViewer({
-      container: document.body,
-      model,
-      style,
-      onContextLost: () => app.notify(REPORT_CONTEXT_LOSS, null),
-    });
-    return viewer.showPlate(getDefaultPlateNumber(model));
-  });
+  app.handle(
+    OPEN_VIEWER,
+    async ({ modelId, style, plateNumber }, { signal }) => {
+      const model = await worker.call(
+        GET_PREVIEW_MODEL,
+        { modelId },
+        { signal },
+      );
+      viewer = new LiveViewer({
+        container: document.body,
+        model,
+        style,
+        onContextLost: () => app.notify(REPORT_CONTEXT_LOSS, null),
+      });
+      return viewer.showPlate(choosePlateNumber(model, plateNumber));
+    },
+  );
 
   app.handle(SHOW_PLATE, ({ plateNumber }) =>
     getViewer().showPlate(plateNumber),
@@ -53,5 +59,4 @@ export function registerRenderHandlers(
   app.handle(SET_CAMERA_POSE, pose => viewer?.setPose(pose));
   app.handle(SET_VIEWER_STYLE, style => viewer?.setStyle(style));
   app.handle(CAPTURE_VIEW, () => getViewer().captureView());
-  app.handle(CLOSE_VIEWER, closeViewer);
 }

@@ -124,12 +124,6 @@ export class SceneRenderer {
     return this.renderer.getContext().isContextLost();
   }
 
-  /** Releases the WebGL context, and with it all GPU memory, without waiting for garbage collection. */
-  dispose(): void {
-    this.renderer.dispose();
-    if (!this.isContextLost()) this.renderer.forceContextLoss();
-  }
-
   drawFrame(scene: ModelScene, frame: Frame): void {
     if (
       this.canvas.width !== frame.width ||

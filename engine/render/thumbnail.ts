@@ -5,7 +5,7 @@ import { decodeBase64 } from '../io/base64';
 import type { Model } from '../model';
 import { decodeImage } from './decodeImage';
 import { fitHomeView } from './framing';
-import { createLayout, getDefaultPlateNumber } from './layout';
+import { createLayout, choosePlateNumber } from './layout';
 import {
   createModelScene,
   disposeModelScene,
@@ -78,7 +78,7 @@ async function resizeEmbeddedImage(
 
 /** Returns null for a model that has neither geometry nor a readable embedded image. */
 export async function renderThumbnail(model: Model): Promise<Thumbnail | null> {
-  const layout = createLayout(model, getDefaultPlateNumber(model));
+  const layout = createLayout(model, choosePlateNumber(model));
   if (!layout) {
     return model.embeddedImage && resizeEmbeddedImage(model.embeddedImage);
   }

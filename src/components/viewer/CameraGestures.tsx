@@ -1,0 +1,87 @@
+import type { CameraController } from '@contracts/cameraController';
+import type { Viewport } from '@contracts/cameraMotion';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+interface CameraGesturesProps {
+  camera: CameraController;
+  viewport: Viewport;
+  hasInertia: boolean;
+  /** Must be stable, since a change replaces the gestures. */
+  onReset(): void;
+}
+
+const MINIMUM_DRAG_POINTS = 2;
+const MAXIMUM_TAP_TRAVEL_POINTS = 16;
+
+function createGesture({
+  camera,
+  viewport,
+  hasInertia,
+  onReset,
+}: CameraGesturesProps) {
+  // Fingers never lift together, so the last one of a pinch must not rotate the model.
+  let hadSecondFinger = false;
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(MINIMUM_DRAG_POINTS)
+    .averageTouches(true)
+    .onBegin(() => {
+      hadSecondFinger = false;
+      camera.stopAnimation();
+    })
+    .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
+      hadSecondFinger ||= numberOfPointers > 1;
+      if (numberOfPointers > 1) {
+        camera.panBy({ x, y }, viewport);
+      } else if (!hadSecondFinger) {
+        camera.rotateBy({ x, y });
+      }
+    })
+    .onEnd(({ velocityX: x, velocityY: y }, isCompleted) => {
+      if (isCompleted && hasInertia && !hadSecondFinger)
+        camera.startInertia({ x, y });
+    });
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX: x, focalY: y }) => {
+      hadSecondFinger = true;
+      camera.zoomBy(scaleChange, { x, y }, viewport);
+    });
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(MAXIMUM_TAP_TRAVEL_POINTS)
+    .onStart(onReset);
+
+  return Gesture.Simultaneous(drag, pinch, doubleTap);
+}
+
+/** Covers the stage: one finger rotates, two pan and zoom, and a double tap resets. */
+export function CameraGestures({
+  camera,
+  viewport,
+  hasInertia,
+  onReset,
+}: CameraGesturesProps) {
+  const gesture = useMemo(
+    () => createGesture({ camera, viewport, hasInertia, onReset }),
+    [camera, viewport, hasInertia, onReset],
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="img"
+        aria-label="3D model"
+        accessibilityHint="Drag to rotate, pinch to zoom, and drag with two fingers to move."
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </GestureDetector>
+  );
+}

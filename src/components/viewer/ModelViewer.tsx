@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { LiveModel, type LiveModelProps } from './LiveModel';
+import { Stage } from './Stage';
+
+/** The interactive view of a model file, with its controls and states. It fills its parent. */
+export function ModelViewer(props: Omit<LiveModelProps, 'onRetry'>) {
+  const [retryCount, setRetryCount] = useState(0);
+  const { reference, fileSize } = props.source;
+
+  return (
+    <Stage>
+      <LiveModel
+        {...props}
+        key={[
+          retryCount,
+          reference.bookmark,
+          reference.relativePath,
+          fileSize,
+        ].join()}
+        onRetry={() => setRetryCount(retryCount + 1)}
+      />
+    </Stage>
+  );
+}

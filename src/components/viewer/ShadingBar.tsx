@@ -1,0 +1,44 @@
+import Box from 'lucide-react-native/icons/box';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '@/theme';
+import { BarButton } from './BarButton';
+import { FloatingBar } from './FloatingBar';
+
+interface ShadingBarProps {
+  isWireframe: boolean;
+  onWireframeChange(isWireframe: boolean): void;
+  onReset(): void;
+}
+
+export function ShadingBar({
+  isWireframe,
+  onWireframeChange,
+  onReset,
+}: ShadingBarProps) {
+  return (
+    <FloatingBar style={styles.bar}>
+      <BarButton
+        label="Solid"
+        icon={Box}
+        isSelected={!isWireframe}
+        onPress={() => onWireframeChange(false)}
+      />
+      <BarButton
+        label="Wireframe"
+        icon={Grid3x3}
+        isSelected={isWireframe}
+        onPress={() => onWireframeChange(!isWireframe)}
+      />
+      <BarButton
+        label="Reset"
+        accessibilityLabel="Reset view"
+        icon={RotateCcw}
+        onPress={onReset}
+      />
+    </FloatingBar>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { padding: SPACE.xs } });

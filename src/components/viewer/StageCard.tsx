@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { AppText } from '@/components/common';
+import { createThemedStyles, RADIUS, SPACE } from '@/theme';
+import { StageOverlay } from './StageOverlay';
+
+interface StageCardProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+}
+
+/** Explains, below the thumbnail, why there is no live model. Children are its actions. */
+export function StageCard({ title, message, children }: StageCardProps) {
+  const styles = useStyles();
+  return (
+    <StageOverlay>
+      <View aria-live="polite" style={styles.card}>
+        <View style={styles.texts}>
+          <AppText role="heading" variant="bodyStrong" isCentered>
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color="secondaryText" isCentered>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </View>
+    </StageOverlay>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  card: {
+    width: '100%',
+    maxWidth: 400,
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.lg,
+    backgroundColor: palette.floatingControl,
+  },
+  texts: { gap: SPACE.xs },
+}));
