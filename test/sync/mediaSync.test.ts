@@ -1,0 +1,200 @@
+import { FILE_MISSING_MESSAGE } from '@/sync/syncMessages';
+import { SyncApiError } from '@/platform/syncApi';
+import { buildItem } from '../fakes/records';
+import { waitUntil } from '../server/support/testServer';
+import { openDevicePair, syncInOrder, TestDevice } from './support/testDevice';
+
+let server;
+let phone: TestDevice;
+let tablet: TestDevice;
+
+beforeEach(async () => {
+  ({ server, phone, tablet } = await openDevicePair());
+});
+
+async function addAnalyzedItem(thumbnailHash = 'first') {
+  const { id } = await phone.saveRecord('item', buildItem());
+  await phone.analyzeItem(id, thumbnailHash);
+  return id;
+}
+
+async function readThumbnail(device: TestDevice, itemId, thumbnailHash) {
+  await waitUntil(
+    async () => (await device.getFile(itemId)).thumbnailHash === thumbnailHash,
+  );
+  const { thumbnailPath } = await device.getFile(itemId);
+  return device.privateStorage.readFile(thumbnailPath, 'utf8');
+}
+
+function fetchThumbnail(device: TestDevice, itemId, thumbnailHash) {
+  device.client.requestThumbnail(itemId, thumbnailHash);
+  return readThumbnail(device, itemId, thumbnailHash);
+}
+
+describe('an item from another device', () => {
+  it('has its measurements and is missing', async () => {
+    const { id } = await phone.addLinkedItem('/a.stl', 'a', { volume: 8 });
+    await syncInOrder(phone, tablet);
+    expect((await tablet.getRecord('item', id)).volume).toBe(8);
+    expect((await tablet.getFile(id)).isMissing).toBe(true);
+  });
+
+  it('is located without a change on the first device', async () => {
+    const { id } = await phone.addLinkedItem('/a.stl', 'a');
+    await syncInOrder(phone, tablet);
+    const before = [await phone.getRecord('item', id), await phone.getFile(id)];
+    await tablet.linkFile(id, '/elsewhere/a.stl', 'a');
+    await syncInOrder(tablet, phone);
+    expect([
+      await phone.getRecord('item', id),
+      await phone.getFile(id),
+    ]).toEqual(before);
+  });
+});
+
+describe('a thumbnail', () => {
+  it('is fetched only when a card requests it', async () => {
+    const getMedia = jest.spyOn(tablet.api, 'getMedia');
+    const itemId = await addAnalyzedItem();
+    await syncInOrder(phone, tablet);
+    expect(getMedia).not.toHaveBeenCalled();
+    expect(await fetchThumbnail(tablet, itemId, 'first')).toBe('first');
+  });
+
+  it('is fetched again when its hash changes', async () => {
+    const itemId = await addAnalyzedItem();
+    await syncInOrder(phone, tablet);
+    await fetchThumbnail(tablet, itemId, 'first');
+    await phone.analyzeItem(itemId, 'second');
+    await syncInOrder(phone, tablet);
+    expect(await fetchThumbnail(tablet, itemId, 'second')).toBe('second');
+  });
+
+  it('arrives after a later cycle when it was not uploaded yet', async () => {
+    const itemId = await addAnalyzedItem();
+    jest
+      .spyOn(phone.api, 'putMedia')
+      .mockRejectedValueOnce(new SyncApiError('unavailable', 'timeout'));
+    await syncInOrder(phone, tablet);
+    tablet.client.requestThumbnail(itemId, 'first');
+    await phone.restart();
+    await syncInOrder(phone, tablet);
+    expect(await readThumbnail(tablet, itemId, 'first')).toBe('first');
+  });
+
+  it('is not fetched for a card that left the screen while it waited', async () => {
+    const itemIds = [];
+    while (itemIds.length < 6) {
+      itemIds.push(await addAnalyzedItem());
+    }
+    await syncInOrder(phone, tablet);
+    const getMedia = jest.spyOn(tablet.api, 'getMedia');
+    const withdrawals = itemIds.map(id =>
+      tablet.client.requestThumbnail(id, 'first'),
+    );
+    withdrawals[4]();
+    await readThumbnail(tablet, itemIds[5], 'first');
+    expect(getMedia.mock.calls.map(([, { itemId }]) => itemId)).not.toContain(
+      itemIds[4],
+    );
+  });
+
+  it('is not uploaded again after an edit on either device', async () => {
+    const itemId = await addAnalyzedItem();
+    await syncInOrder(phone, tablet);
+    await fetchThumbnail(tablet, itemId, 'first');
+    const putMedia = jest.spyOn(server, 'putMedia');
+    for (const device of [phone, tablet]) {
+      await device.editRecord('item', itemId, { rating: 5 });
+      await device.sync();
+    }
+    expect(putMedia).not.toHaveBeenCalled();
+  });
+
+  it('is uploaded again to a wiped server', async () => {
+    const itemId = await addAnalyzedItem();
+    await phone.sync();
+    server.wipeDatasets();
+    await syncInOrder(phone, tablet);
+    expect(await fetchThumbnail(tablet, itemId, 'first')).toBe('first');
+  });
+
+  it('is reported when the quota refuses it, and blocks nothing', async () => {
+    await addAnalyzedItem();
+    await addAnalyzedItem();
+    jest
+      .spyOn(phone.api, 'putMedia')
+      .mockRejectedValueOnce(new SyncApiError('tooLarge', 'quota'));
+    await phone.sync();
+    expect(phone.state).toMatchObject({
+      status: 'upToDate',
+      rejectedEntries: [{ kind: 'thumbnail' }],
+    });
+  });
+});
+
+describe('a file copy', () => {
+  let itemId;
+
+  beforeEach(async () => {
+    itemId = (await phone.addLinkedItem('/cube.stl', 'solid cube')).id;
+    await syncInOrder(phone, tablet);
+  });
+
+  const waitForUploads = () =>
+    phone.waitForState(state => state.pendingCopyIds.length === 0);
+  const downloadCopy = () =>
+    tablet.client.downloadCopy({ itemId, privatePath: 'cache/copy' });
+
+  it('is not uploaded unless the user asks', async () => {
+    expect(await downloadCopy()).toBe(false);
+  });
+
+  it('can be downloaded on another device', async () => {
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    await syncInOrder(phone, tablet);
+    await downloadCopy();
+    expect(await tablet.getRecord('item', itemId)).toMatchObject({
+      uploadedCopyHash: 'content',
+    });
+    expect(await tablet.privateStorage.readFile('cache/copy', 'utf8')).toBe(
+      'solid cube',
+    );
+  });
+
+  it('leaves no cache file after the upload', async () => {
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    expect([...phone.privateStorage.blobs.keys()]).toEqual([]);
+  });
+
+  it('stays queued across a failure and a restart', async () => {
+    phone.api.fault = 'unavailable';
+    await phone.client.queueCopyUpload(itemId);
+    await phone.waitForState(state => state.status === 'failed');
+    phone.api.fault = null;
+    await phone.restart();
+    await phone.sync();
+    await waitForUploads();
+    expect(await downloadCopy()).toBe(true);
+  });
+
+  it('is reported when the file is gone', async () => {
+    phone.fileSystem.deletePath('/cube.stl');
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    expect(phone.state.rejectedEntries).toEqual([
+      { kind: 'copy', id: itemId, message: FILE_MISSING_MESSAGE },
+    ]);
+  });
+
+  it('is refused without a transfer when it exceeds 1 GiB', async () => {
+    const putMedia = jest.spyOn(phone.api, 'putMedia');
+    await phone.editRecord('item', itemId, { fileSize: 2 ** 30 + 1 });
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    expect(phone.state.rejectedEntries).toHaveLength(1);
+    expect(putMedia).not.toHaveBeenCalled();
+  });
+});
