@@ -3,7 +3,6 @@ export type CatalogErrorCode =
   | 'invalidRecord'
   | 'recordNotFound'
   | 'duplicateTagName'
-  | 'fileAlreadyCataloged'
   | 'grantLimit';
 
 export class CatalogError extends Error {

@@ -7,7 +7,7 @@ import {
   splitIntoBatches,
 } from './bulkSql';
 import type { Database, Transaction } from './catalog';
-import { saveGrants } from './grants';
+import { deleteUnusedDirectoryGrants, saveGrants } from './grants';
 import { indexFileState } from './recordIndexes';
 import { grants, itemFiles } from './schema';
 import type { ItemFile } from './types';
@@ -30,12 +30,18 @@ export const itemFileColumn: SQL<ItemFile> = sql`json_object(
   'thumbnailHash', ${itemFiles.thumbnailHash}
 )`.mapWith((json: string): ItemFile => JSON.parse(json));
 
-async function selectFiles(db: Database, condition: SQL): Promise<ItemFile[]> {
+export async function selectFiles(
+  db: Database,
+  condition: SQL | undefined,
+  limit = -1,
+): Promise<ItemFile[]> {
   const rows = await db
     .select({ file: itemFileColumn })
     .from(itemFiles)
     .leftJoin(grants, eq(grants.id, itemFiles.grantId))
-    .where(condition);
+    .where(condition)
+    .orderBy(itemFiles.itemId)
+    .limit(limit);
   return rows.map(row => row.file);
 }
 
@@ -130,6 +136,8 @@ export interface FileLink {
   reference: FileReference;
   /** Null when the file was not found; the item is then missing until a check finds it. */
   info: FileInfo | null;
+  /** True when the file is known to hold the content that was analyzed on this device. */
+  isAnalyzed?: boolean;
 }
 
 /** Points existing items at files, and queues them so that absent results get filled in. */
@@ -137,17 +145,25 @@ export async function linkFiles(
   tx: Transaction,
   links: FileLink[],
 ): Promise<void> {
+  const previousFiles = await getItemFiles(
+    tx.db,
+    links.map(link => link.itemId),
+  );
   const grantIdByBookmark = await saveGrants(
     tx,
     links.map(link => link.reference),
   );
   await updateItemFiles(
     tx,
-    links.map(({ itemId, reference, info }) => ({
+    links.map(({ itemId, reference, info, isAnalyzed }) => ({
       ...(info ? createObservation(itemId, info) : { itemId, isMissing: true }),
+      ...(isAnalyzed ? {} : QUEUED_STATE),
       grantId: grantIdByBookmark.get(reference.bookmark) ?? null,
       relativePath: reference.relativePath,
-      ...QUEUED_STATE,
     })),
+  );
+  await deleteUnusedDirectoryGrants(
+    tx,
+    previousFiles.flatMap(file => file.grantId ?? []),
   );
 }

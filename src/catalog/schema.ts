@@ -112,8 +112,6 @@ export const grants = sqliteTable(
     id: integer().primaryKey({ autoIncrement: true }),
     bookmark: text().notNull(),
     isDirectory: booleanColumn(),
-    /** The picked directory's name; null for a file and for a restored bookmark. */
-    name: text(),
     /** The destination of the files that a rescan finds. */
     libraryId: text(),
   },

@@ -13,7 +13,7 @@ import { insertRows, splitIntoBatches } from './bulkSql';
 import type { Transaction } from './catalog';
 import { CatalogError } from './errors';
 import { adoptMergedFiles } from './mergedFiles';
-import { requeueUnanalyzedItems } from './analysisState';
+import { requeueUnanalyzedItems } from './unanalyzedItems';
 import { indexItems, indexPrints, type Revision } from './recordIndexes';
 import { getRecords, indexById, RECORD_TABLES } from './records';
 import { localChanges } from './schema';

@@ -2,7 +2,6 @@ CREATE TABLE `grants` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`bookmark` text NOT NULL,
 	`isDirectory` integer NOT NULL,
-	`name` text,
 	`libraryId` text
 );
 --> statement-breakpoint

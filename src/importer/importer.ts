@@ -1,0 +1,177 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { splitIntoBatches } from '@/catalog/bulkSql';
+import { addItems, type NewFile } from './addItems';
+import type { AnalysisQueue } from './analysisQueue';
+import type { ImporterContext } from './context';
+import { describeError } from './errorMessages';
+import { releaseUnusedGrants } from './fileGrants';
+import { IDLE_IMPORT_STATE, type ImportState } from './importState';
+import {
+  planImport,
+  type ImportRequest,
+  type ImportSource,
+} from './planImport';
+import { trackAnalysis } from './trackAnalysis';
+
+export const MAXIMUM_RUN_SIZE = 5000;
+
+export interface Importer {
+  state: StoreApi<ImportState>;
+  /** Resolves when the items are added; analysis continues. A failure is reported in state. */
+  startImport(request: ImportRequest): Promise<void>;
+  /** Adds the files that the run size limit or a stop left out. */
+  importRest(): Promise<void>;
+  /** Keeps the items added so far. They are analyzed when shown, or after the next launch. */
+  stopImport(): void;
+  /** Returns to `idle`; has no effect while files are being listed or added. */
+  resetImport(): void;
+}
+
+function getSourceName(source: ImportSource): string | null {
+  if (source.kind === 'directory') {
+    return source.document.name;
+  }
+  return source.kind === 'files' && source.documents.length === 1
+    ? source.documents[0].name
+    : null;
+}
+
+export function createImporter(
+  context: ImporterContext,
+  analysisQueue: AnalysisQueue,
+): Importer {
+  const { catalog } = context;
+  const state = createStore<ImportState>(() => IDLE_IMPORT_STATE);
+  let tracker = trackAnalysis(catalog, state, reportFailure);
+  let abortController = new AbortController();
+  let remainder: { request: ImportRequest; sourceName: string | null } | null =
+    null;
+  let lastRun: Promise<void> = Promise.resolve();
+
+  function reportFailure(error: unknown): void {
+    state.setState({ phase: 'failed', errorMessage: describeError(error) });
+  }
+
+  function resetState(fields: Partial<ImportState>): void {
+    tracker.stopTracking();
+    tracker = trackAnalysis(catalog, state, reportFailure);
+    state.setState({ ...IDLE_IMPORT_STATE, ...fields });
+  }
+
+  async function addFiles(
+    files: NewFile[],
+    request: ImportRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { densityGcm3 } = request;
+    const createdAt = new Date(catalog.clock.getNowMs()).toISOString();
+    const runFiles = files.slice(0, MAXIMUM_RUN_SIZE);
+    let remainingCount = files.length;
+    state.setState({ phase: 'adding', totalCount: runFiles.length });
+    analysisQueue.resume();
+    try {
+      for (const batch of splitIntoBatches(runFiles)) {
+        if (signal.aborted) {
+          return;
+        }
+        const itemIds = await catalog.write(tx =>
+          addItems(tx, batch, { createdAt, densityGcm3 }),
+        );
+        tracker.trackItems(itemIds);
+        remainingCount -= batch.length;
+        state.setState(({ addedCount }) => ({
+          addedCount: addedCount + itemIds.length,
+        }));
+      }
+    } finally {
+      const { addedCount, sourceName } = state.getState();
+      const newFiles = files.slice(files.length - remainingCount);
+      const source: ImportSource = { kind: 'rescan', newFiles };
+      remainder = { request: { ...request, source }, sourceName };
+      state.setState({ remainingCount, totalCount: addedCount });
+    }
+  }
+
+  async function importSource(
+    request: ImportRequest,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { source } = request;
+    try {
+      const { newFiles, ...fileLists } = await planImport(context, request, {
+        signal,
+        onProgress: linkProgress => state.setState({ linkProgress }),
+      });
+      const linkedCount = fileLists.linkedFiles.length;
+      state.setState({ ...fileLists, linkedCount, linkProgress: null });
+      if (!signal.aborted) {
+        await addFiles(newFiles, request, signal);
+      }
+    } finally {
+      // The files that importRest would add keep their grants.
+      if (state.getState().remainingCount === 0) {
+        const documents = source.kind === 'files' ? source.documents : [];
+        await releaseUnusedGrants(context, documents);
+      }
+    }
+  }
+
+  async function runImport(
+    request: ImportRequest,
+    sourceName: string | null,
+  ): Promise<void> {
+    remainder = null;
+    abortController = new AbortController();
+    const { signal } = abortController;
+    resetState({
+      phase: 'listing',
+      sourceName,
+      libraryId: request.libraryId,
+    });
+    try {
+      await importSource(request, signal);
+      const { addedCount, analyzedCount } = state.getState();
+      const phase = analyzedCount < addedCount ? 'analyzing' : 'done';
+      state.setState({ phase: signal.aborted ? 'stopped' : phase });
+    } catch (error) {
+      reportFailure(error);
+    }
+  }
+
+  function enqueueImport(
+    request: ImportRequest,
+    sourceName: string | null,
+  ): Promise<void> {
+    lastRun = lastRun.then(() => runImport(request, sourceName));
+    return lastRun;
+  }
+
+  return {
+    state,
+    startImport: request =>
+      enqueueImport(request, getSourceName(request.source)),
+    async importRest() {
+      if (remainder) {
+        const { request, sourceName } = remainder;
+        remainder = null;
+        await enqueueImport(request, sourceName);
+      }
+    },
+    stopImport() {
+      const { phase } = state.getState();
+      abortController.abort();
+      if (phase === 'adding' || phase === 'analyzing') {
+        analysisQueue.pause();
+      }
+      if (phase === 'analyzing') {
+        state.setState({ phase: 'stopped' });
+      }
+    },
+    resetImport() {
+      const { phase } = state.getState();
+      if (phase !== 'listing' && phase !== 'adding') {
+        resetState({});
+      }
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { saveImportedDirectory } from '@/catalog/grants';
+import type { PickedDocument } from '@/platform/documentPicker';
+import type { NewFile } from './addItems';
+import type { ImporterContext, RunOptions } from './context';
+import { ensureGrantCapacity } from './fileGrants';
+import {
+  getListedPath,
+  listDirectory,
+  listDocuments,
+  type SkippedFile,
+} from './foundFiles';
+import { reconcileFiles, type ItemAndFile } from './reconcileFiles';
+
+export type ImportSource =
+  | { kind: 'files'; documents: PickedDocument[] }
+  | { kind: 'directory'; document: PickedDocument }
+  | { kind: 'rescan'; newFiles: NewFile[] };
+
+export interface ImportRequest {
+  source: ImportSource;
+  /** Ignored for a rescan, whose files go to the library of their directory. */
+  libraryId: string | null;
+  densityGcm3: number;
+}
+
+export interface ItemPath {
+  itemId: string;
+  path: string;
+}
+
+export interface ImportPlan {
+  newFiles: NewFile[];
+  skippedFiles: SkippedFile[];
+  duplicateFiles: ItemPath[];
+  linkedFiles: ItemPath[];
+}
+
+function toItemPath({ itemId, file }: ItemAndFile<NewFile>): ItemPath {
+  return { itemId, path: getListedPath(file) };
+}
+
+async function listSource(
+  context: ImporterContext,
+  { source, libraryId }: ImportRequest,
+): Promise<{ files: NewFile[]; skippedFiles: SkippedFile[] }> {
+  if (source.kind === 'rescan') {
+    return { files: source.newFiles, skippedFiles: [] };
+  }
+  if (source.kind === 'files') {
+    await ensureGrantCapacity(context, source.documents);
+  }
+  const { files, skippedFiles } = await (source.kind === 'files'
+    ? listDocuments(context.fileAccess, source.documents)
+    : listDirectory(context.fileAccess, source.document.bookmark));
+  return { files: files.map(file => ({ ...file, libraryId })), skippedFiles };
+}
+
+/** Lists the source, links the missing items found in it, and returns the files to add. */
+export async function planImport(
+  context: ImporterContext,
+  request: ImportRequest,
+  options: RunOptions,
+): Promise<ImportPlan> {
+  const { source, libraryId } = request;
+  const { files, skippedFiles } = await listSource(context, request);
+  const result = await reconcileFiles(context, files, options);
+  if (source.kind === 'directory' && !options.signal?.aborted) {
+    await context.catalog.write(tx =>
+      saveImportedDirectory(tx, source.document.bookmark, libraryId),
+    );
+  }
+
+  const revivedFiles = result.deletedFiles.map(({ itemId, file }) => ({
+    ...file,
+    deletedItemId: itemId,
+  }));
+  // Linking a synced or moved directory must not undo the deletions made in it. Any other import
+  // of such a file is the user's wish to have it.
+  const movedDeletedFiles = result.movedDeletedFiles.map(({ file }) => file);
+  const isRelinking = result.relinkedFiles.length > 0;
+  const omittedFiles = (isRelinking ? movedDeletedFiles : []).map(
+    (file): SkippedFile => ({
+      path: getListedPath(file),
+      reason: 'deletedFromCatalog',
+    }),
+  );
+  return {
+    newFiles: [
+      ...result.newFiles,
+      ...revivedFiles,
+      ...(isRelinking ? [] : movedDeletedFiles),
+    ],
+    skippedFiles: [...skippedFiles, ...omittedFiles],
+    duplicateFiles: result.catalogedFiles.map(toItemPath),
+    linkedFiles: result.relinkedFiles.map(toItemPath),
+  };
+}
