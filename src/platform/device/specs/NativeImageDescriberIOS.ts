@@ -1,7 +1,7 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 export interface Spec extends TurboModule {
-  /** Returns null when the device has no on-device model that accepts images. */
+  /** Has no result when the device has no on-device model that accepts images. */
   describeImage(pngBase64: string, prompt: string): Promise<string | null>;
 }
 
