@@ -1,4 +1,4 @@
-import type { ByteSource } from '../io/byteSource';
+import { readBytes, type ByteSource } from '../io/byteSource';
 import type { Model } from '../model';
 
 export interface ReadOptions {
@@ -11,3 +11,10 @@ export type ModelReader = (
   source: ByteSource,
   options: ReadOptions,
 ) => Promise<Model>;
+
+/** Adapts a reader that needs the whole file in memory. */
+export function createBufferedReader(
+  readModel: (bytes: Uint8Array) => Model,
+): ModelReader {
+  return async source => readModel(await readBytes(source));
+}

@@ -1,4 +1,4 @@
-type NumericArray = Float32Array | Int32Array | Uint32Array;
+type NumericArray = Float64Array | Float32Array | Int32Array | Uint32Array;
 
 const INITIAL_CAPACITY = 4096;
 

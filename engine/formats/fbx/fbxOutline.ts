@@ -1,0 +1,164 @@
+import { ModelFormatError } from '../../../contracts/analysis';
+import {
+  BinaryCursor,
+  hasSignature,
+  type NumberType,
+} from '../../io/binaryCursor';
+import { END_OF_FILE, isLineBreak, TextCursor } from '../../io/textCursor';
+import {
+  checkInflatedSize,
+  checkNestingDepth,
+  MAX_BUFFERED_FILE_SIZE,
+} from '../../limits';
+
+/** A record of an FBX file, without the content of its arrays. */
+export interface FbxRecord {
+  name: string;
+  nameOffset: number;
+  values: (number | string | Uint8Array)[];
+  /** Where each value's content starts in the file. */
+  valueOffsets: number[];
+  children: FbxRecord[];
+}
+
+const BINARY_SIGNATURE = 'Kaydara FBX Binary';
+const BIG_ENDIAN_FLAG_OFFSET = 22;
+const MIN_VERSION = 7000;
+const WIDE_OFFSET_VERSION = 7500;
+/** FBXLoader keeps every array of the file in memory, at eight bytes per value. */
+const MAX_ARRAY_SIZE = 2 * MAX_BUFFERED_FILE_SIZE;
+const SCALAR_TYPES: Record<string, NumberType | undefined> = {
+  C: 'uint8',
+  Y: 'int16',
+  I: 'int32',
+  F: 'float32',
+  D: 'float64',
+};
+
+function createRecord(name: string, nameOffset: number): FbxRecord {
+  return { name, nameOffset, values: [], valueOffsets: [], children: [] };
+}
+
+function checkVersion(version: number): void {
+  if (version < MIN_VERSION) {
+    throw new ModelFormatError(
+      'unsupportedVariant',
+      `FBX version ${version} is older than ${MIN_VERSION}`,
+    );
+  }
+}
+
+function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
+  const cursor = new BinaryCursor(bytes, BIG_ENDIAN_FLAG_OFFSET);
+  if (cursor.readNumber('uint8') !== 0)
+    throw new ModelFormatError('unsupportedVariant', 'The file is big-endian');
+  const version = cursor.readNumber('uint32');
+  checkVersion(version);
+  const readSize = () =>
+    version < WIDE_OFFSET_VERSION
+      ? cursor.readNumber('uint32')
+      : cursor.readInt64();
+  let arraySize = 0;
+
+  function readValue({ values, valueOffsets }: FbxRecord): void {
+    const code = cursor.readText(1);
+    const length = 'SRbcilfd'.includes(code) ? cursor.readNumber('uint32') : 0;
+    const scalarType = SCALAR_TYPES[code];
+    valueOffsets.push(cursor.offset);
+    if (scalarType) values.push(cursor.readNumber(scalarType));
+    else if (code === 'L') values.push(cursor.readInt64());
+    else if (code === 'S') values.push(cursor.readText(length));
+    else if (code === 'R') values.push(cursor.readBytes(length));
+    else if ('bcilfd'.includes(code)) {
+      checkInflatedSize(
+        (arraySize += length * Float64Array.BYTES_PER_ELEMENT),
+        MAX_ARRAY_SIZE,
+      );
+      cursor.readNumber('uint32');
+      cursor.skipBytes(cursor.readNumber('uint32'));
+      values.push(length);
+    } else
+      throw new ModelFormatError(
+        'unsupportedVariant',
+        `Value type "${code}" at offset ${cursor.offset} is unknown`,
+      );
+  }
+
+  /** A list ends at its parent's end, or at a record of zeros. */
+  function readRecords(listEnd: number, depth: number): FbxRecord[] {
+    checkNestingDepth(depth);
+    const records: FbxRecord[] = [];
+    while (cursor.offset < listEnd) {
+      const recordEnd = readSize();
+      const valueCount = readSize();
+      readSize();
+      const nameLength = cursor.readNumber('uint8');
+      if (recordEnd === 0) break;
+      const { offset } = cursor;
+      const record = createRecord(cursor.readText(nameLength), offset);
+      while (record.values.length < valueCount) readValue(record);
+      record.children = readRecords(recordEnd, depth + 1);
+      records.push(record);
+    }
+    return records;
+  }
+  return readRecords(Infinity, 0);
+}
+
+function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
+  checkNestingDepth(depth);
+  const records: FbxRecord[] = [];
+  for (;;) {
+    if (cursor.skipWhitespace() === END_OF_FILE) {
+      if (depth > 0) throw cursor.createError('"}"');
+      return records;
+    }
+    if (cursor.skipText('}')) return records;
+    const record = records.at(-1);
+    const { offset } = cursor;
+    if (cursor.skipText(';')) cursor.skipLine();
+    else if (cursor.skipText(',')) continue;
+    else if (record && cursor.skipText('{'))
+      record.children = readTextRecords(cursor, depth + 1);
+    else if (record && cursor.skipText('"')) {
+      record.valueOffsets.push(cursor.offset);
+      record.values.push(cursor.readUntil('"'));
+    } else if (cursor.skipText('a:')) {
+      cursor.skipUntil('}');
+      return records;
+    } else {
+      const word = cursor.readWhile(
+        byte =>
+          !isLineBreak(byte) &&
+          !' \t,:;{}"'.includes(String.fromCharCode(byte)),
+      );
+      if (cursor.skipText(':')) records.push(createRecord(word, offset));
+      else if (record && word) {
+        record.valueOffsets.push(offset);
+        record.values.push(Number(word));
+      } else throw cursor.createError('a record name');
+    }
+  }
+}
+
+export function findChild(
+  record: FbxRecord | undefined,
+  name: string,
+): FbxRecord | undefined {
+  return record?.children.find(child => child.name === name);
+}
+
+/** Returns a record whose children are the file's sections. */
+export function readFbxOutline(bytes: Uint8Array): FbxRecord {
+  const root = createRecord('', 0);
+  if (hasSignature(bytes, BINARY_SIGNATURE))
+    return { ...root, children: readBinaryRecords(bytes) };
+
+  const version = /FBXVersion:\s*(\d+)/.exec(
+    new TextDecoder().decode(bytes.subarray(0, 8192)),
+  )?.[1];
+  if (!version)
+    throw new ModelFormatError('wrongFormat', 'The file has no FBX header');
+  checkVersion(Number(version));
+  return { ...root, children: readTextRecords(new TextCursor(bytes), 0) };
+}

@@ -1,0 +1,169 @@
+import { Mesh as LoaderMesh, type Matrix4 } from 'three';
+import { FBXLoader } from 'three/addons/loaders/FBXLoader.js';
+import { ModelFormatError } from '../../../contracts/analysis';
+import type { Model } from '../../model';
+import { getOrCreate } from '../scene/getOrCreate';
+import { convertLoaderMesh } from '../scene/loaderMesh';
+import {
+  SceneBuilder,
+  type SceneGeometry,
+  type UpAxis,
+} from '../scene/sceneBuilder';
+import {
+  createEulerRotation,
+  createScaling,
+  createTranslation,
+  multiplyMatrices,
+} from '../scene/transforms';
+import {
+  FbxDocument,
+  getPropertyNumbers,
+  listProperties,
+  OBJECT_TYPE_INDEX,
+} from './fbxDocument';
+import type { FbxRecord } from './fbxOutline';
+
+const MILLIMETERS_PER_CENTIMETER = 10;
+const UP_AXES: UpAxis[] = ['X', 'Y', 'Z'];
+const SURFACE_TYPE = /^(Nurbs?|NurbsSurface|TrimNurbsSurface|Patch)$/;
+const MASK_BYTE = '_'.charCodeAt(0);
+
+function isMesh(object: FbxRecord): boolean {
+  return object.values[OBJECT_TYPE_INDEX] === 'Mesh';
+}
+
+/**
+ * Returns a copy of the file in which the names of some records start with "_", so that FBXLoader
+ * skips them. It would fetch textures, read `window` for cameras, throw on many animations,
+ * overwrite the root's rotation for Z up, and apply one instance's geometric transform to all.
+ */
+function maskRecords(
+  bytes: Uint8Array,
+  document: FbxDocument,
+  meshModels: Set<FbxRecord>,
+): ArrayBuffer {
+  const masked = new Uint8Array(bytes);
+  const mask = (offset: number) => (masked[offset] = MASK_BYTE);
+  if (document.globalSettings) mask(document.globalSettings.nameOffset);
+
+  for (const object of document.objects) {
+    if (!document.isConnected(object)) {
+      mask(object.nameOffset);
+    } else if (object.name === 'Model') {
+      if (!meshModels.has(object) && object.values[OBJECT_TYPE_INDEX])
+        mask(object.valueOffsets[OBJECT_TYPE_INDEX]);
+      for (const { values, valueOffsets } of listProperties(object)) {
+        if (/^(Geometric|LookAtProperty)/.test(String(values[0])))
+          mask(valueOffsets[0]);
+      }
+    } else if (object.name === 'Geometry' && isMesh(object)) {
+      for (const { name, nameOffset } of object.children) {
+        if (
+          name === 'LayerElementNormal' ||
+          (name === 'LayerElementUV' && !document.hasImages)
+        )
+          mask(nameOffset);
+      }
+    } else if (object.name !== 'Material') {
+      mask(object.nameOffset);
+    }
+  }
+  return masked.buffer;
+}
+
+/** Moves a node's mesh without affecting its children, as a pivot edit in 3ds Max does. */
+function getGeometricTransform(model: FbxRecord): Matrix4 {
+  return multiplyMatrices([
+    createTranslation(
+      getPropertyNumbers(model, 'GeometricTranslation') ?? [0, 0, 0],
+    ),
+    createEulerRotation(
+      getPropertyNumbers(model, 'GeometricRotation') ?? [0, 0, 0],
+      'XYZ',
+    ),
+    createScaling(getPropertyNumbers(model, 'GeometricScaling') ?? [1, 1, 1]),
+  ]);
+}
+
+function listMeshModels(document: FbxDocument): FbxRecord[] {
+  const surface = document.objects.find(
+    ({ name, values }) =>
+      name === 'Geometry' &&
+      SURFACE_TYPE.test(String(values[OBJECT_TYPE_INDEX])),
+  );
+  if (surface)
+    throw new ModelFormatError(
+      'unsupportedVariant',
+      `Geometry ${surface.values[0]} is a NURBS surface`,
+    );
+  const models = document.objects.filter(
+    object =>
+      object.name === 'Model' &&
+      document.listSources(object, 'Geometry').some(isMesh),
+  );
+  if (models.length === 0)
+    throw new ModelFormatError('noGeometry', 'The scene has no mesh');
+  return models;
+}
+
+function loadMeshesById(buffer: ArrayBuffer): Map<unknown, LoaderMesh> {
+  const root = new FBXLoader().parse(buffer, '');
+  root.updateMatrixWorld(true);
+  const meshesById = new Map<unknown, LoaderMesh>();
+  root.traverse(object => {
+    if (object instanceof LoaderMesh && 'ID' in object)
+      meshesById.set(object.ID, object);
+  });
+  return meshesById;
+}
+
+export function readFbx(bytes: Uint8Array): Model {
+  const document = new FbxDocument(bytes);
+  const models = listMeshModels(document);
+  const meshesById = loadMeshesById(
+    maskRecords(bytes, document, new Set(models)),
+  );
+
+  const [unitScale] = getPropertyNumbers(
+    document.globalSettings,
+    'UnitScaleFactor',
+  ) ?? [1];
+  const [upAxisIndex] = getPropertyNumbers(
+    document.globalSettings,
+    'UpAxis',
+  ) ?? [1];
+  const scene = new SceneBuilder(
+    unitScale * MILLIMETERS_PER_CENTIMETER,
+    UP_AXES[upAxisIndex] ?? 'Y',
+  );
+  const geometriesByKey = new Map<string, SceneGeometry>();
+
+  for (const model of models) {
+    const mesh = meshesById.get(model.values[0]);
+    if (!mesh)
+      throw new ModelFormatError(
+        'unsupportedVariant',
+        `FBXLoader returned no mesh for model ${model.values[0]}`,
+      );
+    const materials = document.listSources(model, 'Material');
+    const key = [
+      mesh.geometry.id,
+      ...materials.map(({ values }) => values[0]),
+    ].join();
+    const geometry = getOrCreate(geometriesByKey, key, () => {
+      const polygonMesh = convertLoaderMesh(mesh);
+      return scene.addGeometry({
+        ...polygonMesh,
+        materials: materials.map((material, index) => ({
+          ...polygonMesh.materials?.[index],
+          imageBytes: document.findColorImage(material),
+        })),
+      });
+    });
+    scene.addPart(
+      [geometry],
+      multiplyMatrices([mesh.matrixWorld, getGeometricTransform(model)]),
+    );
+  }
+  return scene.buildModel();
+}
