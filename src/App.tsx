@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/common';
+import { AnalysisHost } from '@/components/engine/AnalysisHost';
 import { CrashMessage } from '@/components/launch/CrashMessage';
 import { LaunchGate } from '@/components/launch/LaunchGate';
 import { AppNavigator } from '@/navigation/AppNavigator';
@@ -14,6 +15,7 @@ export function App({ services }: { services: Services }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <PaletteProvider>
+          <AnalysisHost services={services} />
           <LaunchGate services={services}>
             <ErrorBoundary FallbackComponent={CrashMessage}>
               <AppNavigator />

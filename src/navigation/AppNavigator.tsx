@@ -9,6 +9,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { EditLibrariesScreen } from '@/screens/EditLibrariesScreen';
+import { TagsScreen } from '@/screens/TagsScreen';
 import { usePalette, type Palette } from '@/theme';
 import { AppOverlays } from './AppOverlays';
 import { Home } from './Home';
@@ -53,6 +55,8 @@ export function AppNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={Home} />
+          <Stack.Screen name="Tags" component={TagsScreen} />
+          <Stack.Screen name="EditLibraries" component={EditLibrariesScreen} />
         </Stack.Navigator>
         {isReady && <AppOverlays />}
       </BottomSheetModalProvider>

@@ -4,8 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
+import Search from 'lucide-react-native/icons/search';
+import { SearchScreen } from '@/screens/SearchScreen';
 import { TEXT_STYLES, usePalette } from '@/theme';
-import { LibrariesScreen } from '@/screens/LibrariesScreen';
+import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -34,8 +36,13 @@ export function PhoneTabs() {
     >
       <Tabs.Screen
         name="LibrariesTab"
-        component={LibrariesScreen}
+        component={LibraryStack}
         options={createTabOptions('Libraries', Library)}
+      />
+      <Tabs.Screen
+        name="SearchTab"
+        component={SearchScreen}
+        options={createTabOptions('Search', Search)}
       />
     </Tabs.Navigator>
   );

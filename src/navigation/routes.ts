@@ -5,6 +5,7 @@ import type { GridLocation } from '@/store/browseState';
 export type LibraryStackParams = {
   Libraries: undefined;
   ItemGrid: GridLocation;
+  StackGrid: GridLocation;
 };
 
 export type TabParams = {
@@ -18,6 +19,7 @@ export type AppStackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   ItemDetail: { itemId: string };
   Tags: undefined;
+  EditLibraries: undefined;
   Settings: undefined;
   Handbook: undefined;
   HandbookChapter: { chapterId: string };

@@ -6,6 +6,7 @@ import { Dimensions } from 'react-native';
 import type { ItemScope } from '@/catalog/types';
 import { getLayout } from '@/hooks/useLayout';
 import {
+  setLocation,
   setSearchText,
   useBrowseState,
   type GridLocation,
@@ -22,27 +23,33 @@ function popToHome(params?: NavigatorScreenParams<TabParams>): void {
   navigationRef.navigate('Home', params, { pop: true });
 }
 
-/** Returns the Home params that put the grid on top of the list of libraries. */
-export function getGridParams(
-  location: GridLocation,
-): NavigatorScreenParams<TabParams> {
-  return {
-    screen: 'LibrariesTab',
-    params: { screen: 'ItemGrid', params: location, initial: false },
-  };
-}
-
-function openLocation(location: GridLocation): void {
+function openScope(scope: ItemScope): void {
   if (hasColumns()) {
-    useBrowseState.setState({ location, searchText: '' });
+    setLocation({ scope });
+    setSearchText('');
     popToHome();
   } else {
-    popToHome(getGridParams(location));
+    popToHome({
+      screen: 'LibrariesTab',
+      params: {
+        screen: 'ItemGrid',
+        params: { scope },
+        initial: false,
+        pop: true,
+      },
+    });
   }
 }
 
-function openScope(scope: ItemScope): void {
-  openLocation({ scope });
+function openStack(location: GridLocation): void {
+  if (hasColumns()) {
+    setLocation(location);
+  } else {
+    popToHome({
+      screen: 'LibrariesTab',
+      params: { screen: 'StackGrid', params: location },
+    });
+  }
 }
 
 function openItem(itemId: string): void {
@@ -70,8 +77,8 @@ function openSettings(): void {
 const appNavigation = {
   navigate: navigationRef.navigate,
   goBack: (): void => navigationRef.goBack(),
-  openLocation,
   openScope,
+  openStack,
   openItem,
   openSearch,
   openSettings,

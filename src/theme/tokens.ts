@@ -5,6 +5,8 @@ const darkColors = {
   background: '#1a1a1a',
   surface: '#272727',
   control: '#353535',
+  /** A surface that floats over others, e.g. a toast. */
+  raised: '#353535',
   border: '#383838',
   text: '#ffffff',
   secondaryText: '#a8a8a8',
@@ -38,6 +40,7 @@ export const LIGHT_PALETTE: Palette = {
   background: '#f4f4f5',
   surface: '#ffffff',
   control: '#e9e9ec',
+  raised: '#ffffff',
   border: '#e0e0e4',
   text: '#09090b',
   secondaryText: '#55555e',

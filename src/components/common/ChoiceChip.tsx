@@ -12,10 +12,13 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 interface ChoiceChipProps {
-  label: string;
+  /** An icon-only chip omits it and sets `accessibilityLabel`. */
+  label?: string;
   onPress(): void;
   /** Makes the chip a checkbox; omit it for a chip that acts as a button. */
   isSelected?: boolean;
+  /** Draws the selected look; defaults to `isSelected`. */
+  isHighlighted?: boolean;
   /** Draws the label and icons in the accent color. */
   isAccented?: boolean;
   icon?: LucideIcon;
@@ -30,6 +33,7 @@ export function ChoiceChip({
   label,
   onPress,
   isSelected,
+  isHighlighted = isSelected,
   isAccented,
   icon: Icon,
   trailingIcon: TrailingIcon,
@@ -38,7 +42,7 @@ export function ChoiceChip({
 }: ChoiceChipProps) {
   const palette = usePalette();
   const styles = useStyles();
-  const color = isSelected || isAccented ? 'accent' : 'text';
+  const color = isHighlighted || isAccented ? 'accent' : 'text';
 
   return (
     <Touchable
@@ -48,19 +52,21 @@ export function ChoiceChip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isHighlighted && styles.selected]}>
         {Icon && <Icon size={15} color={palette[color]} />}
         {dotColor !== undefined && (
           <View style={[styles.dot, { backgroundColor: dotColor }]} />
         )}
-        <AppText
-          variant="label"
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
-          {label}
-        </AppText>
+        {label !== undefined && (
+          <AppText
+            variant="label"
+            color={color}
+            numberOfLines={1}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+        )}
         {TrailingIcon && (
           <TrailingIcon size={15} color={palette.secondaryText} />
         )}

@@ -5,6 +5,8 @@ import { getTint, RADIUS, usePalette, type ColorName } from '@/theme';
 interface IconTileProps {
   icon: LucideIcon;
   color?: ColorName;
+  /** Overrides `color` with a value outside the palette, e.g. a tag's. */
+  hexColor?: string;
   size?: number;
   isRound?: boolean;
 }
@@ -12,10 +14,12 @@ interface IconTileProps {
 export function IconTile({
   icon: Icon,
   color = 'accent',
+  hexColor,
   size = 36,
   isRound,
 }: IconTileProps) {
-  const colorValue = usePalette()[color];
+  const palette = usePalette();
+  const colorValue = hexColor ?? palette[color];
   return (
     <View
       style={[

@@ -87,7 +87,6 @@ export function Sheet({
 
   return (
     <>
-      {' '}
       <BottomSheetModal
         ref={modalRef}
         accessible={false}

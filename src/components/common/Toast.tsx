@@ -62,8 +62,7 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: palette.border,
-    backgroundColor:
-      palette.scheme === 'dark' ? palette.control : palette.surface,
+    backgroundColor: palette.raised,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },
   message: { flex: 1, paddingVertical: SPACE.md },

@@ -30,6 +30,7 @@ export * from './StageBackdrop';
 export * from './StarRating';
 export * from './StarRatingInput';
 export * from './StatusMessage';
+export * from './SwipeToDelete';
 export * from './SwitchRow';
 export * from './ToastHost';
 export * from './Touchable';

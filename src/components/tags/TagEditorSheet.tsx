@@ -1,3 +1,4 @@
+import type { Tag } from '@contracts/records';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { tagInputSchema } from '@/catalog/inputs';
@@ -11,12 +12,14 @@ import { suggestTagColor } from './tagColors';
 interface TagEditorSheetProps {
   /** The tag to edit; absent for a new one. */
   tag?: TagSummary;
+  onCreated?(tag: Tag): void;
   onDelete?(): void;
   onClose(): void;
 }
 
 export function TagEditorSheet({
   tag,
+  onCreated,
   onDelete,
   onClose,
 }: TagEditorSheetProps) {
@@ -37,7 +40,12 @@ export function TagEditorSheet({
     } else if (tag) {
       updateTag.mutate({ tagId: tag.id, ...input }, { onSuccess: onClose });
     } else {
-      createTag.mutate(input, { onSuccess: onClose });
+      createTag.mutate(input, {
+        onSuccess(createdTag) {
+          onClose();
+          onCreated?.(createdTag);
+        },
+      });
     }
   });
 

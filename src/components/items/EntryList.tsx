@@ -1,0 +1,106 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ViewToken,
+} from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { GridEntry, ItemQuery } from '@/catalog/types';
+import { useAnalysisQueue } from '@/hooks/useAnalysis';
+import { useBrowseState } from '@/store/browseState';
+
+interface EntryListProps<Entry> extends Omit<FlashListProps<Entry>, 'data'> {
+  query: ItemQuery;
+  entries: Entry[];
+}
+
+const VIEWABILITY_CONFIG = {
+  itemVisiblePercentThreshold: 50,
+  minimumViewTime: 50,
+};
+const NO_POSITION_CORRECTION = { disabled: true };
+
+/** Outlives each list, so that a list remounted at another size shows the same entries. */
+const lastViewport = { queryKey: '', entryKeys: [] as string[] };
+
+function findAnchorIndex(
+  queryKey: string,
+  entries: GridEntry[],
+): number | undefined {
+  if (lastViewport.queryKey !== queryKey) {
+    return undefined;
+  }
+  const { detailItemId } = useBrowseState.getState();
+  const visibleEntries = entries.filter(entry =>
+    lastViewport.entryKeys.includes(entry.key),
+  );
+  const detailEntry = visibleEntries.find(
+    entry => entry.kind === 'item' && entry.item.id === detailItemId,
+  );
+  const index = entries.indexOf(detailEntry ?? visibleEntries[0]);
+  return index > 0 ? index : undefined;
+}
+
+/** A virtualized list of catalog entries. It keeps its scroll position and has its visible items analyzed first. */
+export function EntryList<Entry extends GridEntry>({
+  query,
+  entries,
+  ...listProps
+}: EntryListProps<Entry>) {
+  const { prioritizeItems } = useAnalysisQueue();
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  const queryKey = JSON.stringify(query);
+  const shownQueryKey = useRef(queryKey);
+  const [initialScrollIndex] = useState(() =>
+    findAnchorIndex(queryKey, entries),
+  );
+
+  useEffect(() => {
+    if (shownQueryKey.current !== queryKey) {
+      shownQueryKey.current = queryKey;
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [queryKey]);
+
+  function handleViewableItemsChanged({
+    viewableItems,
+  }: {
+    viewableItems: ViewToken<Entry>[];
+  }) {
+    const visibleEntries: GridEntry[] = viewableItems.map(token => token.item);
+    lastViewport.queryKey = queryKey;
+    lastViewport.entryKeys = visibleEntries.map(entry => entry.key);
+    prioritizeItems(
+      visibleEntries
+        .flatMap(entry =>
+          entry.kind === 'item' ? [entry.item] : entry.previewItems,
+        )
+        .map(item => item.id),
+    );
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      ref={listRef}
+      data={entries}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryKind}
+      initialScrollIndex={initialScrollIndex}
+      maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+      onEndReachedThreshold={2}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+function getEntryKey(entry: GridEntry): string {
+  return entry.key;
+}
+
+function getEntryKind(entry: GridEntry): string {
+  return entry.kind;
+}

@@ -1,0 +1,4 @@
+/** The notices about the whole catalog, shown under the header of Libraries and of the grid. */
+export function CatalogBanners() {
+  return <></>;
+}
