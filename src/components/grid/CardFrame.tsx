@@ -28,6 +28,7 @@ export function CardFrame({
   const styles = useStyles();
   return (
     <Touchable
+      testID="entry"
       {...touchableProps}
       style={[styles.card, style]}
       pressedStyle={styles.pressed}

@@ -65,6 +65,7 @@ export const SearchResultRow = memo(function SearchResultRow({
       style={[styles.frame, isFirst && styles.first, isLast && styles.last]}
     >
       <Touchable
+        testID="entry"
         {...touchableProps}
         onLongPress={
           isSelecting

@@ -1,0 +1,205 @@
+import type { AppDriver } from '../../driver/appDriver';
+import {
+  chooseGridOption,
+  getCard,
+  getOption,
+  getScopeRow,
+  liftCard,
+  movePointerTo,
+  openScope,
+  openTab,
+  swipeLeft,
+} from '../../driver/browseFlows';
+import type { Scene } from '../scene';
+
+async function searchFor(
+  app: AppDriver,
+  isTablet: boolean,
+  searchText: string,
+): Promise<void> {
+  if (!isTablet) {
+    await openTab(app, 'Search');
+  }
+  await app.getField('Search models').fill(searchText);
+}
+
+async function selectTwoCards(app: AppDriver): Promise<void> {
+  await openScope(app, 'Printer parts');
+  await chooseGridOption(app, 'Select');
+  await app.page.getByTestId('entry').filter({ visible: true }).nth(0).click();
+  await app.page.getByTestId('entry').filter({ visible: true }).nth(1).click();
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'libraries-empty',
+    catalog: 'empty',
+    show: app => app.getText('No libraries yet').waitFor(),
+  },
+  {
+    name: 'libraries',
+    catalog: 'sample',
+    show: app => getScopeRow(app, 'Workshop').waitFor(),
+  },
+  {
+    name: 'library-editor',
+    catalog: 'sample',
+    async show(app) {
+      await app.getButton('New library').click();
+      await app.getField('Name').fill('Robot arm');
+      await getOption(app, 'robot').click();
+    },
+  },
+  {
+    name: 'library-deletion',
+    catalog: 'sample',
+    async show(app) {
+      await swipeLeft(app, getScopeRow(app, 'Workshop'));
+      await app.getButton('Keep items in Unfiled').waitFor();
+    },
+  },
+  {
+    name: 'library-order',
+    catalog: 'sample',
+    show: app => app.getButton('Edit libraries').click(),
+  },
+  {
+    name: 'grid',
+    catalog: 'sample',
+    show: app => openScope(app, 'Printer parts'),
+  },
+  {
+    name: 'grid-with-detail',
+    catalog: 'sample',
+    async show(app) {
+      await openScope(app, 'Printer parts');
+      await getCard(app, 'Impeller').click();
+    },
+  },
+  {
+    name: 'grid-empty',
+    catalog: 'empty',
+    async show(app) {
+      await app.getButton('New library').click();
+      await app
+        .getField('Name')
+        .fill('Replacement parts for the workshop printer and its enclosure');
+      await app.getButton('Create library').click();
+      await openScope(
+        app,
+        'Replacement parts for the workshop printer and its enclosure',
+      );
+    },
+  },
+  {
+    name: 'grid-missing',
+    catalog: 'sample',
+    async show(app) {
+      const paths = await app.listPaths('');
+      await app.deletePath(paths.find(path => path.endsWith('Wall hook.stl'))!);
+      await app.returnToForeground();
+      await openScope(app, 'Missing files');
+      await getCard(app, 'Wall hook').waitFor();
+    },
+  },
+  {
+    name: 'grid-options',
+    catalog: 'sample',
+    async show(app) {
+      await openScope(app, 'Workshop');
+      await app.getButton('Grid options').click();
+    },
+  },
+  {
+    name: 'grid-filters',
+    catalog: 'sample',
+    async show(app) {
+      await openScope(app, 'All items');
+      await app.getButton('Filters').click();
+      await getOption(app, '3MF').click();
+    },
+  },
+  {
+    name: 'grid-stacks',
+    catalog: 'sample',
+    async show(app) {
+      await openScope(app, 'All items');
+      await chooseGridOption(app, 'Stack by folder');
+    },
+  },
+  { name: 'grid-selection', catalog: 'sample', show: selectTwoCards },
+  {
+    name: 'grid-selection-tags',
+    catalog: 'sample',
+    async show(app) {
+      await selectTwoCards(app);
+      await app.getButton('Tag').click();
+      await app.getField('Find or create a tag').fill('PET');
+    },
+  },
+  {
+    name: 'grid-selection-move',
+    catalog: 'sample',
+    async show(app) {
+      await selectTwoCards(app);
+      await app.getButton('Move').click();
+    },
+  },
+  {
+    name: 'grid-undo',
+    catalog: 'sample',
+    async show(app) {
+      await selectTwoCards(app);
+      await app.getButton('Delete').click();
+      await app.getButton('Undo').waitFor();
+    },
+  },
+  {
+    name: 'grid-drag',
+    catalog: 'sample',
+    async show(app) {
+      await openScope(app, 'Printer parts');
+      await liftCard(app, 'Impeller');
+      await movePointerTo(app, app.page.getByRole('checkbox').first());
+    },
+  },
+  {
+    name: 'search-start',
+    catalog: 'sample',
+    show: (app, { isTablet }) => searchFor(app, isTablet, ''),
+  },
+  {
+    name: 'search-results',
+    catalog: 'sample',
+    async show(app, { isTablet }) {
+      await searchFor(app, isTablet, 'ca');
+      await app.getText(/results?$/).waitFor();
+    },
+  },
+  {
+    name: 'search-no-results',
+    catalog: 'sample',
+    async show(app, { isTablet }) {
+      await searchFor(app, isTablet, 'dragon');
+      await app.getText('No results').waitFor();
+    },
+  },
+  {
+    name: 'tags-empty',
+    catalog: 'empty',
+    show: app => app.getButton('Tags').click(),
+  },
+  {
+    name: 'tags',
+    catalog: 'sample',
+    show: app => app.getButton('Tags').click(),
+  },
+  {
+    name: 'tag-editor',
+    catalog: 'sample',
+    async show(app) {
+      await app.getButton('Tags').click();
+      await app.getButton(/^PETG/).click();
+    },
+  },
+];
