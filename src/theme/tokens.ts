@@ -12,6 +12,8 @@ const darkColors = {
   secondaryText: '#a8a8a8',
   accent: '#2fcb6b',
   onAccent: '#06210f',
+  /** Accent text on the accent's tint. */
+  onAccentTint: '#3fd97a',
   warning: '#f5a524',
   danger: '#ff6b6b',
   onDanger: '#2b0505',
@@ -46,6 +48,7 @@ export const LIGHT_PALETTE: Palette = {
   secondaryText: '#55555e',
   accent: '#087a36',
   onAccent: '#ffffff',
+  onAccentTint: '#06692e',
   warning: '#a35a00',
   danger: '#c62828',
   onDanger: '#ffffff',

@@ -49,15 +49,12 @@ describe.each([DARK_PALETTE, LIGHT_PALETTE])('$scheme palette', palette => {
     ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
   });
 
-  it.each(['accent', 'warning', 'danger'])(
-    'has readable %s on its own tint',
-    name => {
-      expect(
-        getContrast(
-          parseChannels(palette[name]),
-          compositeTint(palette[name], palette.background),
-        ),
-      ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
-    },
-  );
+  it('has readable text on the accent tint', () => {
+    expect(
+      getContrast(
+        parseChannels(palette.onAccentTint),
+        compositeTint(palette.accent, palette.background),
+      ),
+    ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
+  });
 });

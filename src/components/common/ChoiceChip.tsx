@@ -42,7 +42,8 @@ export function ChoiceChip({
 }: ChoiceChipProps) {
   const palette = usePalette();
   const styles = useStyles();
-  const color = isHighlighted || isAccented ? 'accent' : 'text';
+  const restingColor = isAccented ? 'accent' : 'text';
+  const color = isHighlighted ? 'onAccentTint' : restingColor;
 
   return (
     <Touchable

@@ -29,7 +29,8 @@ export function NoticeBanner({
   action,
   style,
 }: NoticeBannerProps) {
-  const colorValue = usePalette()[color];
+  const palette = usePalette();
+  const colorValue = palette[color];
   return (
     <View
       aria-live="polite"
@@ -46,9 +47,13 @@ export function NoticeBanner({
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <AppText variant="label" color={color} isCentered>
-            {action.label}
-          </AppText>
+          <View
+            style={[styles.actionPill, { backgroundColor: palette.surface }]}
+          >
+            <AppText variant="label" color={color} isCentered>
+              {action.label}
+            </AppText>
+          </View>
         </Touchable>
       )}
     </View>
@@ -65,7 +70,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
   },
   texts: { flex: 1, paddingVertical: 10 },
+  actionPill: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 7,
+    borderRadius: RADIUS.lg,
+  },
   action: {
+    marginRight: -SPACE.xs,
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
     maxWidth: '40%',

@@ -29,7 +29,7 @@ export function HighlightedText({
 
 const useStyles = createThemedStyles(palette => ({
   match: {
-    color: palette.accent,
+    color: palette.onAccentTint,
     backgroundColor: getTint(palette.accent),
     fontWeight: '600',
   },

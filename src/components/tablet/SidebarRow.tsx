@@ -42,7 +42,7 @@ export function SidebarRow({
       <Icon size={19} color={palette[isCurrent ? 'accent' : iconColor]} />
       <AppText
         variant={isCurrent ? 'bodyStrong' : 'body'}
-        color={isCurrent ? 'accent' : 'text'}
+        color={isCurrent ? 'onAccentTint' : 'text'}
         numberOfLines={2}
         style={styles.title}
       >
