@@ -10,6 +10,10 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultDensity: z.number().positive().catch(PLA_DENSITY_GCM3),
   sort: z.enum(['name', 'dateAdded', 'rating']).catch('dateAdded'),
+  cloudCopyDirectory: z
+    .object({ bookmark: z.string(), name: z.string() })
+    .nullable()
+    .catch(null),
   isGroupedByDirectory: z.boolean().catch(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,0 +1,25 @@
+import type { PickResult } from '@/platform/documentPicker';
+import { showToast } from './ToastHost';
+
+/** Returns the picker's selection, or null when there is none. A refusal or a failure is shown. */
+export async function readPickResult<Selection>(
+  pendingResult: Promise<PickResult<Selection>>,
+): Promise<Selection | null> {
+  try {
+    const result = await pendingResult;
+    if (result.outcome === 'refused') {
+      showToast({
+        tone: 'warning',
+        message:
+          'Access wasn’t granted, so nothing changed. Try again or choose another location.',
+      });
+    }
+    return result.outcome === 'picked' ? result.selection : null;
+  } catch {
+    showToast({
+      tone: 'error',
+      message: 'The file picker didn’t open. Try again.',
+    });
+    return null;
+  }
+}

@@ -1,0 +1,46 @@
+import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { CatalogItem } from '@/catalog/types';
+import { NoticeBanner } from '@/components/common';
+import { useRetryAnalysis } from '@/hooks/useAnalysis';
+import { describeFileError } from '@/importer/errorMessages';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+export function FileProblemNotice({ item }: { item: CatalogItem }) {
+  const { navigate } = useAppNavigation();
+  const retryAnalysis = useRetryAnalysis();
+  const { errorCode, reference } = item.file;
+
+  if (item.status === 'missing') {
+    return (
+      <NoticeBanner
+        icon={TriangleAlert}
+        title="File missing"
+        message={
+          reference
+            ? 'It was moved, renamed or deleted.'
+            : 'It hasn’t been located on this device yet.'
+        }
+        action={{
+          label: 'Find file',
+          onPress: () => navigate('Resolver', { itemId: item.id }),
+        }}
+      />
+    );
+  }
+  if (errorCode !== null && !item.isAnalysisPending) {
+    return (
+      <NoticeBanner
+        icon={FileWarning}
+        color="danger"
+        title="Can’t read this file"
+        message={describeFileError(errorCode)}
+        action={{
+          label: 'Try again',
+          onPress: () => retryAnalysis.mutate(item.id),
+        }}
+      />
+    );
+  }
+  return null;
+}

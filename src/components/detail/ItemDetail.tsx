@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+import { LoadFailure, ScreenHeader, ScrollScreen } from '@/components/common';
+import { useCheckFile } from '@/hooks/useFileLinks';
+import { useItem } from '@/hooks/useItems';
+import { SPACE } from '@/theme';
+import { DeletedItemMessage } from './DeletedItemMessage';
+import { ItemDetailContent } from './ItemDetailContent';
+import { ItemDetailSkeleton } from './ItemDetailSkeleton';
+import { ItemHeaderActions } from './ItemHeaderActions';
+import { useDeleteItem } from './useDeleteItem';
+
+interface ItemDetailProps {
+  itemId: string;
+  /** Omits the header's surface, for a tablet's detail column. */
+  isColumn?: boolean;
+  /** Shows the back button. */
+  onBack?(): void;
+  /** Called when there is no item left to show. */
+  onClose(): void;
+}
+
+export function ItemDetail({
+  itemId,
+  isColumn,
+  onBack,
+  onClose,
+}: ItemDetailProps) {
+  const { data: item, isPending, isError, refetch } = useItem(itemId);
+  const deleteItem = useDeleteItem(onClose);
+  useCheckFile(itemId);
+
+  return (
+    <ScrollScreen
+      key={itemId}
+      contentContainerStyle={[styles.content, isColumn && styles.columnContent]}
+      header={
+        <ScreenHeader
+          isTransparent={isColumn}
+          onBack={onBack}
+          trailing={
+            item && (
+              <ItemHeaderActions
+                item={item}
+                onDelete={() => deleteItem(itemId)}
+              />
+            )
+          }
+        />
+      }
+    >
+      {item && <ItemDetailContent item={item} />}
+      {isPending && <ItemDetailSkeleton />}
+      {isError && !item && (
+        <LoadFailure title="Couldn’t open this model" onRetry={refetch} />
+      )}
+      {item === null && <DeletedItemMessage onClose={onClose} />}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACE.md },
+  columnContent: { paddingTop: SPACE.xs },
+});

@@ -1,0 +1,83 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatCount, formatFileSize } from '@contracts/formatting';
+import type { CatalogItem } from '@/catalog/types';
+import { AppText, StarRatingInput, Touchable } from '@/components/common';
+import { useServices } from '@/hooks/useAppRuntime';
+import { useEditItem } from '@/hooks/useItems';
+import { SIZE, SPACE, usePalette } from '@/theme';
+import { NameInput } from './NameInput';
+
+const LONG_NAME_LENGTH = 40;
+
+function describeFile({ format, fileSize, partCount }: CatalogItem): string {
+  const facts = [format.toUpperCase(), formatFileSize(fileSize)];
+  if (partCount > 0) {
+    facts.push(formatCount(partCount, 'part'));
+  }
+  return facts.join(' · ');
+}
+
+/** The editable name, the file's facts and the overall rating. */
+export function ItemTitle({ item }: { item: CatalogItem }) {
+  const palette = usePalette();
+  const { haptics } = useServices();
+  const editItem = useEditItem();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  function setRating(rating: number) {
+    haptics.triggerFeedback('selection');
+    editItem.mutate({ itemId: item.id, patch: { rating } });
+  }
+
+  return (
+    <View>
+      {isRenaming ? (
+        <NameInput item={item} onDone={() => setIsRenaming(false)} />
+      ) : (
+        <Touchable
+          aria-label={`Rename ${item.name}`}
+          onPress={() => setIsRenaming(true)}
+          style={styles.nameRow}
+        >
+          <AppText
+            variant={item.name.length > LONG_NAME_LENGTH ? 'title' : 'display'}
+            numberOfLines={4}
+            style={styles.name}
+          >
+            {item.name}
+          </AppText>
+          <Pencil size={16} color={palette.secondaryText} />
+        </Touchable>
+      )}
+      <View style={styles.factsRow}>
+        <AppText variant="caption" color="secondaryText" isTabular>
+          {describeFile(item)}
+        </AppText>
+        <StarRatingInput
+          label="Rating"
+          rating={item.rating}
+          isClearable
+          onChange={setRating}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameRow: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  name: { flexShrink: 1 },
+  factsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

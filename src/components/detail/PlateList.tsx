@@ -1,0 +1,62 @@
+import {
+  formatDimensions,
+  formatDuration,
+  formatWeight,
+} from '@contracts/formatting';
+import type { Plate } from '@contracts/records';
+import Layers from 'lucide-react-native/icons/layers';
+import type { CatalogItem } from '@/catalog/types';
+import { ListRow, RowGroup } from '@/components/common';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
+
+function getPlateTitle({ plateNumber, name }: Plate): string {
+  return name ? `Plate ${plateNumber} · ${name}` : `Plate ${plateNumber}`;
+}
+
+function describePlate({
+  dimensionsMm,
+  printTimeSeconds,
+  slicedWeightGrams,
+}: Plate): string {
+  const slicerEstimates = [
+    printTimeSeconds && formatDuration(printTimeSeconds),
+    slicedWeightGrams && `${formatWeight(slicedWeightGrams)} sliced`,
+  ];
+  const lines = [
+    dimensionsMm && formatDimensions(dimensionsMm),
+    slicerEstimates.filter(Boolean).join(' · '),
+  ];
+  return lines.filter(Boolean).join('\n') || 'Empty';
+}
+
+/** The plates of a slicer project. A plate with geometry opens in the viewer. */
+export function PlateList({ item }: { item: CatalogItem }) {
+  const { navigate } = useAppNavigation();
+  const plates = item.metadata?.plates ?? [];
+
+  if (plates.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title="Plates">
+      {plates.map(plate => (
+        <ListRow
+          key={plate.plateNumber}
+          icon={Layers}
+          title={getPlateTitle(plate)}
+          isTitleStrong
+          subtitle={describePlate(plate)}
+          onPress={
+            plate.dimensionsMm && item.status === 'ok'
+              ? () =>
+                  navigate('Viewer', {
+                    itemId: item.id,
+                    plateNumber: plate.plateNumber,
+                  })
+              : undefined
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { formatCount } from '@contracts/formatting';
+import {
+  createPrintFormSchema,
+  type PrintFormValues,
+} from '@contracts/printForm';
+import type { CatalogItem } from '@/catalog/types';
+import {
+  ActionButton,
+  ConfirmationDialog,
+  FormInput,
+  IconButton,
+  RowGroup,
+  ScreenHeader,
+  ScrollScreen,
+} from '@/components/common';
+import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useToday } from '@/hooks/useToday';
+import { DateField } from './DateField';
+import { QualityField } from './QualityField';
+import { SuggestingInput } from './SuggestingInput';
+import { usePrintActions } from './usePrintActions';
+
+interface PrintFormProps {
+  item: CatalogItem;
+  printCount: number;
+  /** The print to edit; undefined for a new one. */
+  printId?: string;
+  initialValues: PrintFormValues;
+  suggestions: { printers: string[]; filaments: string[] };
+  onClose(): void;
+}
+
+function describePrintCount(printCount: number): string {
+  return printCount === 0
+    ? 'Not printed yet'
+    : `Printed ${formatCount(printCount, 'time')}`;
+}
+
+export function PrintForm({
+  item,
+  printCount,
+  printId,
+  initialValues,
+  suggestions,
+  onClose,
+}: PrintFormProps) {
+  const today = useToday();
+  const { savePrint, deletePrint, isSaving } = usePrintActions(
+    item.id,
+    onClose,
+  );
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createPrintFormSchema(today)),
+    mode: 'onChange',
+  });
+
+  const confirmDiscard = () => setIsConfirmingDiscard(true);
+  useBackHandler(isDirty, confirmDiscard);
+
+  return (
+    <ScrollScreen
+      header={
+        <ScreenHeader
+          title={printId === undefined ? 'Log print' : 'Edit print'}
+          leading={
+            <ActionButton
+              variant="plain"
+              label="Cancel"
+              onPress={isDirty ? confirmDiscard : onClose}
+            />
+          }
+          trailing={
+            printId !== undefined && (
+              <IconButton
+                icon={Trash}
+                label="Delete print"
+                color="danger"
+                onPress={() => deletePrint(printId)}
+              />
+            )
+          }
+        />
+      }
+      footer={
+        <ActionButton
+          label="Save"
+          isBusy={isSaving}
+          onPress={handleSubmit(values => savePrint(printId, values))}
+        />
+      }
+    >
+      <RowGroup>
+        <ItemSummaryRow item={item} subtitle={describePrintCount(printCount)} />
+      </RowGroup>
+      <SuggestingInput
+        control={control}
+        name="printer"
+        label="Printer"
+        placeholder="Name or model"
+        suggestions={suggestions.printers}
+      />
+      <SuggestingInput
+        control={control}
+        name="filament"
+        label="Filament"
+        placeholder="Material, brand or color"
+        suggestions={suggestions.filaments}
+      />
+      <RowGroup>
+        <QualityField control={control} />
+        <DateField control={control} />
+      </RowGroup>
+      <FormInput
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="What would you change next time?"
+        multiline
+      />
+      {isConfirmingDiscard && (
+        <ConfirmationDialog
+          title="Discard your changes?"
+          message="What you entered hasn’t been saved."
+          actions={[
+            { label: 'Discard', variant: 'destructive', onPress: onClose },
+          ]}
+          cancelLabel="Keep editing"
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
