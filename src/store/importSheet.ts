@@ -1,22 +1,30 @@
 import { create } from 'zustand';
 import type { PickedDocument } from '@/platform/documentPicker';
 
-export interface ImportRequest {
+export interface ImportSheetOptions {
   /** The destination to select initially. */
   libraryId?: string;
   /** Files that were already picked; the sheet then asks only for the destination. */
   documents?: PickedDocument[];
 }
 
-export const useImportSheetStore = create<{ request: ImportRequest | null }>(
-  () => ({ request: null }),
+type ImportSheetView =
+  { kind: 'setup'; options: ImportSheetOptions } | { kind: 'run' };
+
+export const useImportSheetStore = create<{ view: ImportSheetView | null }>(
+  () => ({ view: null }),
 );
 
-/** Opens the sheet, which shows the current run if there is one. Callable outside React. */
-export function openImportSheet(request: ImportRequest = {}): void {
-  useImportSheetStore.setState({ request });
+/** Opens the sheet to start an import. Callable outside React. */
+export function openImportSheet(options: ImportSheetOptions = {}): void {
+  useImportSheetStore.setState({ view: { kind: 'setup', options } });
+}
+
+/** Opens the sheet on the progress or the result of the latest run. */
+export function showImportRun(): void {
+  useImportSheetStore.setState({ view: { kind: 'run' } });
 }
 
 export function closeImportSheet(): void {
-  useImportSheetStore.setState({ request: null });
+  useImportSheetStore.setState({ view: null });
 }
