@@ -9,7 +9,11 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { DuplicatesScreen } from '@/screens/DuplicatesScreen';
 import { EditLibrariesScreen } from '@/screens/EditLibrariesScreen';
+import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
+import { LogPrintScreen } from '@/screens/LogPrintScreen';
+import { ResolverScreen } from '@/screens/ResolverScreen';
 import { TagsScreen } from '@/screens/TagsScreen';
 import { usePalette, type Palette } from '@/theme';
 import { AppOverlays } from './AppOverlays';
@@ -55,6 +59,14 @@ export function AppNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={Home} />
+          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+          <Stack.Screen
+            name="LogPrint"
+            component={LogPrintScreen}
+            options={MODAL_OPTIONS}
+          />
+          <Stack.Screen name="Resolver" component={ResolverScreen} />
+          <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="EditLibraries" component={EditLibrariesScreen} />
         </Stack.Navigator>

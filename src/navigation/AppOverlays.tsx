@@ -1,10 +1,16 @@
+import { ImportSheetHost } from '@/components/import/ImportSheetHost';
+import { RescanSheetHost } from '@/components/import/RescanSheetHost';
 import { LibraryDialogs } from '@/components/libraries/LibraryDialogs';
+import { RelinkSheetHost } from '@/components/relink/RelinkSheetHost';
 
 /** App-wide sheets and listeners. They mount once navigation is ready, so they may navigate at once. */
 export function AppOverlays() {
   return (
     <>
       <LibraryDialogs />
+      <ImportSheetHost />
+      <RescanSheetHost />
+      <RelinkSheetHost />
     </>
   );
 }

@@ -1,10 +1,12 @@
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
+import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { TEXT_STYLES, usePalette } from '@/theme';
 import { LibraryStack } from './LibraryStack';
@@ -27,6 +29,12 @@ export function PhoneTabs() {
   const palette = usePalette();
   return (
     <Tabs.Navigator
+      tabBar={props => (
+        <>
+          <BackgroundProgress />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.secondaryText,

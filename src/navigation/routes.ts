@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PrintFormValues } from '@contracts/printForm';
 import type { GridLocation } from '@/store/browseState';
 
 export type LibraryStackParams = {
@@ -18,6 +19,15 @@ export type TabParams = {
 export type AppStackParams = {
   Home: NavigatorScreenParams<TabParams> | undefined;
   ItemDetail: { itemId: string };
+  /** Edits the print with printId, or else logs a new one. */
+  LogPrint: {
+    itemId: string;
+    printId?: string;
+    prefill?: Partial<Omit<PrintFormValues, 'printedOn'>>;
+  };
+  Resolver: { itemId: string };
+  Duplicates: undefined;
+  Viewer: { itemId: string; plateNumber?: number };
   Tags: undefined;
   EditLibraries: undefined;
   Settings: undefined;

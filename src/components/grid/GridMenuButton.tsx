@@ -2,8 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Layers from 'lucide-react-native/icons/layers';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { ActionMenu, IconButton, type MenuAction } from '@/components/common';
+import { useRescanFlow } from '@/components/import/useRescanFlow';
 import {
   createDeleteAction,
   createEditAction,
@@ -34,6 +36,7 @@ export function GridMenuButton({ location }: { location: GridLocation }) {
   const [isOpen, setIsOpen] = useState(false);
   const { title, library } = useLocationDetails(location);
   const isGrouped = useSettings(settings => settings.isGroupedByDirectory);
+  const { isRescanning, startRescan } = useRescanFlow();
 
   const actions: MenuAction[] = [
     {
@@ -41,6 +44,13 @@ export function GridMenuButton({ location }: { location: GridLocation }) {
       description: 'Tag, move or delete many at once',
       icon: CircleCheck,
       onPress: () => startSelection(getListKey(location.scope)),
+    },
+    {
+      label: 'Check for new files',
+      description: 'Look through your imported folders',
+      icon: RefreshCw,
+      isDisabled: isRescanning,
+      onPress: startRescan,
     },
   ];
   if (!location.stack) {

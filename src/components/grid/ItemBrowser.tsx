@@ -3,7 +3,9 @@ import type { ItemQuery } from '@/catalog/types';
 import { FloatingButton, LoadFailure } from '@/components/common';
 import { DragToTagArea } from '@/components/dragToTag/DragToTagArea';
 import { ResultSummary } from '@/components/filters/ResultSummary';
+import { useRescanFlow } from '@/components/import/useRescanFlow';
 import { CatalogBanners } from '@/components/libraries/CatalogBanners';
+import { FindInDirectoryBanner } from '@/components/relink/FindInDirectoryBanner';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { useItemList } from '@/hooks/useItems';
 import { clearFilters, getListKey, hasFilters } from '@/store/browseState';
@@ -23,6 +25,7 @@ export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
   const listKey = getListKey(query.scope);
   const { entries, items, isPending, error, refetch, loadMore } =
     useItemList(query);
+  const { isRescanning, startRescan } = useRescanFlow();
   const isSelecting = useIsSelecting(listKey);
   const isFiltered = hasFilters(query);
   const isEmpty = !isPending && entries.length === 0;
@@ -35,6 +38,9 @@ export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
   return (
     <DragToTagArea listKey={listKey}>
       <CatalogBanners />
+      {query.scope.kind === 'missing' && entries.length > 0 && (
+        <FindInDirectoryBanner />
+      )}
       {(isFiltered || !isEmpty) && <GridChips query={query} />}
       {isFiltered && !isEmpty && (
         <ResultSummary
@@ -51,8 +57,8 @@ export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
         <ItemGrid
           query={query}
           entries={isPending ? undefined : entries}
-          isRefreshing={false}
-          onRefresh={refetch}
+          isRefreshing={isRescanning}
+          onRefresh={startRescan}
           onEndReached={loadMore}
         />
       )}

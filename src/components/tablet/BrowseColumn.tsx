@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ItemBrowser } from '@/components/grid/ItemBrowser';
 import { useLocationDetails } from '@/components/grid/useLocationDetails';
+import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { CatalogBanners } from '@/components/libraries/CatalogBanners';
 import { NoLibraries } from '@/components/libraries/NoLibraries';
 import { SearchPane } from '@/components/search/SearchPane';
@@ -72,6 +73,7 @@ export function BrowseColumn({
       ) : (
         <ItemBrowser key={listKey} query={gridQuery} />
       )}
+      <BackgroundProgress />
     </View>
   );
 }

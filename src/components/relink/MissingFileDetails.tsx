@@ -1,0 +1,116 @@
+import FolderSearch from 'lucide-react-native/icons/folder-search';
+import FileSearch from 'lucide-react-native/icons/file-search';
+import Trash from 'lucide-react-native/icons/trash-2';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatFileSize } from '@contracts/formatting';
+import type { CatalogItem } from '@/catalog/types';
+import {
+  ActionButton,
+  AppText,
+  ConfirmationDialog,
+  ListRow,
+  NoticeBanner,
+  readPickResult,
+  RowGroup,
+} from '@/components/common';
+import { FactRow } from '@/components/detail/FactRow';
+import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
+import { useServices } from '@/hooks/useAppRuntime';
+import { useLocateFile } from '@/hooks/useFileLinks';
+import { formatPath } from '@/utils/displayPath';
+import { useFindInDirectory } from './useFindInDirectory';
+
+interface MissingFileDetailsProps {
+  item: CatalogItem;
+  onRemove(): void;
+}
+
+export function MissingFileDetails({
+  item,
+  onRemove,
+}: MissingFileDetailsProps) {
+  const { documentPicker } = useServices();
+  const locateFile = useLocateFile();
+  const findInDirectory = useFindInDirectory();
+  const outcome = locateFile.data?.outcome;
+  const request = locateFile.variables;
+  const formatName = item.format.toUpperCase();
+
+  async function pickFile() {
+    const document = await readPickResult(documentPicker.pickFile());
+    if (document) {
+      locateFile.mutate({ itemId: item.id, document });
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ItemSummaryRow
+          item={item}
+          subtitle={`${formatName} · ${formatFileSize(item.fileSize)}`}
+        />
+        <FactRow
+          label="Last known location"
+          value={formatPath(item.file.displayPath)}
+        />
+      </RowGroup>
+      <AppText color="secondaryText">
+        {item.file.reference
+          ? 'The file was moved, renamed or deleted, or its drive isn’t connected. Your tags, notes and prints are safe.'
+          : 'This model was added on another device. Show Meshfolio where its file is on this one.'}
+      </AppText>
+      {outcome === 'wrongFormat' && (
+        <NoticeBanner
+          icon={TriangleAlert}
+          title="That’s another format"
+          message={`Choose this model’s ${formatName} file.`}
+        />
+      )}
+      {outcome === 'alreadyCataloged' && (
+        <NoticeBanner
+          icon={TriangleAlert}
+          title="That file is already in your catalog"
+          message="It belongs to another model. Choose a different file, or remove this model."
+        />
+      )}
+      <ActionButton
+        label="Locate"
+        icon={FileSearch}
+        isBusy={locateFile.isPending}
+        onPress={pickFile}
+      />
+      <RowGroup>
+        <ListRow
+          icon={FolderSearch}
+          title="Find in folder"
+          subtitle="Relinks every missing file in it at once"
+          onPress={findInDirectory}
+        />
+        <ListRow
+          icon={Trash}
+          iconColor="danger"
+          titleColor="danger"
+          title="Remove"
+          subtitle="Deletes the catalog entry only"
+          hasChevron={false}
+          onPress={onRemove}
+        />
+      </RowGroup>
+      {outcome === 'differentContent' && request && (
+        <ConfirmationDialog
+          title="Use a different file?"
+          message={`“${request.document.name}” isn’t identical to the original. It will be measured again; your tags, notes and prints stay.`}
+          actions={[
+            {
+              label: 'Use this file',
+              onPress: () =>
+                locateFile.mutate({ ...request, acceptDifferentContent: true }),
+            },
+          ]}
+          onClose={locateFile.reset}
+        />
+      )}
+    </>
+  );
+}
