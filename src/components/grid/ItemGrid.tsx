@@ -51,6 +51,7 @@ export function ItemGrid({
 
   return (
     <View
+      testID="grid"
       style={styles.grid}
       onLayout={event => setWidth(Math.round(event.nativeEvent.layout.width))}
     >

@@ -1,0 +1,60 @@
+import {
+  createTag,
+  dragCardToTag,
+  getCard,
+  getOption,
+  liftCard,
+  listCardNames,
+  movePointerTo,
+  openTab,
+} from '../../dev/driver/browseFlows';
+import { VIEWPORTS } from '../../dev/driver/appDriver';
+import { openApp } from './support/app';
+import { openWorkshop } from './support/workshop';
+
+it('acceptance check 7: searching "calib" lists the item that was dragged onto "Calibration"', async () => {
+  const app = await openWorkshop();
+  await createTag(app, 'Calibration');
+  await dragCardToTag(app, 'hook', 'Calibration');
+  await openTab(app, 'Search');
+
+  await app.getField('Search models').pressSequentially('calib');
+
+  await expect(app.getText('Tag: Calibration')).toBeVisible();
+  expect(await listCardNames(app)).toEqual(['hook']);
+});
+
+it('scrolls the chips while a card is held at the edge, and tags it on the drop', async () => {
+  const app = await openWorkshop();
+  await createTag(app, 'A tag with a very long name');
+  await createTag(app, 'Zinc');
+  await app.getButton('Filters').scrollIntoViewIfNeeded();
+  const { y, height } = await app.getButton('Filters').boundingBox();
+
+  await liftCard(app, 'bracket');
+  await app.page.mouse.move(VIEWPORTS.phone.width - 20, y + height / 2, {
+    steps: 4,
+  });
+  await app.getText('Create a tag').waitFor();
+  await movePointerTo(app, getOption(app, 'Zinc'));
+  await app.getText('Add “Zinc”').waitFor();
+  await app.page.mouse.up();
+
+  await getOption(app, 'Zinc').click();
+  await expect(getCard(app, 'hook')).toBeHidden();
+  expect(await listCardNames(app)).toEqual(['bracket']);
+});
+
+it('refuses a second tag with the same name', async () => {
+  const app = await openApp();
+  await app.getButton('Tags').click();
+  await createTag(app, 'PETG');
+
+  await app.getButton('New tag').click();
+  await app.getField('Name').fill(' petg ');
+  await app.getButton('Create tag').click();
+
+  await expect(
+    app.getText('You already have a tag with this name.'),
+  ).toBeVisible();
+});
