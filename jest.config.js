@@ -1,4 +1,11 @@
-const ESM_PACKAGES = ['jose', 'meshoptimizer', 'three', 'uuid'];
+const ESM_PACKAGES = [
+  '@dr.pogodin/react-native-fs',
+  '@react-native-documents/picker',
+  'jose',
+  'meshoptimizer',
+  'three',
+  'uuid',
+];
 const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const nodeProject = {

@@ -1,0 +1,51 @@
+import { listenForRequests } from '@/automation/requestListener';
+import { VirtualFileSystem } from '../../dev/standIns/virtualFileSystem';
+import { VirtualIncomingRequests } from '../../dev/standIns/virtualIncomingRequests';
+import { openTestCatalog } from '../fakes/catalog';
+import { FakeClock } from '../fakes/clock';
+
+let incomingRequests;
+let context;
+
+function sendLink(path) {
+  incomingRequests.sendRequest({ kind: 'link', url: `meshfolio://${path}` });
+}
+
+/** Starts listening; resolves with the search texts and error messages once there are eventCount. */
+function collectEvents(eventCount) {
+  const events = [];
+  return new Promise(resolve => {
+    const addEvent = event =>
+      events.push(event) === eventCount && resolve(events);
+    listenForRequests(incomingRequests, context, {
+      onResult: result => addEvent(result.searchText),
+      onError: addEvent,
+    });
+  });
+}
+
+beforeEach(async () => {
+  incomingRequests = new VirtualIncomingRequests(new VirtualFileSystem());
+  context = { catalog: await openTestCatalog(), clock: new FakeClock() };
+});
+
+it('runs a request that arrived before the app was ready', async () => {
+  sendLink('search?query=gear');
+  expect(await collectEvents(1)).toEqual(['gear']);
+});
+
+it('keeps the order of a slow and a fast request', async () => {
+  const events = collectEvents(2);
+  sendLink('open?item=first');
+  sendLink('search?query=second');
+  expect(await events).toEqual(['first', 'second']);
+});
+
+it('continues after an invalid request', async () => {
+  sendLink('explode');
+  sendLink('search?query=gear');
+  expect(await collectEvents(2)).toEqual([
+    'Meshfolio doesn’t have that action.',
+    'gear',
+  ]);
+});

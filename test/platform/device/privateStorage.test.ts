@@ -1,0 +1,45 @@
+import { createRejection, nativeModules } from './support/nativeModules';
+import { purgeCache, resolvePrivatePath } from '@/platform/device/privatePaths';
+import { privateStorage } from '@/platform/device/privateStorage';
+
+const native = nativeModules.ReactNativeFs;
+
+it('creates the parent directory of a written file', async () => {
+  await privateStorage.writeFile('thumbnails/ab/1.png', 'AA==', 'base64');
+  expect(native.mkdir).toHaveBeenCalledWith('/app/files/thumbnails/ab', {});
+});
+
+it('escapes a URI', () => {
+  expect(privateStorage.getUri('Gear #1 100%.stl')).toBe(
+    'file:///app/files/Gear%20%231%20100%25.stl',
+  );
+});
+
+it('does not unlink an absent path, which the library would reject', async () => {
+  native.exists.mockResolvedValue(false);
+  await privateStorage.deletePath('thumbnails/1.png');
+  expect(native.unlink).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['NSCocoaErrorDomain:640', 'The volume is out of space.', 'storageFull'],
+  ['RNFS', 'write failed: ENOSPC (No space left on device)', 'storageFull'],
+  ['ENOENT', 'ENOENT: no such file or directory', 'notFound'],
+  ['EISDIR', 'EISDIR: illegal operation on a directory', 'ioFailure'],
+])('maps the rejection %s', async (nativeCode, message, code) => {
+  native.appendFile.mockRejectedValue(createRejection(nativeCode, message));
+  await expect(
+    privateStorage.appendFile('a.csv', 'text', 'utf8'),
+  ).rejects.toMatchObject({ name: 'FileAccessError', code });
+});
+
+it('purges only the caches of earlier launches', async () => {
+  const currentLaunchId = resolvePrivatePath('cache').split('/').pop();
+  native.exists.mockResolvedValue(true);
+  native.readDir.mockResolvedValue([
+    { name: 'earlier' },
+    { name: currentLaunchId },
+  ]);
+  await purgeCache();
+  expect(native.unlink.mock.calls).toEqual([['/app/cache/launches/earlier']]);
+});
