@@ -47,6 +47,24 @@ export class AppDriver {
     await this.openUrl(this.page.url());
   }
 
+  /** Resolves when no present file waits in the analysis queue. */
+  async waitForAnalysis(): Promise<void> {
+    const countQueuedFiles = () =>
+      this.page.evaluate(async () => {
+        const sql =
+          'select count(*) from item_files where isQueued and not isMissing';
+        const [[fileCount]] = await window.device.services.sqlDriver.executeSql(
+          sql,
+          [],
+          'read',
+        );
+        return fileCount;
+      });
+    while (await countQueuedFiles()) {
+      await this.page.waitForTimeout(250);
+    }
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }

@@ -35,9 +35,7 @@ const context = await browser.newContext({
 async function importSampleCatalog(): Promise<void> {
   const app = new AppDriver(await context.newPage());
   await app.openUrl(`${server.url}?device=sample&catalog=sample`);
-  await app.page.waitForFunction(() => window.isSampleCatalogReady, null, {
-    timeout: 0,
-  });
+  await app.waitForAnalysis();
   await app.page.evaluate(() => window.device.saveState());
   await app.page.close();
 }
