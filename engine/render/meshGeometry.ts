@@ -3,10 +3,10 @@ import {
   InstancedBufferAttribute,
   InstancedBufferGeometry,
 } from 'three';
+import { UNPAINTED_COLOR } from '../colors';
 import { computeCreasedNormals } from './creasedNormals';
 import type { MeshCopies } from './layout';
 
-const CLAY_COLOR = 0xd9b98c;
 /** Above this count a triangle covers about one pixel, and face normals look the same. */
 const MAXIMUM_SMOOTHED_TRIANGLE_COUNT = 600_000;
 
@@ -38,7 +38,7 @@ function createColorAttribute({
     const colors = expandIndexed(mesh.vertexColors, 3, mesh.indices);
     return new BufferAttribute(colors, 3, true);
   }
-  const color = mesh.color ?? CLAY_COLOR;
+  const color = mesh.color ?? UNPAINTED_COLOR;
   const channels = Uint8Array.of(color >> 16, color >> 8, color);
   return new InstancedBufferAttribute(channels, 3, true, transforms.length);
 }

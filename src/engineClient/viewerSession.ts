@@ -16,10 +16,14 @@ import {
   type ViewerStyle,
 } from '@contracts/viewerMessages';
 import { createStore } from 'zustand/vanilla';
+import { getDownloadedInfo } from '@/importer/foundFiles';
 import type { EngineConnection } from '@/platform/engineConnection';
 import { FileAccessError } from '@/platform/fileAccess';
 import type { ModelSource } from '@/platform/modelEngine';
-import type { EngineClient } from './engineClient';
+import type { Services } from '@/platform/services';
+
+/** The size is read on opening, since it can change and is unknown until a cloud file is downloaded. */
+export type ViewerSource = Omit<ModelSource, 'fileSize'>;
 
 export type ViewerFailure =
   | { reason: 'unreadable'; code: ModelErrorCode }
@@ -68,13 +72,13 @@ export class ViewerSession {
   private readonly abortController = new AbortController();
 
   constructor(
-    private readonly client: Pick<
-      EngineClient,
-      'engineConnection' | 'geometryAnalyzer'
+    private readonly services: Pick<
+      Services,
+      'engineConnection' | 'geometryAnalyzer' | 'fileAccess'
     >,
     private style: ViewerStyle,
   ) {
-    this.connection = client.engineConnection;
+    this.connection = services.engineConnection;
     this.connection.subscribeToRestarts(() =>
       this.fail({ reason: 'terminated' }),
     );
@@ -84,10 +88,16 @@ export class ViewerSession {
   }
 
   /** Never rejects; a failure becomes the state. */
-  async open(source: ModelSource, plateNumber?: number): Promise<void> {
-    const { geometryAnalyzer } = this.client;
+  async open(
+    { reference, format }: ViewerSource,
+    plateNumber?: number,
+  ): Promise<void> {
+    const { geometryAnalyzer, fileAccess } = this.services;
     const { signal } = this.abortController;
     try {
+      const info = await getDownloadedInfo(fileAccess, reference);
+      if (!info) return this.fail({ reason: 'missing' });
+      const source = { reference, format, fileSize: info.fileSize };
       const { modelId, ...analysis } = await geometryAnalyzer.loadModel(
         source,
         {

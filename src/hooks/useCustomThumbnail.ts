@@ -1,16 +1,14 @@
 import type { Thumbnail } from '@contracts/analysis';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { saveCustomThumbnail } from '@/catalog/thumbnails';
-import { useCatalog, useServices } from './useAppRuntime';
+import { useServices } from './useAppRuntime';
+import { useCatalogMutation, type Mutation } from './useCatalogMutation';
 
-/** The mutation takes the function that captures the view, so that its failure is reported too. */
-export function useSaveCustomThumbnail(
-  itemId: string,
-): UseMutationResult<void, Error, () => Promise<Thumbnail>> {
-  const catalog = useCatalog();
+type CaptureView = () => Promise<Thumbnail>;
+
+/** The mutation takes the function that captures the view, so that its failure is shown too. */
+export function useSaveCustomThumbnail(itemId: string): Mutation<CaptureView> {
   const { privateStorage } = useServices();
-  return useMutation({
-    mutationFn: async (captureView: () => Promise<Thumbnail>) =>
-      saveCustomThumbnail(catalog, privateStorage, itemId, await captureView()),
-  });
+  return useCatalogMutation(async (catalog, captureView: CaptureView) =>
+    saveCustomThumbnail(catalog, privateStorage, itemId, await captureView()),
+  );
 }

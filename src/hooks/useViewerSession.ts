@@ -5,13 +5,13 @@ import { createEngineClient } from '@/engineClient/engineClient';
 import {
   ViewerSession,
   type ViewerSnapshot,
+  type ViewerSource,
 } from '@/engineClient/viewerSession';
-import type { ModelSource } from '@/platform/modelEngine';
 import { usePalette } from '@/theme';
 import { useServices } from './useAppRuntime';
 
 interface ViewerSessionOptions {
-  source: ModelSource;
+  source: ViewerSource;
   initialPlateNumber?: number;
   isWireframe: boolean;
 }
@@ -33,7 +33,11 @@ export function useViewerSession({
     [isWireframe, palette],
   );
   const [session] = useState(
-    () => new ViewerSession(createEngineClient(fileAccess), style),
+    () =>
+      new ViewerSession(
+        { ...createEngineClient(fileAccess), fileAccess },
+        style,
+      ),
   );
   const [{ source, initialPlateNumber }] = useState(options);
 

@@ -15,6 +15,7 @@ import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
 import { LogPrintScreen } from '@/screens/LogPrintScreen';
 import { ResolverScreen } from '@/screens/ResolverScreen';
 import { TagsScreen } from '@/screens/TagsScreen';
+import { ViewerScreen } from '@/screens/ViewerScreen';
 import { usePalette, type Palette } from '@/theme';
 import { AppOverlays } from './AppOverlays';
 import { Home } from './Home';
@@ -63,6 +64,11 @@ export function AppNavigator() {
           <Stack.Screen
             name="LogPrint"
             component={LogPrintScreen}
+            options={MODAL_OPTIONS}
+          />
+          <Stack.Screen
+            name="Viewer"
+            component={ViewerScreen}
             options={MODAL_OPTIONS}
           />
           <Stack.Screen name="Resolver" component={ResolverScreen} />

@@ -62,9 +62,8 @@ export function createFacetedPlanter(): Solid {
       [48, 52, 2],
       [37, 74, 3],
       [33, 74, 3],
-      [43, 52, 2],
-      [41, 26, 1],
-      [24, 7, 0],
+      [33, 40, 3],
+      [24, 12, 3],
     ].map(createRing),
   );
 }

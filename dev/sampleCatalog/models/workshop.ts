@@ -35,11 +35,11 @@ export function createShelfBracket(): Solid {
   const gusset = extrudeUpright(
     createRoundedPolygon(
       [
-        [4, 4],
-        [78, 4],
-        [4, 66],
+        [3, 3],
+        [80, 3],
+        [3, 68],
       ],
-      1,
+      5,
     ),
     {
       height: 6,
@@ -189,5 +189,7 @@ export function createFunnel(): Solid {
       [[38, 0], [38, 2], [35, 2], ...outside, ...inside, [33, 0]],
       56,
     ),
-  );
+  )
+    .rotateX(Math.PI)
+    .translate(0, 0, 68);
 }

@@ -62,7 +62,7 @@ export const SURFACE_SHADER: ShaderSource = {
       in vec2 textureUv;
     #endif
 
-    const vec3 KEY_COLOR = vec3(0.92, 0.88, 0.80);
+    const vec3 KEY_COLOR = vec3(0.98, 0.94, 0.87);
     const vec3 SKY_COLOR = vec3(0.30, 0.30, 0.31);
     const vec3 GROUND_COLOR = vec3(0.11, 0.08, 0.055);
     const vec3 FILL_COLOR = vec3(0.11, 0.095, 0.075);

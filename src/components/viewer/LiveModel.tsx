@@ -4,9 +4,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common';
 import { EngineHost } from '@/components/engine/EngineHost';
+import type { ViewerSource } from '@/engineClient/viewerSession';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useViewerSession } from '@/hooks/useViewerSession';
-import type { ModelSource } from '@/platform/modelEngine';
 import { LoadingBar } from './LoadingBar';
 import { StageCard } from './StageCard';
 import { StagePoster } from './StagePoster';
@@ -16,7 +16,7 @@ import { ViewerFailureMessage } from './ViewerFailureMessage';
 export type CaptureView = () => Promise<Thumbnail>;
 
 export interface LiveModelProps {
-  source: ModelSource;
+  source: ViewerSource;
   /** Shown until the live model is drawn. */
   thumbnailUri?: string | null;
   initialPlateNumber?: number;

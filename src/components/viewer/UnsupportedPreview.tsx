@@ -1,7 +1,6 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionButton } from '@/components/common';
-import { canConvertItem } from '@/conversion/conversionRules';
 import { openConvertSheet } from '@/store/convertSheet';
 import { Stage } from './Stage';
 import { StageCard } from './StageCard';
@@ -17,7 +16,7 @@ export function UnsupportedPreview({
   item,
   thumbnailUri,
 }: UnsupportedPreviewProps) {
-  const canConvert = canConvertItem(item);
+  const canConvert = item.triangleCount > 0;
   return (
     <Stage>
       <StagePoster uri={thumbnailUri} />

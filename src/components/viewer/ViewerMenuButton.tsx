@@ -7,8 +7,7 @@ import type { CaptureView } from './LiveModel';
 
 interface ViewerMenuButtonProps {
   itemId: string;
-  /** Null while no live model is shown. */
-  captureView: CaptureView | null;
+  captureView: CaptureView;
 }
 
 export function ViewerMenuButton({
@@ -23,10 +22,9 @@ export function ViewerMenuButton({
       <IconButton
         icon={Ellipsis}
         label="Preview options"
-        isDisabled={!captureView}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && captureView && (
+      {isOpen && (
         <ActionMenu
           actions={[
             {

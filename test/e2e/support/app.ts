@@ -20,10 +20,11 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
-/** Opens the app on a new, empty device, which closes when the test ends. */
+/** Opens the app on a new, empty device, which closes when the test ends, or the file if isShared. */
 export async function openApp({
   viewport = 'phone',
   query = {},
+  isShared = false,
   ...contextOptions
 } = {}): Promise<AppDriver> {
   const context = await browser.newContext({
@@ -33,7 +34,7 @@ export async function openApp({
     ...contextOptions,
   });
   const app = new AppDriver(await context.newPage());
-  openApps.push(app);
+  if (!isShared) openApps.push(app);
   await app.openUrl(`${process.env.PREVIEW_URL}?${new URLSearchParams(query)}`);
   return app;
 }

@@ -1,0 +1,156 @@
+import { getOption } from '../../dev/driver/browseFlows';
+import { importFiles, openItem } from '../../dev/driver/flows';
+import {
+  getLiveModel,
+  getViewerIframe,
+  holdFileReads,
+  loseViewerContext,
+  openLivePreview,
+} from '../../dev/driver/viewerFlows';
+import {
+  createBoxStl,
+  createRepeatedObjectThreeMf,
+  createSlicerProjectThreeMf,
+} from '../support/modelFiles';
+import { openApp } from './support/app';
+import { countPixels, findRegions, isClay, isGreen } from './support/pixels';
+import { captureModelArea, findModelRegions } from './support/viewerPixels';
+
+async function openAppOnItem(fileName, content) {
+  const app = await openApp({ colorScheme: 'dark' });
+  await app.writeFiles({ [`/Downloads/${fileName}`]: content });
+  await importFiles(app, [`/Downloads/${fileName}`]);
+  await openItem(app, fileName.split('.')[0]);
+  return app;
+}
+
+async function openAppOnCube() {
+  return openAppOnItem('Cube.stl', createBoxStl());
+}
+
+it('acceptance check 4: the viewer shows both scaled copies of a repeated object', async () => {
+  const app = await openAppOnItem('Pair.3mf', createRepeatedObjectThreeMf());
+  await openLivePreview(app);
+  await app.getButton('Front view').click();
+
+  await expect(app.getText('80 × 30 × 30 mm · 2 parts')).toBeVisible();
+  const regions = await findModelRegions(app);
+  expect(regions.map(({ width, height }) => width / height)).toEqual([
+    expect.closeTo(1, 0),
+    expect.closeTo(1, 0),
+  ]);
+});
+
+it('acceptance check 5: in full screen, wireframe shows edges and toggling again restores shading', async () => {
+  const app = await openAppOnCube();
+  await openLivePreview(app);
+  await app.getButton('Full screen').click();
+  const shadedPng = await captureModelArea(app);
+  const surfacePixelCount = countPixels(shadedPng, isClay);
+
+  await getOption(app, 'Wireframe').click();
+  const wireframePng = await captureModelArea(app);
+  expect(countPixels(wireframePng, isClay)).toBe(0);
+  expect(countPixels(wireframePng, isGreen)).toBeGreaterThan(
+    0.01 * surfacePixelCount,
+  );
+  expect(countPixels(wireframePng, isGreen)).toBeLessThan(
+    0.2 * surfacePixelCount,
+  );
+
+  await getOption(app, 'Wireframe').click();
+  expect((await captureModelArea(app)).equals(shadedPng)).toBe(true);
+});
+
+it('shows one plate of a project, or all of them', async () => {
+  const app = await openAppOnItem('Box.3mf', createSlicerProjectThreeMf());
+  await app.getButton(/^Plate 2 · Lid/).click();
+  await expect(app.getText('60 × 40 × 2 mm · 2 parts in all')).toBeVisible();
+  expect(await findModelRegions(app)).toHaveLength(1);
+
+  await app.getButton(/^Choose plate/).click();
+  await getOption(app, 'All plates').click();
+  await expect(app.getText('140 × 40 × 10 mm · 2 parts')).toBeVisible();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  expect(await findModelRegions(app)).toHaveLength(2);
+});
+
+it('replaces the thumbnail with the live model in the same position', async () => {
+  const app = await openAppOnCube();
+  const releaseReads = await holdFileReads(app);
+  await app.getButton('Open preview').click();
+  await expect(app.getButton('Cancel')).toBeVisible();
+  const [thumbnail] = await findModelRegions(app);
+
+  await releaseReads();
+  await expect(getLiveModel(app)).toBeVisible();
+  const [live] = await findModelRegions(app);
+  const offsets = ['centerX', 'centerY', 'width', 'height'].map(key =>
+    Math.abs(live[key] - thumbnail[key]),
+  );
+  expect(Math.max(...offsets)).toBeLessThanOrEqual(2);
+});
+
+it('loads the model on request after loading was cancelled', async () => {
+  const app = await openAppOnCube();
+  const releaseReads = await holdFileReads(app);
+  await app.getButton('Open preview').click();
+  await app.getButton('Cancel').click();
+  await expect(getViewerIframe(app)).toBeHidden();
+
+  await releaseReads();
+  await app.getButton('Load preview').click();
+  await expect(getLiveModel(app)).toBeVisible();
+});
+
+it('uses the current view as the thumbnail', async () => {
+  const app = await openAppOnItem('Bar.stl', createBoxStl(80, 20, 10));
+  await openLivePreview(app);
+  await app.getButton('Top view').click();
+  await app.getButton('Preview options').click();
+  await app.getButton(/^Use this view as thumbnail/).click();
+  await expect(app.getText('Thumbnail updated')).toBeVisible();
+  await app.getButton('Close preview').click();
+
+  const [bar] = findRegions(
+    await app.getButton('Open preview').screenshot(),
+    isClay,
+  );
+  expect(bar.width / bar.height).toBeCloseTo(4, 0);
+});
+
+it('recovers from a lost WebGL context and from a terminated WebView', async () => {
+  const app = await openAppOnCube();
+  await openLivePreview(app);
+  await loseViewerContext(app);
+  await expect(app.getText('The 3D view was interrupted')).toBeVisible();
+  await app.getButton('Try again').click();
+  await getLiveModel(app).waitFor();
+
+  await getViewerIframe(app).dispatchEvent('terminate');
+  await expect(app.getText('The preview stopped')).toBeVisible();
+  await app.getButton('Try again').click();
+  await getLiveModel(app).waitFor();
+  expect(await findModelRegions(app)).toHaveLength(1);
+});
+
+it('leads to the resolver when the file is gone', async () => {
+  const app = await openAppOnCube();
+  await app.deletePath('/Downloads/Cube.stl');
+  await app.getButton('Open preview').click();
+  await app.getButton('Find the file').click();
+  await expect(app.getButton(/^Locate/).last()).toBeVisible();
+});
+
+it('shows the thumbnail and offers Convert for a format without a live preview', async () => {
+  const tetrahedron =
+    'v 0 0 0\nv 9 0 0\nv 0 9 0\nv 0 0 9\nf 1 3 2\nf 1 2 4\nf 2 3 4\nf 3 1 4\n';
+  const app = await openAppOnItem('Wedge.obj', tetrahedron);
+  await app.getButton('Open preview').click();
+
+  await expect(
+    app.getText('Preview not available for this format'),
+  ).toBeVisible();
+  await expect(app.getButton('Convert')).toBeVisible();
+  expect(await findModelRegions(app)).toHaveLength(1);
+});
