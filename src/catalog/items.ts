@@ -45,20 +45,29 @@ export function getItems(
   return catalog.read(db => loadItems(db, itemIds));
 }
 
-function completePatch(item: Item, patch: ItemPatch): Partial<Item> {
-  const fields: Partial<Item> = { ...patch };
-  if (patch.name !== undefined) {
-    fields.name = itemNameSchema.parse(patch.name);
+function getDescriptionFields(item: Item, text: string | null): Partial<Item> {
+  const description = text || null;
+  if (description === item.description) {
+    return {};
   }
-  if (
-    patch.description !== undefined &&
-    (patch.description ?? '') !== (item.description ?? '')
-  ) {
-    fields.description = patch.description || null;
-    fields.descriptionState = patch.description ? 'done' : 'none';
-    fields.isDescriptionEdited = true;
-  }
-  return fields;
+  return {
+    description,
+    descriptionState: description ? 'done' : 'none',
+    isDescriptionEdited: true,
+  };
+}
+
+function completePatch(
+  item: Item,
+  { name, description, ...fields }: ItemPatch,
+): Partial<Item> {
+  return {
+    ...fields,
+    name: name === undefined ? item.name : itemNameSchema.parse(name),
+    ...(description === undefined
+      ? {}
+      : getDescriptionFields(item, description)),
+  };
 }
 
 /** A deleted item is edited too and stays deleted, so that Undo brings back text typed last. */

@@ -88,8 +88,11 @@ export async function listDocuments(
   return listing;
 }
 
-export function toFileReference({ bookmark }: PickedDocument): FileReference {
-  return { bookmark, relativePath: null };
+export function toFileReference({
+  bookmark,
+  relativePath,
+}: PickedDocument): FileReference {
+  return { bookmark, relativePath: relativePath ?? null };
 }
 
 export function removeRepeatedFiles<File extends FoundFile>(

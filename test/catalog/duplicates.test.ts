@@ -1,0 +1,99 @@
+import { listDuplicates, mergeDuplicates } from '@/catalog/duplicates';
+import { editItem, getItem, getItems } from '@/catalog/items';
+import { listPrints } from '@/catalog/prints';
+import { getRecords } from '@/catalog/records';
+import { applyRemoteRecords, saveRestored } from '@/catalog/writeRecords';
+import { openTestCatalog } from '../fakes/catalog';
+import { buildItem, buildPrint, buildTag } from '../fakes/records';
+
+const [firstTagId, secondTagId] = [buildTag().id, buildTag().id];
+const kept = buildItem({
+  contentHash: 'same',
+  notes: 'Use a brim',
+  tagIds: [firstTagId],
+});
+const copy = buildItem({
+  name: 'a copy',
+  lastKnownPath: '/Models/a copy.stl',
+  createdAt: '2026-02-01T00:00:00.000Z',
+  contentHash: 'same',
+  notes: 'Print slowly',
+  tagIds: [firstTagId, secondTagId],
+  rating: 4,
+  favorite: true,
+});
+const different = buildItem({ contentHash: 'other' });
+const print = buildPrint({ itemId: copy.id });
+let catalog;
+
+beforeEach(async () => {
+  catalog = await openTestCatalog();
+  await catalog.write(async tx => {
+    const unanalyzedItems = [buildItem(), buildItem()];
+    await saveRestored(tx, 'item', [copy, kept, different, ...unanalyzedItems]);
+    await saveRestored(tx, 'print', [print]);
+  });
+});
+
+const mergeIntoKept = (itemId = copy.id) =>
+  mergeDuplicates(catalog, [{ keptItemId: kept.id, mergedItemIds: [itemId] }]);
+
+it('lists items with identical content, oldest first', async () => {
+  expect(await listDuplicates(catalog)).toMatchObject([
+    { isSameFile: false, items: [{ id: kept.id }, { id: copy.id }] },
+  ]);
+});
+
+it('keeps all tags, notes, the rating and the favorite', async () => {
+  await mergeIntoKept();
+  expect(await getItem(catalog, kept.id)).toMatchObject({
+    name: kept.name,
+    tagIds: [firstTagId, secondTagId],
+    notes: 'Use a brim\n\nPrint slowly',
+    rating: 4,
+    favorite: true,
+  });
+});
+
+it('moves the prints', async () => {
+  await mergeIntoKept();
+  expect(await listPrints(catalog, kept.id)).toMatchObject([
+    { id: print.id, itemId: kept.id },
+  ]);
+});
+
+it('shows a print that an offline device logged on the merged item', async () => {
+  await mergeIntoKept();
+  const latePrint = { ...buildPrint({ itemId: copy.id }), type: 'print' };
+  await catalog.write(tx => applyRemoteRecords(tx, [latePrint]));
+  expect(await listPrints(catalog, kept.id)).toHaveLength(2);
+});
+
+it('names the kept item on the tombstone', async () => {
+  await mergeIntoKept();
+  expect(
+    await catalog.read(db => getRecords(db, 'item', [copy.id])),
+  ).toMatchObject([{ deleted: true, mergedIntoId: kept.id }]);
+});
+
+it('skips an item with other content', async () => {
+  await mergeIntoKept(different.id);
+  expect(await getItem(catalog, different.id)).not.toBeNull();
+});
+
+it('merges nothing when the notes would exceed the limit', async () => {
+  await editItem(catalog, copy.id, { notes: 'n'.repeat(20_000) });
+  await expect(mergeIntoKept()).rejects.toMatchObject({
+    code: 'invalidRecord',
+  });
+  expect(await listDuplicates(catalog)).toHaveLength(1);
+});
+
+it('restores both items and the print on Undo', async () => {
+  const undo = await mergeIntoKept();
+  await undo();
+  expect(await getItems(catalog, [kept.id, copy.id])).toMatchObject([
+    { ...kept, updatedAt: expect.any(String), isPrinted: false },
+    { ...copy, updatedAt: expect.any(String), isPrinted: true },
+  ]);
+});
