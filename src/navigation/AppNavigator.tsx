@@ -16,6 +16,7 @@ import { LogPrintScreen } from '@/screens/LogPrintScreen';
 import { ResolverScreen } from '@/screens/ResolverScreen';
 import { TagsScreen } from '@/screens/TagsScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
+import { QuickPreviewScreen } from '@/screens/QuickPreviewScreen';
 import { usePalette, type Palette } from '@/theme';
 import { AppOverlays } from './AppOverlays';
 import { Home } from './Home';
@@ -75,6 +76,11 @@ export function AppNavigator() {
           <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
           <Stack.Screen name="Tags" component={TagsScreen} />
           <Stack.Screen name="EditLibraries" component={EditLibrariesScreen} />
+          <Stack.Screen
+            name="QuickPreview"
+            component={QuickPreviewScreen}
+            options={MODAL_OPTIONS}
+          />
         </Stack.Navigator>
         {isReady && <AppOverlays />}
       </BottomSheetModalProvider>

@@ -1,3 +1,4 @@
+import { AutomationListener } from '@/components/automation/AutomationListener';
 import { ImportSheetHost } from '@/components/import/ImportSheetHost';
 import { RescanSheetHost } from '@/components/import/RescanSheetHost';
 import { LibraryDialogs } from '@/components/libraries/LibraryDialogs';
@@ -11,6 +12,7 @@ export function AppOverlays() {
       <ImportSheetHost />
       <RescanSheetHost />
       <RelinkSheetHost />
+      <AutomationListener />
     </>
   );
 }

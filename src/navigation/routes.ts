@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PrintFormValues } from '@contracts/printForm';
+import type { IncomingFile } from '@/platform/automation';
 import type { GridLocation } from '@/store/browseState';
 
 export type LibraryStackParams = {
@@ -28,6 +29,7 @@ export type AppStackParams = {
   Resolver: { itemId: string };
   Duplicates: undefined;
   Viewer: { itemId: string; plateNumber?: number };
+  QuickPreview: { file: IncomingFile };
   Tags: undefined;
   EditLibraries: undefined;
   Settings: undefined;
