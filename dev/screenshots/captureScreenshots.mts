@@ -2,7 +2,7 @@
 import { readdirSync } from 'node:fs';
 import { launchChromium } from '../chromium.ts';
 import { AppDriver } from '../driver/appDriver.ts';
-import { startPreviewServer } from '../driver/previewServer.ts';
+import { startPreviewServer } from '../driver/previewServer.mts';
 import type { Scene } from './scene.ts';
 import { scaleText, VARIANTS, type Variant } from './variants.ts';
 

@@ -1,4 +1,4 @@
-import { startPreviewServer } from '../../../dev/driver/previewServer.ts';
+import { startPreviewServer } from '../../../dev/driver/previewServer.mts';
 import { startPreviewBackend } from '../../../dev/sync/previewBackend.ts';
 import { openTemporaryEnvironment } from '../../../dev/sync/serverEnvironment.ts';
 
