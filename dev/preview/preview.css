@@ -59,3 +59,8 @@ body > div[style*='safe-area-inset'] {
   flex: 1;
   overflow-wrap: anywhere;
 }
+
+/* The closest match to a phone's system font that the computer has. */
+#root * {
+  font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
+}
