@@ -51,10 +51,11 @@ export async function lockUser(
   }
 }
 
-/** Cascades to the user's records, media rows and device tokens. */
+/** Deletes the user's records, and by cascade the media rows and device tokens. */
 export async function deleteUser(
   client: PoolClient,
   userId: string,
 ): Promise<void> {
   await client.query('DELETE FROM users WHERE id = $1', [userId]);
+  await client.query('DELETE FROM records WHERE user_id = $1', [userId]);
 }

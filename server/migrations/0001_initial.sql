@@ -15,7 +15,8 @@ CREATE TABLE device_tokens (
 CREATE INDEX device_tokens_by_user ON device_tokens (user_id);
 
 CREATE TABLE records (
-  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- No foreign key: it would be checked for every pushed row, and a push locks the user anyway.
+  user_id uuid NOT NULL,
   id uuid NOT NULL,
   type text NOT NULL,
   updated_at_ms bigint NOT NULL,

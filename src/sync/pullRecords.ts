@@ -4,6 +4,7 @@ import { getCheckpoint, updateCheckpoint } from './checkpoint';
 import { queueChanges } from './queueChanges';
 import type { SyncContext } from './syncContext';
 import { clearSyncedThumbnails } from './syncedThumbnails';
+import { queueThumbnails } from './uploadThumbnails';
 
 /** A new dataset (first sync, another account, a wiped server) has to receive everything. */
 async function switchDataset(
@@ -40,6 +41,8 @@ export async function pullRecords(
       }
     }
     if (page.records.length > 0) {
+      // Another device may have restored an item that was deleted before its thumbnail was sent.
+      await queueThumbnails(context, page.records);
       await catalog.write(async tx => {
         await applyRemoteRecords(tx, page.records);
         await updateCheckpoint(tx, { cursor: page.cursor });

@@ -4,8 +4,8 @@ import type { SyncCall } from '@/platform/syncApi';
 import { readEntryRecords } from './entryRecords';
 import { describeRecordRejection } from './syncMessages';
 import type { SyncContext } from './syncContext';
-import { listUnsyncedThumbnails } from './syncedThumbnails';
 import type { QueueEntry } from './syncQueue';
+import { queueThumbnails } from './uploadThumbnails';
 
 /** Keeps a batch of long notes within the call timeout on a slow connection. */
 const MAX_BATCH_JSON_LENGTH = 600_000;
@@ -30,7 +30,7 @@ async function readBatch({ catalog, queue }: SyncContext): Promise<{
 }
 
 async function pushBatch(context: SyncContext, call: SyncCall): Promise<void> {
-  const { catalog, queue, syncApi } = context;
+  const { queue, syncApi } = context;
   const { entries, records } = await readBatch(context);
   const { rejected } = await syncApi.push(call, records);
 
@@ -47,15 +47,7 @@ async function pushBatch(context: SyncContext, call: SyncCall): Promise<void> {
   }
 
   // An item's thumbnail is queued before the item leaves the queue, so a crash loses neither.
-  const itemIds = accepted.flatMap(({ kind, id }) =>
-    kind === 'item' ? [id] : [],
-  );
-  const thumbnails = await catalog.read(db =>
-    listUnsyncedThumbnails(db, itemIds),
-  );
-  await queue.addEntries(
-    thumbnails.map(({ itemId }) => ({ kind: 'thumbnail', id: itemId })),
-  );
+  await queueThumbnails(context, records);
   await queue.removeEntries(accepted);
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { insertRows, isInList } from '@/catalog/bulkSql';
 import type { Database, Transaction } from '@/catalog/catalog';
-import { itemFiles, items, syncedThumbnails } from '@/catalog/schema';
+import { itemFiles, syncedThumbnails } from '@/catalog/schema';
 
 // synced_thumbnails holds, for each item, the thumbnail that the server is known to have.
 
@@ -11,7 +11,7 @@ export interface LocalThumbnail {
   thumbnailHash: string;
 }
 
-/** Returns this device's thumbnails that the server lacks, for the live items among itemIds. */
+/** Returns this device's thumbnails of itemIds that the server lacks. */
 export function listUnsyncedThumbnails(
   db: Database,
   itemIds: string[],
@@ -23,12 +23,10 @@ export function listUnsyncedThumbnails(
       thumbnailHash: sql<string>`${itemFiles.thumbnailHash}`,
     })
     .from(itemFiles)
-    .innerJoin(items, eq(items.id, itemFiles.itemId))
     .leftJoin(syncedThumbnails, eq(syncedThumbnails.itemId, itemFiles.itemId))
     .where(
       and(
         isInList(itemFiles.itemId, itemIds),
-        eq(items.deleted, false),
         isNotNull(itemFiles.thumbnailPath),
         sql`${itemFiles.thumbnailHash} is not ${syncedThumbnails.thumbnailHash}`,
       ),

@@ -1,3 +1,4 @@
+import type { SyncRecord } from '@contracts/records';
 import { splitIntoBatches } from '@/catalog/bulkSql';
 import { FileAccessError } from '@/platform/fileAccess';
 import { isPermanentRefusal, type SyncCall } from '@/platform/syncApi';
@@ -12,6 +13,22 @@ import type { QueueEntry } from './syncQueue';
 /** Bounds the time that an edit waits behind the thumbnails of a large catalog. */
 const MAX_UPLOAD_COUNT = 48;
 const CONCURRENT_UPLOAD_COUNT = 4;
+
+/** Queues this device's thumbnails that the server lacks, for the live items among records. */
+export async function queueThumbnails(
+  { catalog, queue }: SyncContext,
+  records: SyncRecord[],
+): Promise<void> {
+  const itemIds = records
+    .filter(({ type, deleted }) => type === 'item' && !deleted)
+    .map(({ id }) => id);
+  const thumbnails = await catalog.read(db =>
+    listUnsyncedThumbnails(db, itemIds),
+  );
+  await queue.addEntries(
+    thumbnails.map(({ itemId }) => ({ kind: 'thumbnail', id: itemId })),
+  );
+}
 
 async function uploadThumbnail(
   { catalog, queue, syncApi }: SyncContext,

@@ -50,6 +50,15 @@ it('does not store fields outside the contract', async () => {
   expect((await client.pull()).records).toEqual([item]);
 });
 
+it("deletes the user's rows with the user's data", async () => {
+  const tag = buildTagRecord();
+  await client.push([tag]);
+  await client.send('DELETE', '/user-data');
+  expect(
+    await server.query('SELECT FROM records WHERE id = $1', [tag.id]),
+  ).toEqual([]);
+});
+
 it('treats an ID in two letter cases as one record', async () => {
   const tag = buildTagRecord();
   await client.push([tag, { ...tag, id: tag.id.toUpperCase() }]);

@@ -111,6 +111,15 @@ describe('a thumbnail', () => {
     expect(putMedia).not.toHaveBeenCalled();
   });
 
+  it('is uploaded when another device restores its deleted item', async () => {
+    const itemId = await addAnalyzedItem();
+    await phone.editRecord('item', itemId, { deleted: true });
+    await syncInOrder(phone, tablet);
+    await tablet.editRecord('item', itemId, { deleted: false });
+    await syncInOrder(tablet, phone);
+    expect(await fetchThumbnail(tablet, itemId, 'first')).toBe('first');
+  });
+
   it('is uploaded again to a wiped server', async () => {
     const itemId = await addAnalyzedItem();
     await phone.sync();
