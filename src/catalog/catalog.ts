@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlDriver } from '@/platform/sqlDriver';
 import type { Clock } from '@/platform/system';
@@ -8,6 +9,9 @@ import {
 } from './changes';
 import { migrateDatabase } from './migrate';
 import { runTransaction } from './runTransaction';
+
+/** Holds item_index at 50,000 items, so that a search reads nothing from storage. */
+const PAGE_CACHE_KIB = 16_384;
 
 export type Database = SqliteRemoteDatabase;
 
@@ -32,9 +36,9 @@ export interface Catalog {
 }
 
 function connectDatabase(sqlDriver: SqlDriver): Database {
-  return drizzle(async (sql, parameters, method) => {
+  return drizzle(async (statement, parameters, method) => {
     const mode = method === 'run' ? 'write' : 'read';
-    const rows = await sqlDriver.executeSql(sql, parameters, mode);
+    const rows = await sqlDriver.executeSql(statement, parameters, mode);
     return { rows: method === 'get' ? rows[0] : rows };
   });
 }
@@ -49,6 +53,7 @@ export async function openCatalog({
 }): Promise<Catalog> {
   const db = connectDatabase(sqlDriver);
   await migrateDatabase(db);
+  await db.run(sql.raw(`pragma cache_size = -${PAGE_CACHE_KIB}`));
 
   const listeners = new Set<(change: CatalogChange) => void>();
   let queueTail: Promise<unknown> = Promise.resolve();

@@ -11,6 +11,7 @@ import type {
   CatalogItem,
   GridEntry,
   ItemPage,
+  ItemQuery,
   ItemSort,
   PageCursor,
 } from './types';
@@ -117,7 +118,7 @@ function createEntry(
 export async function loadGroupedPage(
   db: Database,
   condition: Condition,
-  sort: ItemSort,
+  { sort }: ItemQuery,
   cursor: PageCursor | null,
   pageSize: number,
 ): Promise<ItemPage> {

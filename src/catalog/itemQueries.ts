@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Catalog, Database } from './catalog';
 import { loadItems } from './catalogItems';
 import { createQueryCondition, type Condition } from './itemConditions';
@@ -11,22 +11,31 @@ import {
   SORT_COLUMNS,
 } from './itemSelects';
 import { itemIndex } from './schema';
-import type { ItemPage, ItemQuery, ItemSort, PageCursor } from './types';
+import type { ItemPage, ItemQuery, PageCursor } from './types';
 
 export const PAGE_SIZE = 60;
+
+/**
+ * A search may have to read every row. A table scan does that four times faster than a walk along
+ * the sort index, which the unary plus keeps SQLite from using.
+ */
+function getSortTerms({ sort, searchText }: ItemQuery): SQLWrapper[] {
+  const columns = SORT_COLUMNS[sort];
+  return searchText ? columns.map(column => sql`+${column}`) : columns;
+}
 
 async function loadFlatPage(
   db: Database,
   condition: Condition,
-  sort: ItemSort,
+  query: ItemQuery,
   cursor: PageCursor | null,
   pageSize: number,
 ): Promise<ItemPage> {
-  const sortColumns = SORT_COLUMNS[sort];
+  const sortTerms = getSortTerms(query);
   const sortKeys = await db.values<PageCursor>(sql`
-    select ${joinTerms(sortColumns)} from ${itemIndex}
-    where ${and(isAfterCursor(sortColumns, cursor), condition) ?? sql`true`}
-    order by ${joinTerms(sortColumns)}
+    select ${joinTerms(sortTerms)} from ${itemIndex}
+    where ${and(isAfterCursor(sortTerms, cursor), condition) ?? sql`true`}
+    order by ${joinTerms(sortTerms)}
     limit ${pageSize + 1}`);
   const itemIds = sortKeys
     .slice(0, pageSize)
@@ -51,7 +60,7 @@ export function listItems(
     loadPage(
       db,
       await createQueryCondition(db, query),
-      query.sort,
+      query,
       cursor,
       pageSize,
     ),
