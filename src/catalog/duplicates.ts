@@ -23,6 +23,10 @@ export interface Merge {
   mergedItemIds: string[];
 }
 
+const repeatedHashes = sql`
+  select contentHash from ${itemIndex} where contentHash is not null
+  group by contentHash having count(*) > 1`;
+
 function isSameFile(items: CatalogItem[]): boolean {
   const fileNames = items.map(item =>
     getFileName(item.lastKnownPath).normalize('NFC'),
@@ -38,9 +42,7 @@ export function listDuplicates(catalog: Catalog): Promise<DuplicateGroup[]> {
       select ${itemIndex.contentHash},
         json_group_array(${itemIndex.id} order by ${itemIndex.dateRank} desc, ${itemIndex.sortName}, ${itemIndex.id})
       from ${itemIndex}
-      where ${itemIndex.contentHash} in (
-        select contentHash from ${itemIndex} where contentHash is not null
-        group by contentHash having count(*) > 1)
+      where ${itemIndex.contentHash} in (${repeatedHashes})
       group by ${itemIndex.contentHash} order by min(${itemIndex.sortName})`);
     const idLists = rows.map(([, json]): string[] => JSON.parse(json));
     const itemById = indexById(await loadItems(db, idLists.flat()));
@@ -49,6 +51,13 @@ export function listDuplicates(catalog: Catalog): Promise<DuplicateGroup[]> {
       return { contentHash, items, isSameFile: isSameFile(items) };
     });
   });
+}
+
+export async function countDuplicateGroups(catalog: Catalog): Promise<number> {
+  const [[groupCount]] = await catalog.read(db =>
+    db.values<[number]>(sql`select count(*) from (${repeatedHashes})`),
+  );
+  return groupCount;
 }
 
 function combineItems(

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
+  countDuplicateGroups,
   listDuplicates,
   mergeDuplicates,
   type DuplicateGroup,
@@ -28,6 +29,15 @@ export function useDuplicates(): UseQueryResult<DuplicateGroup[]> {
     queryKey: ['duplicates', 'list'],
     queryFn: () => listDuplicates(catalog),
     meta: DUPLICATE_LIST_META,
+  });
+}
+
+export function useDuplicateCount(): UseQueryResult<number> {
+  const catalog = useCatalog();
+  return useQuery({
+    queryKey: ['duplicates', 'count'],
+    queryFn: () => countDuplicateGroups(catalog),
+    meta: createQueryMeta({ itemAspects: ['existence', 'content'] }),
   });
 }
 

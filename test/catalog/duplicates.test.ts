@@ -1,4 +1,8 @@
-import { listDuplicates, mergeDuplicates } from '@/catalog/duplicates';
+import {
+  countDuplicateGroups,
+  listDuplicates,
+  mergeDuplicates,
+} from '@/catalog/duplicates';
 import { editItem, getItem, getItems } from '@/catalog/items';
 import { listPrints } from '@/catalog/prints';
 import { getRecords } from '@/catalog/records';
@@ -42,6 +46,10 @@ it('lists items with identical content, oldest first', async () => {
   expect(await listDuplicates(catalog)).toMatchObject([
     { isSameFile: false, items: [{ id: kept.id }, { id: copy.id }] },
   ]);
+});
+
+it('counts the groups', async () => {
+  expect(await countDuplicateGroups(catalog)).toBe(1);
 });
 
 it('keeps all tags, notes, the rating and the favorite', async () => {

@@ -8,7 +8,7 @@ import {
   ListRow,
   RowGroup,
 } from '@/components/common';
-import { useDuplicates } from '@/hooks/useDuplicates';
+import { useDuplicateCount } from '@/hooks/useDuplicates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { openLibraryEditor } from '@/store/libraryEditor';
 import { SPACE } from '@/theme';
@@ -23,7 +23,7 @@ interface LibraryListProps {
 
 export function LibraryList({ libraries, counts }: LibraryListProps) {
   const { navigate, openScope } = useAppNavigation();
-  const duplicateCount = useDuplicates().data?.length ?? 0;
+  const duplicateCount = useDuplicateCount().data ?? 0;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>

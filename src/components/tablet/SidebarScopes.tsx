@@ -9,7 +9,7 @@ import {
   listSmartScopeKinds,
   SMART_SCOPES,
 } from '@/components/libraries/smartScopes';
-import { useDuplicates } from '@/hooks/useDuplicates';
+import { useDuplicateCount } from '@/hooks/useDuplicates';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { requestLibraryDeletion } from '@/store/libraryActions';
 import { RADIUS, SPACE } from '@/theme';
@@ -27,7 +27,7 @@ export function SidebarScopes({
   currentListKey,
 }: SidebarScopesProps) {
   const { navigate, openScope } = useAppNavigation();
-  const duplicateCount = useDuplicates().data?.length ?? 0;
+  const duplicateCount = useDuplicateCount().data ?? 0;
 
   return (
     <>
