@@ -1,7 +1,10 @@
-import { open } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
+import { extname } from 'node:path';
 import type { Browser, Page } from 'playwright-core';
+import { MODEL_FORMATS } from '@contracts/records';
 import type { EngineConnection } from '@/platform/engineConnection';
 import type { FileAccess } from '@/platform/fileAccess';
+import type { ModelSource } from '@/platform/modelEngine';
 
 const PAGE_URL = 'https://engine.invalid/';
 
@@ -22,6 +25,19 @@ export const diskFileAccess: Pick<FileAccess, 'readChunk'> = {
     }
   },
 };
+
+/** Describes the file at path for diskFileAccess. */
+export async function createDiskSource(path: string): Promise<ModelSource> {
+  const extension = extname(path).slice(1).toLowerCase();
+  const format = MODEL_FORMATS.find(name => name === extension);
+  if (!format)
+    throw new Error(`The extension must be one of ${MODEL_FORMATS.join(', ')}`);
+  return {
+    reference: { bookmark: path, relativePath: null },
+    format,
+    fileSize: (await stat(path)).size,
+  };
+}
 
 /** Hosts the engine page in a new Chromium page, as the WebView does on a phone. */
 export async function mountHeadlessEngine(

@@ -1,34 +1,29 @@
 // Usage: npm run measure -- FILE...
 // Runs the engine page in headless Chromium and prints one JSON line per file.
-import { stat } from 'node:fs/promises';
-import { extname, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { ModelFormatError } from '@contracts/analysis';
 import { MEASURE_FILE } from '@contracts/engineMessages';
-import { MODEL_FORMATS } from '@contracts/records';
 import { createEngineConnection } from '@/engineClient/engineConnection';
 import { FileServer } from '@/engineClient/fileServer';
 import { launchChromium } from '../dev/chromium';
-import { diskFileAccess, mountHeadlessEngine } from '../dev/headlessEngine';
+import {
+  createDiskSource,
+  diskFileAccess,
+  mountHeadlessEngine,
+} from '../dev/headlessEngine';
 import { buildPageHtml } from './buildEngine';
 
 const connection = createEngineConnection();
 const fileServer = new FileServer(connection, diskFileAccess);
 
 async function measureFile(file: string): Promise<object> {
-  const extension = extname(file).slice(1).toLowerCase();
-  const format = MODEL_FORMATS.find(name => name === extension);
-  if (!format)
-    throw new Error(`The extension must be one of ${MODEL_FORMATS.join(', ')}`);
-
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
-  const source = {
-    reference: { bookmark: path, relativePath: null },
-    format,
-    fileSize: (await stat(path)).size,
-  };
+  const source = await createDiskSource(
+    resolve(process.env.INIT_CWD ?? '.', file),
+  );
   const { measurements, durationMs } = await fileServer.serveFile(
     source,
-    servedFile => connection.call(MEASURE_FILE, { ...servedFile, format }),
+    servedFile =>
+      connection.call(MEASURE_FILE, { ...servedFile, format: source.format }),
   );
   return { file, ...measurements, durationMs: Number(durationMs.toFixed(1)) };
 }

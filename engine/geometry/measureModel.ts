@@ -6,10 +6,9 @@ import {
 import { checkInstanceCount, checkTriangleCount } from '../limits';
 import { getInstancedTriangleCount, type Model } from '../model';
 import {
-  computeBounds,
   createEmptyBounds,
   getDimensions,
-  mergeBounds,
+  growBounds,
   type Bounds,
 } from './bounds';
 import { SurfaceMeter } from './surfaceMeter';
@@ -29,13 +28,15 @@ const NO_MEASUREMENTS: Measurements = {
 
 function measureSurface(model: Model): MeasuredFields {
   const meter = new SurfaceMeter();
-  const boundsByPlate = new Map<number | undefined, Bounds>();
+  const boundsByPlate = new Map<number, Bounds>();
   for (const { meshIndex, transform, plateNumber } of model.instances) {
     const mesh = model.meshes[meshIndex];
     if (mesh.primitive === 'points') continue;
     forEachWorldBatch(mesh, transform, corners => {
+      meter.addTriangles(corners);
+      if (plateNumber === undefined) return;
       const plateBounds = boundsByPlate.get(plateNumber) ?? createEmptyBounds();
-      mergeBounds(plateBounds, meter.addTriangles(corners));
+      growBounds(plateBounds, corners);
       boundsByPlate.set(plateNumber, plateBounds);
     });
   }
@@ -67,7 +68,7 @@ function measurePointCloud({
     pointCount += meshes[meshIndex].positions.length / 3;
     checkTriangleCount(Math.floor(pointCount / 3));
     forEachWorldBatch(meshes[meshIndex], transform, points =>
-      mergeBounds(bounds, computeBounds(points)),
+      growBounds(bounds, points),
     );
   }
   const dimensionsMm = getDimensions(bounds);

@@ -1,13 +1,11 @@
 import { ModelFormatError, type Measurements } from '../../contracts/analysis';
 import {
-  computeBounds,
   createEmptyBounds,
   getDimensions,
-  mergeBounds,
-  type Bounds,
+  growBounds,
   type Vector,
 } from './bounds';
-import { EdgeBalance } from './edgeBalance';
+import { hashTriangleEdges, hashVertex } from './edgeHash';
 
 /** Small enough that a batch stays in the processor's cache between the passes over it. */
 export const BATCH_TRIANGLE_COUNT = 512;
@@ -17,25 +15,18 @@ const CUBIC_MM_PER_CUBIC_CM = 1000;
 /** Measures triangles that arrive in batches, in constant memory. Coordinates are millimeters. */
 export class SurfaceMeter {
   private readonly bounds = createEmptyBounds();
-  private readonly edgeBalance = new EdgeBalance();
-  private readonly roundedCorners = new Float32Array(BATCH_TRIANGLE_COUNT * 9);
+  private edgeHashSum = 0;
   private triangleCount = 0;
   private doubleArea = 0;
   private sixfoldVolume = 0;
   /** The apex of the tetrahedra: the first vertex, so that a distant mesh loses no precision. */
   private origin: Vector | null = null;
 
-  /** Adds 1 to BATCH_TRIANGLE_COUNT triangles of nine coordinates each, and returns their bounds. */
-  addTriangles(corners: Float32Array | Float64Array): Bounds {
-    const roundedCorners = this.roundedCorners.subarray(0, corners.length);
-    roundedCorners.set(corners);
-    this.edgeBalance.addTriangles(roundedCorners);
-    this.sumAreaAndVolume(corners);
+  /** Adds one or more triangles of nine coordinates each. */
+  addTriangles(corners: Float32Array | Float64Array): void {
+    this.sumTriangles(corners);
     this.triangleCount += corners.length / 9;
-
-    const batchBounds = computeBounds(corners);
-    mergeBounds(this.bounds, batchBounds);
-    return batchBounds;
+    growBounds(this.bounds, corners);
   }
 
   getMeasurements(partCount: number, hasNegativeParts: boolean): Measurements {
@@ -48,7 +39,7 @@ export class SurfaceMeter {
         'A vertex coordinate is not finite',
       );
     }
-    const { isClosed } = this.edgeBalance;
+    const isClosed = this.edgeHashSum === 0;
     return {
       dimensionsMm: getDimensions(this.bounds),
       surfaceAreaMm2: this.doubleArea / 2,
@@ -60,25 +51,32 @@ export class SurfaceMeter {
     };
   }
 
-  private sumAreaAndVolume(corners: Float32Array | Float64Array): void {
+  private sumTriangles(corners: Float32Array | Float64Array): void {
     this.origin ??= [corners[0], corners[1], corners[2]];
     const [originX, originY, originZ] = this.origin;
 
+    let { edgeHashSum } = this;
     let doubleArea = 0;
     let sixfoldVolume = 0;
     for (let offset = 0; offset < corners.length; offset += 9) {
       const ax = corners[offset];
       const ay = corners[offset + 1];
       const az = corners[offset + 2];
-      const abX = corners[offset + 3] - ax;
-      const abY = corners[offset + 4] - ay;
-      const abZ = corners[offset + 5] - az;
-      const acX = corners[offset + 6] - ax;
-      const acY = corners[offset + 7] - ay;
-      const acZ = corners[offset + 8] - az;
-      const normalX = abY * acZ - abZ * acY;
-      const normalY = abZ * acX - abX * acZ;
-      const normalZ = abX * acY - abY * acX;
+      const bx = corners[offset + 3];
+      const by = corners[offset + 4];
+      const bz = corners[offset + 5];
+      const cx = corners[offset + 6];
+      const cy = corners[offset + 7];
+      const cz = corners[offset + 8];
+      const normalX = (by - ay) * (cz - az) - (bz - az) * (cy - ay);
+      const normalY = (bz - az) * (cx - ax) - (bx - ax) * (cz - az);
+      const normalZ = (bx - ax) * (cy - ay) - (by - ay) * (cx - ax);
+      const edgesHash = hashTriangleEdges(
+        hashVertex(ax, ay, az),
+        hashVertex(bx, by, bz),
+        hashVertex(cx, cy, cz),
+      );
+      edgeHashSum = (edgeHashSum + edgesHash) | 0;
       doubleArea += Math.sqrt(
         normalX * normalX + normalY * normalY + normalZ * normalZ,
       );
@@ -87,6 +85,7 @@ export class SurfaceMeter {
         (ay - originY) * normalY +
         (az - originZ) * normalZ;
     }
+    this.edgeHashSum = edgeHashSum;
     this.doubleArea += doubleArea;
     this.sixfoldVolume += sixfoldVolume;
   }

@@ -6,11 +6,10 @@ const batchBuffer = new Float64Array(BATCH_TRIANGLE_COUNT * 9);
 
 function transformCorners(
   { positions, indices }: Mesh,
-  transform: number[],
+  matrix: Float64Array,
   firstCorner: number,
   batch: Float64Array,
 ): void {
-  const [xx, xy, xz, , yx, yy, yz, , zx, zy, zz, , tx, ty, tz] = transform;
   for (
     let target = 0, corner = firstCorner;
     target < batch.length;
@@ -20,9 +19,11 @@ function transformCorners(
     const x = positions[source];
     const y = positions[source + 1];
     const z = positions[source + 2];
-    batch[target] = xx * x + yx * y + zx * z + tx;
-    batch[target + 1] = xy * x + yy * y + zy * z + ty;
-    batch[target + 2] = xz * x + yz * y + zz * z + tz;
+    batch[target] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
+    batch[target + 1] =
+      matrix[1] * x + matrix[5] * y + matrix[9] * z + matrix[13];
+    batch[target + 2] =
+      matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
   }
 }
 
@@ -46,10 +47,11 @@ export function forEachWorldBatch(
   visitBatch: (batch: Float64Array) => void,
 ): void {
   const cornerCount = mesh.indices?.length ?? mesh.positions.length / 3;
+  const matrix = Float64Array.from(transform);
   const isReversed = mesh.primitive === 'triangles' && isMirroring(transform);
   for (let corner = 0; corner < cornerCount; corner += batchBuffer.length / 3) {
     const batch = batchBuffer.subarray(0, 3 * (cornerCount - corner));
-    transformCorners(mesh, transform, corner, batch);
+    transformCorners(mesh, matrix, corner, batch);
     if (isReversed) reverseWinding(batch);
     visitBatch(batch);
   }

@@ -1,5 +1,5 @@
 import { ModelFormatError } from '../../../contracts/analysis';
-import { ByteScanner } from '../../io/byteScanner';
+import { BATCH_TRIANGLE_COUNT } from '../../geometry/surfaceMeter';
 import { readBytes, type ByteSource } from '../../io/byteSource';
 import { checkTriangleCount } from '../../limits';
 import { createSingleMeshModel, type Model } from '../../model';
@@ -10,7 +10,6 @@ const COUNT_OFFSET = 80;
 const HEADER_SIZE = 84;
 const FACET_SIZE = 50;
 const FIRST_VERTEX_OFFSET = 12;
-const ATTRIBUTE_OFFSET = 48;
 /** More surplus than this after the declared facets means that the file is not an STL. */
 const MAX_TRAILER_SIZE = 2 ** 16;
 /** A larger declared count is arbitrary bytes, not the count of an interrupted download. */
@@ -74,26 +73,47 @@ async function resolveTriangleCount(
   return declaredCount;
 }
 
-/** Copies facetCount facets from the scanner to the start of batch and of attributes. */
-function readFacets(
-  scanner: ByteScanner,
-  facetCount: number,
+/** Regroups chunks so that each holds whole facets, copying only a facet that spans two. */
+async function* alignToFacets(
+  chunks: AsyncIterable<Uint8Array>,
+): AsyncIterable<Uint8Array> {
+  const splitFacet = new Uint8Array(FACET_SIZE);
+  let splitSize = 0;
+  for await (const chunk of chunks) {
+    const start = Math.min((FACET_SIZE - splitSize) % FACET_SIZE, chunk.length);
+    splitFacet.set(chunk.subarray(0, start), splitSize);
+    splitSize += start;
+    if (splitSize === FACET_SIZE) yield splitFacet;
+    else if (splitSize > 0) continue;
+
+    splitSize = (chunk.length - start) % FACET_SIZE;
+    yield chunk.subarray(start, chunk.length - splitSize);
+    splitFacet.set(chunk.subarray(chunk.length - splitSize));
+  }
+}
+
+/** Copies the coordinates of facets to the start of batch, and their attributes to the start of attributes. */
+function copyFacets(
+  facets: Uint8Array,
   batch: Float32Array,
   attributes: Uint16Array,
 ): void {
-  const { view } = scanner;
-  let { offset } = scanner;
-  for (let facet = 0; facet < facetCount; facet++, offset += FACET_SIZE) {
-    for (let vertex = 0; vertex < 3; vertex++) {
-      const source = offset + FIRST_VERTEX_OFFSET + 12 * vertex;
-      const target = 9 * facet + 3 * vertex;
-      batch[target] = view.getFloat32(source, true);
-      batch[target + 1] = view.getFloat32(source + 4, true);
-      batch[target + 2] = view.getFloat32(source + 8, true);
-    }
-    attributes[facet] = view.getUint16(offset + ATTRIBUTE_OFFSET, true);
+  const view = new DataView(facets.buffer, facets.byteOffset, facets.length);
+  const facetCount = facets.length / FACET_SIZE;
+  for (let facet = 0; facet < facetCount; facet++) {
+    const source = facet * FACET_SIZE + FIRST_VERTEX_OFFSET;
+    const target = facet * 9;
+    batch[target] = view.getFloat32(source, true);
+    batch[target + 1] = view.getFloat32(source + 4, true);
+    batch[target + 2] = view.getFloat32(source + 8, true);
+    batch[target + 3] = view.getFloat32(source + 12, true);
+    batch[target + 4] = view.getFloat32(source + 16, true);
+    batch[target + 5] = view.getFloat32(source + 20, true);
+    batch[target + 6] = view.getFloat32(source + 24, true);
+    batch[target + 7] = view.getFloat32(source + 28, true);
+    batch[target + 8] = view.getFloat32(source + 32, true);
+    attributes[facet] = view.getUint16(source + 36, true);
   }
-  scanner.offset = offset;
 }
 
 export async function readBinaryStl(
@@ -113,27 +133,19 @@ export async function readBinaryStl(
 
   const collector = new TriangleCollector(triangleCount, maxKeptCount);
   const attributes = new Uint16Array(triangleCount);
-  const scanner = new ByteScanner();
+  const batchSize = BATCH_TRIANGLE_COUNT * FACET_SIZE;
   let readCount = 0;
-  await scanner.scanChunks(
+  for await (const chunk of alignToFacets(
     source.readChunks(HEADER_SIZE, getFileSize(triangleCount)),
-    () => {
-      while (scanner.end - scanner.offset >= FACET_SIZE) {
-        const availableCount = Math.floor(
-          (scanner.end - scanner.offset) / FACET_SIZE,
-        );
-        const facetCount = Math.min(availableCount, collector.batch.length / 9);
-        readFacets(
-          scanner,
-          facetCount,
-          collector.batch,
-          attributes.subarray(readCount),
-        );
-        collector.flushBatch(facetCount * 9);
-        readCount += facetCount;
-      }
-    },
-  );
+  )) {
+    for (let offset = 0; offset < chunk.length; offset += batchSize) {
+      const facets = chunk.subarray(offset, offset + batchSize);
+      const facetCount = facets.length / FACET_SIZE;
+      copyFacets(facets, collector.batch, attributes.subarray(readCount));
+      collector.flushBatch(facetCount * 9);
+      readCount += facetCount;
+    }
+  }
 
   const isShort = triangleCount < declaredCount;
   if (isShort && triangleCount === 0)

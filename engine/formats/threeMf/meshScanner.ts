@@ -1,8 +1,9 @@
 import { ModelFormatError } from '../../../contracts/analysis';
 import { ArrayBuilder } from '../../io/arrayBuilder';
 import type { ByteScanner } from '../../io/byteScanner';
-import { getDominantExtruder } from './paintCode';
 import { ElementTokenizer, hashName } from './elementTokenizer';
+import { getDominantExtruder } from './paintCode';
+import { scanPlainTriangles, scanPlainVertices } from './plainElements';
 
 /** Each triangle's properties are its pid, p1, p2 and p3, with -1 where absent. */
 export const PROPERTY_STRIDE = 4;
@@ -27,7 +28,7 @@ const [BAMBU_PAINT, PRUSA_PAINT] = ['paint_color', 'mmu_segmentation'].map(
 
 /**
  * Reads the vertex and triangle elements of one mesh as bytes. They are nearly all of a 3MF, and
- * an XML library, which makes strings and objects for each, takes twenty times as long.
+ * an XML library, which makes strings and objects for each, is far slower.
  */
 export class MeshScanner {
   private readonly tokenizer: ElementTokenizer;
@@ -36,7 +37,7 @@ export class MeshScanner {
   private properties: ArrayBuilder<Int32Array> | null = null;
   private maxIndex = -1;
 
-  constructor(scanner: ByteScanner) {
+  constructor(private readonly scanner: ByteScanner) {
     this.tokenizer = new ElementTokenizer(scanner);
   }
 
@@ -50,18 +51,20 @@ export class MeshScanner {
 
   /** Consumes the vertices at the scanner. Returns false if the last one continues in the next window. */
   scanVertices(): boolean {
-    while (this.tokenizer.openElement(VERTEX)) {
-      if (!this.readVertex()) return false;
-    }
-    return true;
+    do {
+      scanPlainVertices(this.scanner, this.positions);
+      if (!this.tokenizer.openElement(VERTEX)) return true;
+    } while (this.readVertex());
+    return false;
   }
 
   /** Consumes the triangles at the scanner. Returns false if the last one continues in the next window. */
   scanTriangles(): boolean {
-    while (this.tokenizer.openElement(TRIANGLE)) {
-      if (!this.readTriangle()) return false;
-    }
-    return true;
+    do {
+      scanPlainTriangles(this.scanner, this.indices, this.vertexCount);
+      if (!this.tokenizer.openElement(TRIANGLE)) return true;
+    } while (this.readTriangle());
+    return false;
   }
 
   finish(): MeshData {

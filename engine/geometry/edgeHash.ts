@@ -1,0 +1,31 @@
+// A surface is closed when every directed edge has its reverse. Each edge gets a hash that changes
+// sign with its direction, so the sum over a closed surface is 0 and no edge map is needed. The sum
+// over an open surface is 0 with a probability of about 2⁻³¹.
+
+const projection = new Float64Array(1);
+const projectionWords = new Int32Array(projection.buffer);
+
+function mixBits(value: number): number {
+  const product = Math.imul(value, 0x85ebca6b);
+  return product ^ (product >>> 15);
+}
+
+/** Hashes the vertex's projection onto an irrational direction, which no two vertices share in practice. */
+export function hashVertex(x: number, y: number, z: number): number {
+  // Adding 0 turns -0 into 0.
+  projection[0] = x * Math.E + y * Math.PI + z * Math.SQRT2 + 0;
+  return mixBits(projectionWords[0] ^ mixBits(projectionWords[1]));
+}
+
+/**
+ * Returns the sum, modulo 2³², of the hashes of the edges between three vertex hashes. The edge from
+ * a to b has the hash a·mix(b) − b·mix(a); the three together factor into two products.
+ */
+export function hashTriangleEdges(a: number, b: number, c: number): number {
+  const mixedA = mixBits(a);
+  return (
+    (Math.imul(b - a, mixBits(c) - mixedA) -
+      Math.imul(c - a, mixBits(b) - mixedA)) |
+    0
+  );
+}
