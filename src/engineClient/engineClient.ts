@@ -11,6 +11,7 @@ import type { GeometryAnalyzer } from '@/platform/modelEngine';
 import type { Services } from '@/platform/services';
 import { createEngineConnection } from './engineConnection';
 import { FileServer } from './fileServer';
+import { createModelConverter } from './modelConverter';
 
 export type EngineClient = Pick<
   Services,
@@ -18,6 +19,7 @@ export type EngineClient = Pick<
   | 'geometryAnalyzer'
   | 'thumbnailRenderer'
   | 'descriptionGenerator'
+  | 'modelConverter'
 >;
 
 /** Creates the client of one engine page. Mount that page with `<EngineHost connection>`. */
@@ -62,6 +64,7 @@ export function createEngineClient(
       renderThumbnail: modelId =>
         connection.call(RENDER_THUMBNAIL, { modelId }),
     },
+    modelConverter: createModelConverter(connection),
     descriptionGenerator: {
       generateDescription: (modelId, thumbnail) =>
         connection.call(GENERATE_DESCRIPTION, { modelId, thumbnail }),

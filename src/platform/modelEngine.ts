@@ -1,4 +1,9 @@
-import type { ModelAnalysis, Thumbnail } from '@contracts/analysis';
+import type {
+  ConversionFormat,
+  ModelAnalysis,
+  Thumbnail,
+} from '@contracts/analysis';
+import type { ConversionResult } from '@contracts/conversionMessages';
 import type { ModelFormat } from '@contracts/records';
 import type { CallOptions } from '@contracts/rpc';
 import type { FileReference } from './fileAccess';
@@ -33,6 +38,19 @@ export interface GeometryAnalyzer {
 export interface ThumbnailRenderer {
   /** Returns null for a model that has neither geometry nor an embedded image. */
   renderThumbnail(modelId: string): Promise<Thumbnail | null>;
+}
+
+export interface ModelConverter {
+  /**
+   * Passes the output to writeChunk in order. The model must be loaded with isFullDetail. No write
+   * is pending when the promise settles, and a failed write rejects it with that write's error.
+   */
+  convertModel(
+    modelId: string,
+    format: ConversionFormat,
+    writeChunk: (base64: string) => Promise<void>,
+    options?: JobOptions,
+  ): Promise<ConversionResult>;
 }
 
 export interface DescriptionGenerator {

@@ -8,6 +8,7 @@ import type { KeyValueStorage, SecureStorage } from './keyValueStorage';
 import type {
   DescriptionGenerator,
   GeometryAnalyzer,
+  ModelConverter,
   ThumbnailRenderer,
 } from './modelEngine';
 import type { PrivateStorage } from './privateStorage';
@@ -37,6 +38,7 @@ export interface Services {
   geometryAnalyzer: GeometryAnalyzer;
   thumbnailRenderer: ThumbnailRenderer;
   descriptionGenerator: DescriptionGenerator;
+  modelConverter: ModelConverter;
 
   /** Null in a build that has no server address. */
   syncApi: SyncApi | null;

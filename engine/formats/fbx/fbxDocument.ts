@@ -16,6 +16,10 @@ export const OBJECT_TYPE_INDEX = 2;
 const PROPERTY_HEADER_LENGTH = 4;
 const COLOR_PROPERTY = /DiffuseColor$|base_?color|color_map/i;
 
+export function isMesh(object: FbxRecord): boolean {
+  return object.values[OBJECT_TYPE_INDEX] === 'Mesh';
+}
+
 export function listProperties(record: FbxRecord | undefined): FbxRecord[] {
   return findChild(record, 'Properties70')?.children ?? [];
 }
@@ -50,6 +54,7 @@ function readContent(video: FbxRecord): Uint8Array {
 
 /** The parts of an FBX file that FBXLoader does not expose. */
 export class FbxDocument {
+  readonly root: FbxRecord;
   readonly globalSettings: FbxRecord | undefined;
   readonly objects: FbxRecord[];
   private readonly connectionsByDestination = new Map<unknown, Connection[]>();
@@ -64,6 +69,7 @@ export class FbxDocument {
         'truncatedFile',
         'The file ends before its Connections section',
       );
+    this.root = root;
     this.globalSettings = findChild(root, 'GlobalSettings');
     this.objects = findChild(root, 'Objects')?.children ?? [];
 

@@ -148,10 +148,14 @@ export function findChild(
   return record?.children.find(child => child.name === name);
 }
 
+export function isBinaryFbx(bytes: Uint8Array): boolean {
+  return hasSignature(bytes, BINARY_SIGNATURE);
+}
+
 /** Returns a record whose children are the file's sections. */
 export function readFbxOutline(bytes: Uint8Array): FbxRecord {
   const root = createRecord('', 0);
-  if (hasSignature(bytes, BINARY_SIGNATURE))
+  if (isBinaryFbx(bytes))
     return { ...root, children: readBinaryRecords(bytes) };
 
   const version = /FBXVersion:\s*(\d+)/.exec(

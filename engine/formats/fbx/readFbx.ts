@@ -18,58 +18,15 @@ import {
 import {
   FbxDocument,
   getPropertyNumbers,
-  listProperties,
+  isMesh,
   OBJECT_TYPE_INDEX,
 } from './fbxDocument';
 import type { FbxRecord } from './fbxOutline';
+import { maskRecords } from './maskRecords';
 
 const MILLIMETERS_PER_CENTIMETER = 10;
 const UP_AXES: UpAxis[] = ['X', 'Y', 'Z'];
 const SURFACE_TYPE = /^(Nurbs?|NurbsSurface|TrimNurbsSurface|Patch)$/;
-const MASK_BYTE = '_'.charCodeAt(0);
-
-function isMesh(object: FbxRecord): boolean {
-  return object.values[OBJECT_TYPE_INDEX] === 'Mesh';
-}
-
-/**
- * Returns a copy of the file in which the names of some records start with "_", so that FBXLoader
- * skips them. It would fetch textures, read `window` for cameras, throw on many animations,
- * overwrite the root's rotation for Z up, and apply one instance's geometric transform to all.
- */
-function maskRecords(
-  bytes: Uint8Array,
-  document: FbxDocument,
-  meshModels: Set<FbxRecord>,
-): ArrayBuffer {
-  const masked = new Uint8Array(bytes);
-  const mask = (offset: number) => (masked[offset] = MASK_BYTE);
-  if (document.globalSettings) mask(document.globalSettings.nameOffset);
-
-  for (const object of document.objects) {
-    if (!document.isConnected(object)) {
-      mask(object.nameOffset);
-    } else if (object.name === 'Model') {
-      if (!meshModels.has(object) && object.values[OBJECT_TYPE_INDEX])
-        mask(object.valueOffsets[OBJECT_TYPE_INDEX]);
-      for (const { values, valueOffsets } of listProperties(object)) {
-        if (/^(Geometric|LookAtProperty)/.test(String(values[0])))
-          mask(valueOffsets[0]);
-      }
-    } else if (object.name === 'Geometry' && isMesh(object)) {
-      for (const { name, nameOffset } of object.children) {
-        if (
-          name === 'LayerElementNormal' ||
-          (name === 'LayerElementUV' && !document.hasImages)
-        )
-          mask(nameOffset);
-      }
-    } else if (object.name !== 'Material') {
-      mask(object.nameOffset);
-    }
-  }
-  return masked.buffer;
-}
 
 /** Moves a node's mesh without affecting its children, as a pivot edit in 3ds Max does. */
 function getGeometricTransform(model: FbxRecord): Matrix4 {

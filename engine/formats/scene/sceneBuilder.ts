@@ -1,4 +1,4 @@
-import { Box3, Matrix4, Vector3 } from 'three';
+import { Matrix4, Vector3 } from 'three';
 import { ModelFormatError } from '../../../contracts/analysis';
 import { isNeutralColor } from '../../colors';
 import { checkInstanceCount, checkTriangleCount } from '../../limits';
@@ -9,6 +9,7 @@ import {
   type Model,
 } from '../../model';
 import { buildMeshes } from './buildMeshes';
+import { findLocalOrigin } from './localOrigin';
 import type { PolygonMesh } from './polygonMesh';
 
 export type UpAxis = 'X' | 'Y' | 'Z';
@@ -25,22 +26,6 @@ const ROTATIONS_TO_Z_UP: Record<UpAxis, Matrix4> = {
   Y: new Matrix4(1, 0, 0, 0, 0, 0, -1, 0, 0, 1, 0, 0, 0, 0, 0, 1),
   Z: new Matrix4(),
 };
-
-/** Beyond this ratio of distance to size, as in a georeferenced scan, float32 loses the shape. */
-const MAX_DISTANCE_RATIO = 500;
-
-function findLocalOrigin(positions: ArrayLike<number>): Vector3 {
-  const bounds = new Box3();
-  const point = new Vector3();
-  for (let offset = 0; offset + 3 <= positions.length; offset += 3) {
-    if (Number.isFinite(point.fromArray(positions, offset).lengthSq()))
-      bounds.expandByPoint(point);
-  }
-  const center = bounds.getCenter(new Vector3());
-  const isDistant =
-    center.length() > MAX_DISTANCE_RATIO * bounds.getSize(point).length();
-  return isDistant ? center.round() : new Vector3();
-}
 
 /** Exporters give every mesh the same gray when the author chose no color. */
 function hasOnlyDefaultColor(meshes: Mesh[]): boolean {
@@ -93,10 +78,16 @@ export class SceneBuilder {
         .clone()
         .multiply(worldTransform)
         .multiply(offset);
-      if (!elements.every(Number.isFinite)) {
+      const isAffine = [
+        elements[3],
+        elements[7],
+        elements[11],
+        elements[15] - 1,
+      ].every(value => Math.abs(value) < 1e-4);
+      if (!isAffine || !elements.every(Number.isFinite)) {
         throw new ModelFormatError(
           'damagedFile',
-          `transform [${worldTransform.elements}] is not finite`,
+          `transform [${worldTransform.elements}] is not a finite affine matrix`,
         );
       }
       return meshIndices.map(meshIndex => ({ meshIndex, transform: elements }));

@@ -8,6 +8,7 @@ import type { ArcEdits, ArcTarget, ListOperation } from './layer';
 /** Value types of OpenUSD's crate format. */
 const TYPE = {
   int: 3,
+  int64: 5,
   quath: 18,
   vec3h: 21,
   vec3d: 23,
@@ -111,6 +112,12 @@ export class CrateParser extends USDCParser {
       return this.readValues(this.readArraySize() * 3, () =>
         this.reader.readFloat64(),
       );
+    }
+    if (valueRep.typeEnum === TYPE.int64) {
+      // Only instance ids have this type. NaN stands for compressed ones, which are not decoded.
+      return valueRep.isCompressed
+        ? [NaN]
+        : this.readValues(this.readArraySize(), () => this.reader.readUint64());
     }
     return super._readArrayValue(valueRep);
   }

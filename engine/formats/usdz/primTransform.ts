@@ -82,6 +82,16 @@ export function* listPointInstances(
     Array.from(instancer.getNumbers('invisibleIds')),
   );
 
+  if (
+    invisibleIds.has(NaN) ||
+    (invisibleIds.size > 0 && Number.isNaN(ids[0]))
+  ) {
+    throw new ModelFormatError(
+      'unsupportedVariant',
+      `${instancer.path} hides instances by compressed ids`,
+    );
+  }
+
   for (let index = 0; index < prototypeIndices.length; index++) {
     if (invisibleIds.has(ids[index] ?? index)) continue;
     const prototype = prototypes[prototypeIndices[index]];
