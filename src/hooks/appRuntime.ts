@@ -10,6 +10,7 @@ import { describeError } from '@/importer/errorMessages';
 import { createFileMonitor, type FileMonitor } from '@/importer/fileMonitor';
 import { createImporter, type Importer } from '@/importer/importer';
 import type { Services } from '@/platform/services';
+import { SyncClient } from '@/sync/syncClient';
 import { createCacheUpdater, type CacheUpdater } from './cacheUpdater';
 
 /** The objects that live as long as the app. */
@@ -22,6 +23,8 @@ export interface AppRuntime {
   importer: Importer;
   analysisQueue: AnalysisQueue;
   fileMonitor: FileMonitor;
+  /** Null in a build that has no server address. */
+  syncClient: SyncClient | null;
   /** Shows the user a sentence that explains error. */
   reportError(error: unknown): void;
 }
@@ -45,6 +48,7 @@ export async function createAppRuntime(
   const queryClient = createQueryClient(reportError);
   const importerContext = { ...services, catalog };
   const analysisQueue = createAnalysisQueue(importerContext, reportError);
+  const { syncApi } = services;
   return {
     services,
     catalog,
@@ -54,6 +58,8 @@ export async function createAppRuntime(
     importer: createImporter(importerContext, analysisQueue),
     analysisQueue,
     fileMonitor: createFileMonitor(importerContext),
+    syncClient:
+      syncApi && (await SyncClient.open(catalog, { ...services, syncApi })),
     reportError,
   };
 }
@@ -64,6 +70,7 @@ export function startAppRuntime(runtime: AppRuntime): () => void {
   const checkFiles = () => fileMonitor.requestCheck().catch(reportError);
 
   const foregroundSubscription = AppState.addEventListener('change', status => {
+    runtime.syncClient?.setForeground(status === 'active');
     if (status !== 'active') {
       return;
     }
@@ -76,8 +83,9 @@ export function startAppRuntime(runtime: AppRuntime): () => void {
   const stopFunctions = [
     cacheUpdater.start(),
     analysisQueue.start(),
+    runtime.syncClient?.start(),
     () => foregroundSubscription.remove(),
   ];
   checkFiles();
-  return () => stopFunctions.forEach(stop => stop());
+  return () => stopFunctions.forEach(stop => stop?.());
 }

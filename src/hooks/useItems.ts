@@ -20,6 +20,7 @@ import {
 } from './itemQueryOptions';
 import { useCatalog, useServices } from './useAppRuntime';
 import { useCatalogMutation, type Mutation } from './useCatalogMutation';
+import { useThumbnailDownload } from './useSync';
 
 export interface ItemList {
   /** An entry keeps its identity until its item changes. */
@@ -101,6 +102,7 @@ export function useThumbnailUri(
   item: CatalogItem | null | undefined,
 ): string | null {
   const { privateStorage } = useServices();
+  useThumbnailDownload(item);
   const thumbnailPath = item?.file.thumbnailPath;
   return thumbnailPath ? privateStorage.getUri(thumbnailPath) : null;
 }

@@ -4,6 +4,7 @@ import { CatalogError, type CatalogErrorCode } from '@/catalog/errors';
 import type { ItemErrorCode } from '@/catalog/types';
 import { getModelErrorText } from '@/engineClient/modelErrorText';
 import { FileAccessError, type FileErrorCode } from '@/platform/fileAccess';
+import { SyncApiError, type SyncErrorCode } from '@/platform/syncApi';
 
 const CATALOG_MESSAGES: Record<CatalogErrorCode, string> = {
   newerDatabase:
@@ -23,6 +24,14 @@ const FILE_MESSAGES: Record<FileErrorCode, string> = {
   storageFull: 'This device is out of storage. Free some space and try again.',
   ioFailure:
     'The file couldn’t be read. If it is in a cloud drive, check your connection and try again.',
+};
+
+const SYNC_MESSAGES: Record<SyncErrorCode, string> = {
+  unauthorized: 'Sign in to your cloud account to sync, then try again.',
+  tooLarge: 'It’s too large, or your sync storage is full.',
+  invalidRequest: 'The sync server refused it. Check for an app update.',
+  unavailable:
+    'The sync server can’t be reached. Check your connection and try again.',
 };
 
 /** Returns the sentence that explains why an item is unreadable. */
@@ -55,6 +64,9 @@ export function describeError(error: unknown): string {
   }
   if (error instanceof FileAccessError) {
     return FILE_MESSAGES[error.code];
+  }
+  if (error instanceof SyncApiError) {
+    return SYNC_MESSAGES[error.code];
   }
   if (error instanceof ModelFormatError) {
     return getModelErrorText(error.code);

@@ -2,7 +2,7 @@ import { MAX_BATCH_RECORD_COUNT } from '@contracts/api';
 import type { SyncRecord } from '@contracts/records';
 import type { SyncCall } from '@/platform/syncApi';
 import { readEntryRecords } from './entryRecords';
-import { describeRecordRejection } from './syncMessages';
+import { describeRecordRejection } from './rejectionMessages';
 import type { SyncContext } from './syncContext';
 import type { QueueEntry } from './syncQueue';
 import { queueThumbnails } from './uploadThumbnails';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import type { Catalog } from '@/catalog/catalog';
 import type { CloudIdentity } from '@/platform/identityProvider';
-import type { MediaTransfer } from '@/platform/syncApi';
 import { CopyUploader } from './copyUploader';
+import { downloadCopy, type CopyDownload } from './downloadCopy';
 import { pullRecords } from './pullRecords';
 import type { SyncContext, SyncServices } from './syncContext';
 import { SyncQueue } from './syncQueue';
@@ -155,9 +155,9 @@ export class SyncClient {
   }
 
   /** Returns false when the server has no copy of the item. */
-  downloadCopy(transfer: Omit<MediaTransfer, 'kind'>): Promise<boolean> {
+  downloadCopy(download: CopyDownload): Promise<boolean> {
     return this.runner.runWithCall(call =>
-      this.context.syncApi.getMedia(call, { ...transfer, kind: 'copy' }),
+      downloadCopy(this.context, call, download),
     );
   }
 

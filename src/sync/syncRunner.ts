@@ -1,9 +1,9 @@
+import { describeError } from '@/importer/errorMessages';
 import { SyncApiError, type SyncCall } from '@/platform/syncApi';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 import { queueChanges } from './queueChanges';
 import type { SyncContext } from './syncContext';
-import { describeSyncError } from './syncMessages';
 import type { CycleOutcome } from './syncScheduler';
 import type { SyncSession } from './syncSession';
 import type { SyncStore } from './syncState';
@@ -77,7 +77,7 @@ export class SyncRunner {
   /** Off, paused and offline are states of their own, not failures. */
   reportFailure(error: unknown): void {
     if (this.isFailure(error)) {
-      this.store.setState({ failureMessage: describeSyncError(error) });
+      this.store.setState({ failureMessage: describeError(error) });
     }
   }
 

@@ -2,14 +2,14 @@ import { MAX_MEDIA_BYTES } from '@contracts/api';
 import { getItemFiles } from '@/catalog/itemFiles';
 import { getRecords } from '@/catalog/records';
 import { saveAnalysis } from '@/catalog/writeRecords';
+import { describeError } from '@/importer/errorMessages';
 import { FileAccessError, type FileReference } from '@/platform/fileAccess';
 import { isPermanentRefusal, type SyncCall } from '@/platform/syncApi';
 import type { SyncContext } from './syncContext';
 import {
   COPY_TOO_LARGE_MESSAGE,
-  describeSyncError,
   FILE_MISSING_MESSAGE,
-} from './syncMessages';
+} from './rejectionMessages';
 import type { QueueEntry } from './syncQueue';
 
 /** The upload may finish long after the user asked for it, so it must not beat a later edit. */
@@ -72,7 +72,7 @@ export async function uploadCopy(
       return queue.rejectEntry(entry, FILE_MISSING_MESSAGE);
     }
     if (isFileError || isPermanentRefusal(error)) {
-      return queue.rejectEntry(entry, describeSyncError(error));
+      return queue.rejectEntry(entry, describeError(error));
     }
     throw error;
   }

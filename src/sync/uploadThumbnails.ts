@@ -1,5 +1,6 @@
 import type { SyncRecord } from '@contracts/records';
 import { splitIntoBatches } from '@/catalog/bulkSql';
+import { describeError } from '@/importer/errorMessages';
 import { FileAccessError } from '@/platform/fileAccess';
 import { isPermanentRefusal, type SyncCall } from '@/platform/syncApi';
 import type { SyncContext } from './syncContext';
@@ -7,7 +8,6 @@ import {
   listUnsyncedThumbnails,
   markThumbnailSynced,
 } from './syncedThumbnails';
-import { describeSyncError } from './syncMessages';
 import type { QueueEntry } from './syncQueue';
 
 /** Bounds the time that an edit waits behind the thumbnails of a large catalog. */
@@ -55,7 +55,7 @@ async function uploadThumbnail(
     if (!isPermanentRefusal(error) && !(error instanceof FileAccessError)) {
       throw error;
     }
-    await queue.rejectEntry(entry, describeSyncError(error));
+    await queue.rejectEntry(entry, describeError(error));
   }
 }
 

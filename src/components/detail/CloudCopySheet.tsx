@@ -12,6 +12,7 @@ import {
   Sheet,
   showToast,
 } from '@/components/common';
+import { UploadCopySection } from '@/components/sync/UploadCopySection';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useCopyToDirectory } from '@/hooks/useFileCopies';
 import type { PickedDocument } from '@/platform/documentPicker';
@@ -90,6 +91,7 @@ export function CloudCopySheet({ item, onClose }: CloudCopySheetProps) {
         This makes a new file. The original stays where it is, and nothing in
         the folder is replaced.
       </AppText>
+      <UploadCopySection item={item} />
     </Sheet>
   );
 }

@@ -15,8 +15,10 @@ import {
 } from '@/components/common';
 import { FactRow } from '@/components/detail/FactRow';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
+import { DownloadCopySection } from '@/components/sync/DownloadCopySection';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useLocateFile } from '@/hooks/useFileLinks';
+import { useSyncState } from '@/hooks/useSync';
 import { formatPath } from '@/utils/displayPath';
 import { useFindInDirectory } from './useFindInDirectory';
 
@@ -32,6 +34,7 @@ export function MissingFileDetails({
   const { documentPicker } = useServices();
   const locateFile = useLocateFile();
   const findInDirectory = useFindInDirectory();
+  const isSyncEnabled = useSyncState(state => state.isEnabled);
   const outcome = locateFile.data?.outcome;
   const request = locateFile.variables;
   const formatName = item.format.toUpperCase();
@@ -80,6 +83,7 @@ export function MissingFileDetails({
         isBusy={locateFile.isPending}
         onPress={pickFile}
       />
+      <DownloadCopySection item={item} />
       <RowGroup>
         <ListRow
           icon={FolderSearch}
@@ -92,7 +96,11 @@ export function MissingFileDetails({
           iconColor="danger"
           titleColor="danger"
           title="Remove"
-          subtitle="Deletes the catalog entry only"
+          subtitle={
+            isSyncEnabled
+              ? 'Deletes the catalog entry on all your devices'
+              : 'Deletes the catalog entry only'
+          }
           hasChevron={false}
           onPress={onRemove}
         />
