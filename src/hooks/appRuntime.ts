@@ -1,5 +1,9 @@
 import { QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import {
+  createBackupScheduler,
+  type BackupScheduler,
+} from '@/backup/backupScheduler';
 import { openCatalog, type Catalog } from '@/catalog/catalog';
 import {
   createAnalysisQueue,
@@ -25,6 +29,7 @@ export interface AppRuntime {
   fileMonitor: FileMonitor;
   /** Null in a build that has no server address. */
   syncClient: SyncClient | null;
+  backupScheduler: BackupScheduler;
   /** Shows the user a sentence that explains error. */
   reportError(error: unknown): void;
 }
@@ -60,6 +65,7 @@ export async function createAppRuntime(
     fileMonitor: createFileMonitor(importerContext),
     syncClient:
       syncApi && (await SyncClient.open(catalog, { ...services, syncApi })),
+    backupScheduler: createBackupScheduler({ ...services, catalog }),
     reportError,
   };
 }

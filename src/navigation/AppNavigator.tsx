@@ -11,9 +11,14 @@ import {
 import { useMemo, useState } from 'react';
 import { DuplicatesScreen } from '@/screens/DuplicatesScreen';
 import { EditLibrariesScreen } from '@/screens/EditLibrariesScreen';
+import { HandbookChapterScreen } from '@/screens/HandbookChapterScreen';
+import { HandbookScreen } from '@/screens/HandbookScreen';
 import { ItemDetailScreen } from '@/screens/ItemDetailScreen';
+import { LicensesScreen } from '@/screens/LicensesScreen';
 import { LogPrintScreen } from '@/screens/LogPrintScreen';
 import { ResolverScreen } from '@/screens/ResolverScreen';
+import { RestoreScreen } from '@/screens/RestoreScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TagsScreen } from '@/screens/TagsScreen';
 import { ViewerScreen } from '@/screens/ViewerScreen';
 import { QuickPreviewScreen } from '@/screens/QuickPreviewScreen';
@@ -81,6 +86,14 @@ export function AppNavigator() {
             component={QuickPreviewScreen}
             options={MODAL_OPTIONS}
           />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="Handbook" component={HandbookScreen} />
+          <Stack.Screen
+            name="HandbookChapter"
+            component={HandbookChapterScreen}
+          />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
         </Stack.Navigator>
         {isReady && <AppOverlays />}
       </BottomSheetModalProvider>

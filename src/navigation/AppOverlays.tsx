@@ -1,4 +1,5 @@
 import { AutomationListener } from '@/components/automation/AutomationListener';
+import { AutomaticBackup } from '@/components/backup/AutomaticBackup';
 import { ImportSheetHost } from '@/components/import/ImportSheetHost';
 import { RescanSheetHost } from '@/components/import/RescanSheetHost';
 import { LibraryDialogs } from '@/components/libraries/LibraryDialogs';
@@ -13,6 +14,7 @@ export function AppOverlays() {
       <RescanSheetHost />
       <RelinkSheetHost />
       <AutomationListener />
+      <AutomaticBackup />
     </>
   );
 }

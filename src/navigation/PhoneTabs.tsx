@@ -6,8 +6,10 @@ import {
 import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TEXT_STYLES, usePalette } from '@/theme';
 import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
@@ -51,6 +53,11 @@ export function PhoneTabs() {
         name="SearchTab"
         component={SearchScreen}
         options={createTabOptions('Search', Search)}
+      />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', Settings)}
       />
     </Tabs.Navigator>
   );

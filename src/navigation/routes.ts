@@ -1,7 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PrintFormValues } from '@contracts/printForm';
+import type { ChapterId } from '@/handbook/types';
 import type { IncomingFile } from '@/platform/automation';
+import type { PickedDocument } from '@/platform/documentPicker';
 import type { GridLocation } from '@/store/browseState';
 
 export type LibraryStackParams = {
@@ -34,7 +36,9 @@ export type AppStackParams = {
   EditLibraries: undefined;
   Settings: undefined;
   Handbook: undefined;
-  HandbookChapter: { chapterId: string };
+  HandbookChapter: { chapterId: ChapterId };
+  Licenses: undefined;
+  Restore: { document: PickedDocument };
 };
 
 export type AppScreenProps<Name extends keyof AppStackParams> =

@@ -7,6 +7,13 @@ const PLA_DENSITY_GCM3 = 1.24;
 
 /** Every field has a `catch` value, so an absent or invalid one resets only itself. */
 const settingsSchema = z.object({
+  backupDirectoryBookmark: z.string().nullable().catch(null),
+  backupDirectoryName: z.string().nullable().catch(null),
+  lastBackupAt: z.iso.datetime().nullable().catch(null),
+  backupFailure: z
+    .object({ failedAt: z.iso.datetime(), message: z.string() })
+    .nullable()
+    .catch(null),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   defaultDensity: z.number().positive().catch(PLA_DENSITY_GCM3),
   sort: z.enum(['name', 'dateAdded', 'rating']).catch('dateAdded'),

@@ -1,7 +1,8 @@
+import type { ChapterId } from '@/handbook/types';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { ActionButton } from './ActionButton';
 
-export function HandbookLink({ chapterId }: { chapterId: string }) {
+export function HandbookLink({ chapterId }: { chapterId: ChapterId }) {
   const { navigate } = useAppNavigation();
   return (
     <ActionButton

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ChapterId } from '@/handbook/types';
 import { SPACE, type ColorName } from '@/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
@@ -14,7 +15,7 @@ export interface StatusMessageProps extends PropsWithChildren {
   message?: string;
   action?: Omit<ActionButtonProps, 'style'>;
   /** Adds a "Learn more" link to this handbook chapter. */
-  chapterId?: string;
+  chapterId?: ChapterId;
 }
 
 /** An empty or error state, centered in the available space. */

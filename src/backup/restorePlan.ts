@@ -1,0 +1,160 @@
+import type { Library, PrintRecord, RecordType, Tag } from '@contracts/records';
+import { splitIntoBatches } from '@/catalog/bulkSql';
+import type { Database } from '@/catalog/catalog';
+import {
+  findFilesByLocation,
+  getItemFiles,
+  type FileLink,
+} from '@/catalog/itemFiles';
+import { getRecords, indexById } from '@/catalog/records';
+import type { FileAccess } from '@/platform/fileAccess';
+import {
+  decodeFileBookmark,
+  type Backup,
+  type BackupItem,
+} from './backupFormat';
+import type { ProgressListener } from './progress';
+
+/** Where each item's file is on this device, by item ID. */
+export type BackupLinks = Map<
+  string,
+  FileLink & { locationKey: string | null }
+>;
+
+/** The records of a backup that the catalog lacks. */
+export interface RestorePlan {
+  libraries: Library[];
+  tags: Tag[];
+  items: BackupItem[];
+  prints: PrintRecord[];
+  /** Items that were merged into another item, or whose file another item holds. */
+  skippedItems: BackupItem[];
+}
+
+export async function locateBackupFiles(
+  fileAccess: FileAccess,
+  items: BackupItem[],
+  onProgress: ProgressListener,
+): Promise<BackupLinks> {
+  const links: BackupLinks = new Map();
+  const batches = splitIntoBatches(items);
+  for (const [batchIndex, batch] of batches.entries()) {
+    const entries = batch.flatMap(({ id, fileBookmark }) => {
+      const decoded = decodeFileBookmark(fileBookmark);
+      if (!decoded) {
+        return [];
+      }
+      const { locationKey, ...reference } = decoded;
+      return { itemId: id, reference, locationKey };
+    });
+    const stats = await fileAccess.statFiles(
+      entries.map(entry => entry.reference),
+    );
+    entries.forEach((entry, index) => {
+      const info = stats[index].isPresent ? stats[index] : null;
+      links.set(entry.itemId, {
+        ...entry,
+        info,
+        locationKey: info?.locationKey ?? entry.locationKey,
+      });
+    });
+    onProgress((batchIndex + 1) / batches.length);
+  }
+  return links;
+}
+
+async function findLiveIds(
+  db: Database,
+  type: RecordType,
+  ids: string[],
+): Promise<Set<string>> {
+  const records = await getRecords(db, type, ids);
+  return new Set(
+    records.filter(record => !record.deleted).map(record => record.id),
+  );
+}
+
+/** A tombstone counts as absent. */
+async function findAbsentRecords<Shape extends { id: string }>(
+  db: Database,
+  type: RecordType,
+  records: Shape[],
+): Promise<Shape[]> {
+  const recordById = indexById(records);
+  const liveIds = await findLiveIds(db, type, [...recordById.keys()]);
+  return [...recordById.values()].filter(record => !liveIds.has(record.id));
+}
+
+/** Maps the ID of each item that was merged, or whose file another item holds, to that other item. */
+async function findReplacementIds(
+  db: Database,
+  items: BackupItem[],
+  links: BackupLinks,
+): Promise<Map<string, string>> {
+  const itemIds = items.map(item => item.id);
+  const localFiles = await getItemFiles(db, itemIds);
+  const locationKeyById = new Map(
+    itemIds.map(id => [id, links.get(id)?.locationKey]),
+  );
+  localFiles
+    .filter(file => file.locationKey)
+    .forEach(file => locationKeyById.set(file.itemId, file.locationKey));
+
+  const files = await findFilesByLocation(
+    db,
+    [...locationKeyById.values()].flatMap(key => key ?? []),
+  );
+  const liveIds = await findLiveIds(
+    db,
+    'item',
+    files.map(file => file.itemId),
+  );
+  const liveIdByLocation = new Map(
+    files
+      .filter(file => liveIds.has(file.itemId))
+      .map(file => [file.locationKey, file.itemId]),
+  );
+  const tombstoneById = indexById(await getRecords(db, 'item', itemIds));
+
+  const replacementIds = new Map<string, string>();
+  for (const [id, locationKey] of locationKeyById) {
+    const replacementId =
+      tombstoneById.get(id)?.mergedIntoId ??
+      liveIdByLocation.get(locationKey ?? null);
+    if (replacementId) {
+      replacementIds.set(id, replacementId);
+    }
+  }
+  return replacementIds;
+}
+
+export async function planRestore(
+  db: Database,
+  backup: Backup,
+  links: BackupLinks,
+): Promise<RestorePlan> {
+  const absentItems = await findAbsentRecords(db, 'item', backup.items);
+  const absentPrints = await findAbsentRecords(db, 'print', backup.prints);
+  const replacementIds = await findReplacementIds(db, absentItems, links);
+
+  return {
+    libraries: await findAbsentRecords(db, 'library', backup.libraries),
+    tags: await findAbsentRecords(db, 'tag', backup.tags),
+    items: absentItems.filter(item => !replacementIds.has(item.id)),
+    // The prints of a skipped item go to the item that stands for its file.
+    prints: absentPrints.map(print => ({
+      ...print,
+      itemId: replacementIds.get(print.itemId) ?? print.itemId,
+    })),
+    skippedItems: absentItems.filter(item => replacementIds.has(item.id)),
+  };
+}
+
+export function countAddedRecords({
+  libraries,
+  tags,
+  items,
+  prints,
+}: RestorePlan): number {
+  return libraries.length + tags.length + items.length + prints.length;
+}

@@ -1,0 +1,91 @@
+import type { Library, PrintRecord, Tag } from '@contracts/records';
+import { splitIntoBatches } from '@/catalog/bulkSql';
+import type { Catalog, Database } from '@/catalog/catalog';
+import { loadItemsWithTombstones } from '@/catalog/catalogItems';
+import type { CatalogChange } from '@/catalog/changes';
+import { getRecords, listRecords } from '@/catalog/records';
+import { itemIndex, printIndex } from '@/catalog/schema';
+import type { CatalogItem } from '@/catalog/types';
+import type { ProgressListener } from './progress';
+
+/** The live records of the catalog at one instant. */
+export interface Snapshot {
+  takenAtMs: number;
+  libraries: Library[];
+  items: CatalogItem[];
+  tags: Tag[];
+  prints: PrintRecord[];
+}
+
+async function listIds(
+  db: Database,
+  table: typeof itemIndex | typeof printIndex,
+): Promise<string[]> {
+  const rows = await db.select({ id: table.id }).from(table);
+  return rows.map(row => row.id);
+}
+
+function storeRecords<Shape extends { id: string; deleted: boolean }>(
+  recordById: Map<string, Shape>,
+  records: Shape[],
+): void {
+  for (const record of records) {
+    if (record.deleted) {
+      recordById.delete(record.id);
+    } else {
+      recordById.set(record.id, record);
+    }
+  }
+}
+
+/**
+ * Reads batch by batch, so that screens can query in between, then rereads in one exclusive step
+ * whatever changed meanwhile. The result is the catalog's state at that last step.
+ */
+export async function takeSnapshot(
+  catalog: Catalog,
+  onProgress: ProgressListener,
+): Promise<Snapshot> {
+  const itemById = new Map<string, CatalogItem>();
+  const printById = new Map<string, PrintRecord>();
+  const readItems = async (db: Database, ids: string[]): Promise<void> =>
+    storeRecords(itemById, await loadItemsWithTombstones(db, ids));
+  const readPrints = async (db: Database, ids: string[]): Promise<void> =>
+    storeRecords(printById, await getRecords(db, 'print', ids));
+
+  const changes: CatalogChange[] = [];
+  const unsubscribe = catalog.subscribe(change => changes.push(change));
+  try {
+    const printIds = await catalog.read(db => listIds(db, printIndex));
+    for (const batch of splitIntoBatches(printIds)) {
+      await catalog.read(db => readPrints(db, batch));
+    }
+    const itemIds = await catalog.read(db => listIds(db, itemIndex));
+    for (const batch of splitIntoBatches(itemIds)) {
+      await catalog.read(db => readItems(db, batch));
+      onProgress(itemById.size / itemIds.length);
+    }
+
+    return await catalog.read(async db => {
+      await readItems(
+        db,
+        changes.flatMap(change => [...change.affectedItemIds]),
+      );
+      await readPrints(
+        db,
+        changes.flatMap(change => change.recordIds.print),
+      );
+      return {
+        takenAtMs: catalog.clock.getNowMs(),
+        libraries: await listRecords(db, 'library'),
+        tags: await listRecords(db, 'tag'),
+        items: [...itemById.values()],
+        prints: [...printById.values()].filter(print =>
+          itemById.has(print.itemId),
+        ),
+      };
+    });
+  } finally {
+    unsubscribe();
+  }
+}

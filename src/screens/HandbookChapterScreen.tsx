@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  IconTile,
+  ScreenHeader,
+  ScrollScreen,
+} from '@/components/common';
+import { CHAPTER_ICONS } from '@/components/handbook/chapterIcons';
+import { ChapterLinks } from '@/components/handbook/ChapterLinks';
+import { ProseBlock } from '@/components/handbook/ProseBlock';
+import { CHAPTERS } from '@/handbook';
+import type { AppScreenProps } from '@/navigation/routes';
+import { SPACE } from '@/theme';
+
+export function HandbookChapterScreen({
+  navigation,
+  route,
+}: AppScreenProps<'HandbookChapter'>) {
+  const index = CHAPTERS.findIndex(({ id }) => id === route.params.chapterId);
+  const chapter = CHAPTERS[index];
+
+  return (
+    // The key resets the scroll position for each chapter.
+    <ScrollScreen
+      key={chapter.id}
+      header={<ScreenHeader title="Handbook" onBack={navigation.goBack} />}
+      contentContainerStyle={styles.page}
+    >
+      <View style={styles.opening}>
+        <IconTile icon={CHAPTER_ICONS[chapter.id]} size={52} />
+        <View style={styles.titles}>
+          <AppText
+            variant="label"
+            color="secondaryText"
+          >{`Chapter ${index + 1} of ${CHAPTERS.length}`}</AppText>
+          <AppText role="heading" variant="display">
+            {chapter.title}
+          </AppText>
+        </View>
+      </View>
+      {chapter.blocks.map((block, blockIndex) => (
+        <ProseBlock key={blockIndex} block={block} />
+      ))}
+      <ChapterLinks
+        previous={CHAPTERS[index - 1]}
+        next={CHAPTERS[index + 1]}
+        onOpen={chapterId => navigation.setParams({ chapterId })}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xxl },
+  opening: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import fc from 'fast-check';
+import { MAX_BACKUP_SIZE } from '@/backup/backupFormat';
+import { parseBackup } from '@/backup/parseBackup';
+import { buildItem, buildLibrary } from '../fakes/records';
+import { createBackupDevice, ignoreProgress } from './backupDevice';
+
+const backup = {
+  version: 1,
+  exportedAt: '2026-06-15T12:00:00.000Z',
+  libraries: [buildLibrary({ name: 'Pièces' })],
+  items: [buildItem()],
+  tags: [],
+  prints: [],
+};
+const cleanText = JSON.stringify(backup);
+const parseText = text => parseBackup(text, ignoreProgress);
+
+it.each([
+  ['a byte order mark', `\uFEFF${cleanText}`],
+  [
+    'indentation and CRLF',
+    JSON.stringify(backup, null, 2).replaceAll('\n', '\r\n'),
+  ],
+  ['escaped accents', cleanText.replace('è', '\\u00e8')],
+  ['unknown keys', JSON.stringify({ comment: 'mine', ...backup })],
+])('reads a file with %s like a clean one', async (_variant, text) => {
+  expect(await parseText(text)).toEqual(await parseText(cleanText));
+});
+
+it.each([
+  ['notJson', 'Name,Library\r\ncube,Parts'],
+  ['foreignJson', '[1, 2]'],
+  ['foreignJson', '{"version": 3, "models": []}'],
+  ['foreignJson', JSON.stringify({ ...backup, items: undefined })],
+  [
+    'newerVersion',
+    JSON.stringify({ version: 2, exportedAt: backup.exportedAt }),
+  ],
+])('reports %s for %s', async (code, text) => {
+  await expect(parseText(text)).rejects.toMatchObject({ code });
+});
+
+it('reports truncatedFile wherever the file is cut', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.nat(cleanText.length - 1), async length => {
+      await expect(parseText(cleanText.slice(0, length))).rejects.toMatchObject(
+        { code: 'truncatedFile' },
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+it('names the entry and field of an invalid value', async () => {
+  const text = JSON.stringify({
+    ...backup,
+    items: [buildItem(), buildItem({ rating: 9 })],
+  });
+
+  await expect(parseText(text)).rejects.toThrow('items, entry 2, “rating”');
+});
+
+it('refuses a file past the size limit', async () => {
+  const device = await createBackupDevice();
+  device.fileAccess.statFiles = async () => [
+    { isPresent: true, fileSize: MAX_BACKUP_SIZE + 1 },
+  ];
+
+  await expect(device.prepareText(cleanText)).rejects.toMatchObject({
+    code: 'fileTooLarge',
+  });
+});

@@ -1,0 +1,114 @@
+import {
+  getCard,
+  listCardNames,
+  openScope,
+  openTab,
+} from '../../dev/driver/browseFlows';
+import {
+  chooseItemAction,
+  importDirectory,
+  openItem,
+} from '../../dev/driver/flows';
+import {
+  chooseBackupDirectory,
+  exportCatalog,
+  openSettings,
+  pickBackupFile,
+  restoreBackup,
+} from '../../dev/driver/settingsFlows';
+import { createBoxStl } from '../support/modelFiles';
+import { openApp } from './support/app';
+
+const DAY_MS = 86_400_000;
+
+async function openSettingsWithItems(names) {
+  const app = await openApp();
+  await app.writeFiles(
+    Object.fromEntries(
+      names.map((name, index) => [
+        `/Models/${name}.stl`,
+        createBoxStl(10 + index),
+      ]),
+    ),
+  );
+  await importDirectory(app, '/Models');
+  await openSettings(app);
+  return app;
+}
+
+it('acceptance check 10: a restored export brings back deleted items without duplicates', async () => {
+  const names = ['a', 'b', 'c', 'd', 'e'];
+  const app = await openSettingsWithItems(names);
+  const path = await exportCatalog(app, 'JSON');
+  await openTab(app, 'Libraries');
+  for (const name of ['a', 'b']) {
+    await openItem(app, name);
+    await chooseItemAction(app, 'Delete from catalog');
+    await expect(getCard(app, name)).toBeHidden();
+  }
+
+  await openSettings(app);
+  await restoreBackup(app, path);
+
+  await openTab(app, 'Libraries');
+  await expect(getCard(app, 'a')).toBeVisible();
+  expect(await listCardNames(app)).toEqual(names);
+});
+
+it('draws the thumbnail of an item that is restored into an empty catalog', async () => {
+  const source = await openSettingsWithItems(['cube']);
+  const backup = await source.readFile(await exportCatalog(source, 'JSON'));
+  const app = await openApp();
+  await app.writeFiles({
+    '/backup.json': backup,
+    '/Models/cube.stl': createBoxStl(10),
+  });
+  await app.page.evaluate(() =>
+    window.device.fileSystem.grantAccess('/Models'),
+  );
+
+  await openSettings(app);
+  await restoreBackup(app, '/backup.json');
+
+  await openTab(app, 'Libraries');
+  await openScope(app, 'All items');
+  await expect(getCard(app, 'cube').locator('img')).toBeVisible();
+});
+
+it('names the cause when a backup is cut off', async () => {
+  const app = await openApp();
+  await app.writeFiles({ '/backup.json': '{"version":1,"libra' });
+
+  await openSettings(app);
+  await pickBackupFile(app, '/backup.json');
+
+  await expect(app.getText(/^This file is cut off/)).toBeVisible();
+});
+
+it('backs up at the first foreground after 24 hours', async () => {
+  const app = await openSettingsWithItems(['cube']);
+  await chooseBackupDirectory(app, '/Backups');
+  await expect(app.getText('Backup saved')).toBeVisible();
+
+  await app.advanceClock(DAY_MS);
+  await app.returnToForeground();
+
+  await app.page.waitForFunction(
+    () => window.device.fileSystem.listPaths('/Backups').length > 1,
+  );
+  expect(await app.listPaths('/Backups')).toHaveLength(2);
+});
+
+it('warns when the daily backup cannot reach its directory', async () => {
+  const app = await openSettingsWithItems(['cube']);
+  await chooseBackupDirectory(app, '/Backups');
+  await expect(app.getText('Backup saved')).toBeVisible();
+  await app.page.evaluate(() =>
+    window.device.fileSystem.revokeAccess('/Backups'),
+  );
+
+  await app.advanceClock(DAY_MS);
+  await app.returnToForeground();
+
+  await expect(app.getText(/^Today’s backup wasn’t saved/)).toBeVisible();
+});
