@@ -7,7 +7,6 @@ import { DevicePanel } from './preview/DevicePanel';
 import { IframeWebHost } from './preview/IframeWebHost';
 import { InputDatePicker } from './preview/InputDatePicker';
 import { openPreviewDevice } from './preview/previewDevice';
-import { createPreviewSyncServices } from './sync/previewSyncServices';
 
 const query = new URLSearchParams(location.search);
 adaptRenderer(Number(query.get('fontScale') ?? 1));
@@ -20,7 +19,6 @@ const device = await openPreviewDevice(
 const services: Services = {
   ...device.services,
   ...createEngineClient(device.services.fileAccess),
-  ...createPreviewSyncServices(device.services.privateStorage),
   WebHost: IframeWebHost,
   DatePicker: InputDatePicker,
 };

@@ -70,6 +70,16 @@ export async function waitForSheetToClose(app: AppDriver): Promise<void> {
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
 }
 
+export async function createLibrary(
+  app: AppDriver,
+  name: string,
+): Promise<void> {
+  await app.getButton('New library').click();
+  await app.getField('Name').fill(name);
+  await app.getButton('Create library').click();
+  await waitForSheetToClose(app);
+}
+
 /** Creates a tag with the grid's "New tag" chip. */
 export async function createTag(app: AppDriver, name: string): Promise<void> {
   await app.getButton('New tag').click();

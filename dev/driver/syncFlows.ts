@@ -1,6 +1,6 @@
 import type { AppDriver } from './appDriver';
 
-// These flows start and end on the Settings screen.
+// Unless noted, these flows start and end on the Settings screen.
 
 export async function toggleSync(app: AppDriver): Promise<void> {
   await app.page.getByRole('switch', { name: 'Sync across devices' }).click();
@@ -17,4 +17,15 @@ export async function syncNow(app: AppDriver): Promise<void> {
   await app.getButton('Sync now').click();
   await pullReply;
   await app.getText('Up to date').waitFor();
+}
+
+/** Signs the device in to another cloud account, or out with null. Works on any screen. */
+export async function switchCloudAccount(
+  app: AppDriver,
+  accountId: string | null,
+): Promise<void> {
+  await app.page.evaluate(value => {
+    window.device.services.identityProvider.accountId = value;
+  }, accountId);
+  await app.returnToForeground();
 }

@@ -1,21 +1,14 @@
 import {
+  createLibrary,
   getCard,
   getScopeRow,
   movePointerTo,
   openScope,
   swipeLeft,
-  waitForSheetToClose,
 } from '../../dev/driver/browseFlows';
 import { goBack, importDirectory } from '../../dev/driver/flows';
 import { createBoxStl } from '../support/modelFiles';
 import { openApp } from './support/app';
-
-async function createLibrary(app, name) {
-  await app.getButton('New library').click();
-  await app.getField('Name').fill(name);
-  await app.getButton('Create library').click();
-  await waitForSheetToClose(app);
-}
 
 it('acceptance check 1: an empty app says "No libraries yet" and offers Import', async () => {
   const app = await openApp();

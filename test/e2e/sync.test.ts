@@ -1,0 +1,141 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createLibrary,
+  getCard,
+  getScopeRow,
+  openScope,
+  openTab,
+} from '../../dev/driver/browseFlows';
+import {
+  chooseItemAction,
+  importDirectory,
+  openItem,
+} from '../../dev/driver/flows';
+import {
+  enableSync,
+  switchCloudAccount,
+  syncNow,
+  toggleSync,
+} from '../../dev/driver/syncFlows';
+import { createBoxStl } from '../support/modelFiles';
+import { openApp } from './support/app';
+
+const SIGN_IN_BANNER = 'Sign in to your cloud account to sync';
+
+/** Ends on the Libraries screen. */
+async function openSyncedApp(account = randomUUID()) {
+  const app = await openApp({ query: { account } });
+  await openTab(app, 'Settings');
+  await enableSync(app);
+  await openTab(app, 'Libraries');
+  return app;
+}
+
+function waitForPush(app, text) {
+  return app.page.waitForResponse(
+    response =>
+      response.url().endsWith('/sync/push') &&
+      response.request().postData().includes(text),
+  );
+}
+
+it('acceptance check 9: a library created on one device appears on the other within a minute', async () => {
+  const account = randomUUID();
+  const first = await openSyncedApp(account);
+  const second = await openSyncedApp(account);
+
+  await createLibrary(first, 'Parts');
+
+  // Nobody touches the second device: its periodic pull has to find the library.
+  await getScopeRow(second, 'Parts').waitFor({ timeout: 60_000 });
+  await expect(getScopeRow(second, 'Parts')).toBeVisible();
+});
+
+it('says "Sync pending" offline, and sends the edit on reconnect', async () => {
+  const app = await openSyncedApp();
+  await app.setOffline(true);
+  await createLibrary(app, 'Gifts');
+  await expect(app.getText('Sync pending').first()).toBeVisible();
+
+  const push = waitForPush(app, 'Gifts');
+  await app.setOffline(false);
+
+  expect((await push).status()).toBe(200);
+  await expect(app.getText('Sync pending').first()).toBeHidden();
+});
+
+it("shows another device's item with its thumbnail, and downloads its uploaded copy", async () => {
+  const account = randomUUID();
+  const cube = createBoxStl();
+  const first = await openSyncedApp(account);
+  await first.writeFiles({ '/Models/cube.stl': cube });
+  await importDirectory(first, '/Models', 'Parts');
+  await first.waitForAnalysis();
+  await openItem(first, 'cube');
+  await chooseItemAction(first, 'Copy to cloud folder');
+  const push = waitForPush(first, '"uploadedCopyHash":"');
+  await first.getButton(/^Upload copy/).click();
+  await push;
+
+  const second = await openSyncedApp(account);
+  await openScope(second, 'Missing files');
+  await expect(getCard(second, 'cube').getByTestId('thumbnail')).toBeVisible();
+  await openItem(second, 'cube');
+  await expect(second.getText('20 × 20 × 20 mm')).toBeVisible();
+  await second.getButton('Find file').click();
+  await second.writeFiles({ '/Saved/notes.txt': '' });
+  await second.answerPicker(['/Saved']);
+  await second.getButton(/^Download copy/).click();
+
+  await expect(second.getText('File found')).toBeVisible();
+  expect(await second.readFile('/Saved/cube.stl')).toEqual(Buffer.from(cube));
+});
+
+it('pauses under another cloud account, and asks before uploading to it', async () => {
+  const app = await openSyncedApp();
+  await createLibrary(app, 'Tools');
+  await switchCloudAccount(app, randomUUID());
+  await expect(app.getText(SIGN_IN_BANNER).first()).toBeVisible();
+
+  await app.getButton('Sign in').click();
+  await expect(app.getText('Sync with a different account?')).toBeVisible();
+  const push = waitForPush(app, 'Tools');
+  await app.getButton('Upload to this account').click();
+
+  expect((await push).status()).toBe(200);
+});
+
+it('pauses the other device after "Delete synced data"', async () => {
+  const account = randomUUID();
+  const first = await openSyncedApp(account);
+  const second = await openSyncedApp(account);
+  await openTab(first, 'Settings');
+
+  await first.getButton('Delete synced data').click();
+  await first.getButton('Delete from server').click();
+  await expect(
+    first.getText('Synced data deleted. Sync is off.'),
+  ).toBeVisible();
+  await second.returnToForeground();
+
+  await expect(second.getText(SIGN_IN_BANNER).first()).toBeVisible();
+});
+
+it('makes no request once sync is off', async () => {
+  const app = await openSyncedApp();
+  await openTab(app, 'Settings');
+  await syncNow(app);
+  const revocation = app.page.waitForResponse(/device-token/);
+  await toggleSync(app);
+  await revocation;
+  const urls = [];
+  app.page.on('request', request => urls.push(request.url()));
+
+  await openTab(app, 'Libraries');
+  await createLibrary(app, 'Gifts');
+  await app.returnToForeground();
+  await app.restartApp();
+  await expect(getScopeRow(app, 'Gifts')).toBeVisible();
+
+  expect(urls.filter(url => /sync-server|test-issuer/.test(url))).toEqual([]);
+});
