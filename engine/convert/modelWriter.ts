@@ -1,9 +1,4 @@
-import {
-  computeBounds,
-  createEmptyBounds,
-  mergeBounds,
-  type Bounds,
-} from '../geometry/bounds';
+import { createEmptyBounds, growBounds, type Bounds } from '../geometry/bounds';
 import { forEachWorldBatch } from '../geometry/worldBatches';
 import { getTriangleCount, type Model } from '../model';
 
@@ -34,7 +29,7 @@ export function computeWorldBounds(model: Model): Bounds {
   const bounds = createEmptyBounds();
   for (const { meshIndex, transform } of listTriangleInstances(model)) {
     forEachWorldBatch(model.meshes[meshIndex], transform, batch =>
-      mergeBounds(bounds, computeBounds(batch)),
+      growBounds(bounds, batch),
     );
   }
   return bounds;

@@ -38,3 +38,9 @@ export function growBounds(
     if (z > maximum[2]) maximum[2] = z;
   }
 }
+
+export function computeBounds(points: Float32Array): Bounds {
+  const bounds = createEmptyBounds();
+  growBounds(bounds, points);
+  return bounds;
+}
