@@ -1,4 +1,58 @@
-import { Dimensions, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
+
+const LONG_PRESS_MS = 350;
+
+/** Makes the Escape key act as Android's back action. */
+function emulateBackHandler(): void {
+  const handlers: (() => unknown)[] = [];
+  Object.assign(BackHandler, {
+    addEventListener(_eventName: string, handler: () => unknown) {
+      handlers.unshift(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    },
+  });
+  addEventListener('keyup', event => {
+    if (event.key === 'Escape') {
+      handlers.some(handler => handler());
+    }
+  });
+}
+
+/** A browser scrolls a clipped view to reveal a focused input, which displaces an opening sheet. */
+function pinClippedViews(): void {
+  addEventListener(
+    'scroll',
+    ({ target }) => {
+      if (
+        target instanceof HTMLDivElement &&
+        getComputedStyle(target).overflowY === 'hidden'
+      ) {
+        target.scrollTop = 0;
+      }
+    },
+    { capture: true },
+  );
+}
+
+/** A touch that rested first drags what is under it, as on a phone, and does not scroll. */
+function preventScrollAfterLongPress(): void {
+  let touchStartMs = 0;
+  let firstMoveMs: number | null = null;
+  addEventListener('touchstart', event => {
+    touchStartMs = event.timeStamp;
+    firstMoveMs = null;
+  });
+  addEventListener(
+    'touchmove',
+    event => {
+      firstMoveMs ??= event.timeStamp;
+      if (firstMoveMs - touchStartMs > LONG_PRESS_MS && event.cancelable) {
+        event.preventDefault();
+      }
+    },
+    { passive: false },
+  );
+}
 
 /** Fills the gaps of react-native-web that the app's libraries meet in a browser. */
 export function adaptRenderer(fontScale: number): void {
@@ -7,4 +61,7 @@ export function adaptRenderer(fontScale: number): void {
     currentlyFocusedInput: () => document.activeElement,
   });
   Dimensions.get('window').fontScale = fontScale;
+  emulateBackHandler();
+  pinClippedViews();
+  preventScrollAfterLongPress();
 }

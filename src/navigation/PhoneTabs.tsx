@@ -7,12 +7,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import { TEXT_STYLES, usePalette } from '@/theme';
 import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
+
+const TAB_BAR_HEIGHT = 56;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -29,6 +32,7 @@ function createTabOptions(
 
 export function PhoneTabs() {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
       tabBar={props => (
@@ -42,6 +46,7 @@ export function PhoneTabs() {
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelStyle: TEXT_STYLES.micro,
         tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
       <Tabs.Screen
