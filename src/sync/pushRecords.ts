@@ -9,13 +9,17 @@ import { queueThumbnails } from './uploadThumbnails';
 
 /** Keeps a batch of long notes within the call timeout on a slow connection. */
 const MAX_BATCH_JSON_LENGTH = 600_000;
+const MIN_BATCH_RECORD_COUNT = 10;
 
 /** Returns the first pending entries, and the current content of their records. */
-async function readBatch({ catalog, queue }: SyncContext): Promise<{
+async function readBatch(
+  { catalog, queue }: SyncContext,
+  maxRecordCount: number,
+): Promise<{
   entries: QueueEntry[];
   records: SyncRecord[];
 }> {
-  const candidates = queue.listPending('record', MAX_BATCH_RECORD_COUNT);
+  const candidates = queue.listPending('record', maxRecordCount);
   const stored = await catalog.read(db => readEntryRecords(db, candidates));
   let entryCount = 0;
   let jsonLength = 0;
@@ -29,9 +33,13 @@ async function readBatch({ catalog, queue }: SyncContext): Promise<{
   };
 }
 
-async function pushBatch(context: SyncContext, call: SyncCall): Promise<void> {
+async function pushBatch(
+  context: SyncContext,
+  call: SyncCall,
+  maxRecordCount: number,
+): Promise<void> {
   const { queue, syncApi } = context;
-  const { entries, records } = await readBatch(context);
+  const { entries, records } = await readBatch(context, maxRecordCount);
   const { rejected } = await syncApi.push(call, records);
 
   const accepted: QueueEntry[] = [];
@@ -51,12 +59,20 @@ async function pushBatch(context: SyncContext, call: SyncCall): Promise<void> {
   await queue.removeEntries(accepted);
 }
 
-/** Pushes every pending record. An entry leaves the queue only after the server's reply. */
+/**
+ * Pushes every pending record. An entry leaves the queue only after the server's reply.
+ * Each preceding failure halves the batch, so that a slow connection gets below the timeout.
+ */
 export async function pushRecords(
   context: SyncContext,
   call: SyncCall,
+  failureCount: number,
 ): Promise<void> {
+  const maxRecordCount = Math.max(
+    MIN_BATCH_RECORD_COUNT,
+    Math.floor(MAX_BATCH_RECORD_COUNT / 2 ** failureCount),
+  );
   while (context.queue.countPending('record') > 0) {
-    await pushBatch(context, call);
+    await pushBatch(context, call, maxRecordCount);
   }
 }

@@ -31,7 +31,7 @@ export class SyncClient {
     this.runner = new SyncRunner(this.context, this.session, this.store);
     this.copyUploader = new CopyUploader(this.context, this.runner, this.store);
     this.scheduler = new SyncScheduler({
-      runCycle: () => this.runCycle(),
+      runCycle: failureCount => this.runCycle(failureCount),
       queueEdits: () => this.runner.queueEdits(),
     });
     this.thumbnailDownloader = new ThumbnailDownloader(this.context, transfer =>
@@ -161,8 +161,8 @@ export class SyncClient {
     );
   }
 
-  private async runCycle(): Promise<CycleOutcome> {
-    const outcome = await this.runner.runCycle();
+  private async runCycle(failureCount: number): Promise<CycleOutcome> {
+    const outcome = await this.runner.runCycle(failureCount);
     if (outcome === 'complete' || outcome === 'incomplete') {
       this.thumbnailDownloader.retryRequests();
       void this.copyUploader.uploadPendingCopies();

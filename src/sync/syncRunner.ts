@@ -32,10 +32,10 @@ export class SyncRunner {
   }
 
   /** Calls made while a cycle waits for its turn share that cycle. */
-  runCycle(): Promise<CycleOutcome> {
+  runCycle(failureCount: number): Promise<CycleOutcome> {
     this.waitingCycle ??= this.runExclusively(() => {
       this.waitingCycle = null;
-      return this.attemptCycle();
+      return this.attemptCycle(failureCount);
     });
     return this.waitingCycle;
   }
@@ -101,10 +101,10 @@ export class SyncRunner {
     return !isUnauthorized(error) && this.store.getState().isOnline;
   }
 
-  private async attemptCycle(): Promise<CycleOutcome> {
+  private async attemptCycle(failureCount: number): Promise<CycleOutcome> {
     let outcome: CycleOutcome;
     try {
-      outcome = await this.exchangeChanges();
+      outcome = await this.exchangeChanges(failureCount);
     } catch (error) {
       this.reportFailure(error);
       outcome = this.isFailure(error) ? 'failed' : 'inactive';
@@ -116,7 +116,7 @@ export class SyncRunner {
     return outcome;
   }
 
-  private async exchangeChanges(): Promise<CycleOutcome> {
+  private async exchangeChanges(failureCount: number): Promise<CycleOutcome> {
     const { context, session, store } = this;
     if (!store.getState().isEnabled) {
       return 'inactive';
@@ -133,7 +133,7 @@ export class SyncRunner {
         store.setState({ progress: { phase: 'download', completedCount } }),
       );
       this.startUploadPhase('record');
-      await pushRecords(context, call);
+      await pushRecords(context, call, failureCount);
       await session.updateSettings({ lastSyncAtMs: context.clock.getNowMs() });
       this.startUploadPhase('thumbnail');
       await uploadThumbnails(context, call);

@@ -9,7 +9,8 @@ export type CycleOutcome = 'complete' | 'incomplete' | 'failed' | 'inactive';
 
 /** Neither function rejects. */
 export interface SyncTasks {
-  runCycle(): Promise<CycleOutcome>;
+  /** failureCount is the number of consecutive failed cycles before this one. */
+  runCycle(failureCount: number): Promise<CycleOutcome>;
   /** Updates the queue without a network request. */
   queueEdits(): Promise<void>;
 }
@@ -75,7 +76,7 @@ export class SyncScheduler {
 
   async runCycle(): Promise<void> {
     clearTimeout(this.cycleTimer);
-    const outcome = await this.tasks.runCycle();
+    const outcome = await this.tasks.runCycle(this.failureCount);
     this.failureCount = outcome === 'failed' ? this.failureCount + 1 : 0;
     const delayMs = this.getDelayMs(outcome);
     clearTimeout(this.cycleTimer);

@@ -122,6 +122,18 @@ describe('the queue', () => {
     ]);
   });
 
+  it('halves the batch after a failed cycle', async () => {
+    await saveTags(phone, 400);
+    phone.api.fault = 'unavailable';
+    await phone.sync();
+    phone.api.fault = null;
+    const push = jest.spyOn(phone.api, 'push');
+    await phone.sync();
+    expect(push.mock.calls.map(([, records]) => records.length)).toEqual([
+      250, 150,
+    ]);
+  });
+
   it('reports the progress of a large upload', async () => {
     await saveTags(phone, 600);
     const descriptions = new Set();
