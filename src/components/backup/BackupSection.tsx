@@ -9,6 +9,7 @@ import {
   readPickResult,
   RowGroup,
   showToast,
+  ProgressRow,
 } from '@/components/common';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useBackupProgress } from '@/hooks/useBackup';
@@ -16,7 +17,6 @@ import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { updateSettings, useSettings } from '@/store/settings';
 import { formatCalendarDate, toCalendarDate } from '@/utils/calendarDate';
-import { ProgressRow } from './ProgressRow';
 
 const OUTCOME_TOASTS = {
   written: { tone: 'success', message: 'Backup saved' },
@@ -94,17 +94,14 @@ export function BackupSection() {
         subtitle={backupDirectoryName ?? 'Choose one to turn on daily backups'}
         onPress={pickDirectory}
       />
-      {fraction === null ? (
-        <ListRow
-          icon={DatabaseBackup}
-          title="Back up now"
-          subtitle={describeLastBackup(lastBackupAt, today)}
-          hasChevron={false}
-          onPress={backupDirectoryName === null ? pickDirectory : runBackup}
-        />
-      ) : (
-        <ProgressRow label="Backing up…" fraction={fraction} />
-      )}
+      <ProgressRow
+        fraction={fraction}
+        icon={DatabaseBackup}
+        title="Back up now"
+        subtitle={describeLastBackup(lastBackupAt, today)}
+        hasChevron={false}
+        onPress={backupDirectoryName === null ? pickDirectory : runBackup}
+      />
       <ListRow
         icon={ArchiveRestore}
         title="Restore from file"

@@ -6,13 +6,12 @@ import { useState } from 'react';
 import type { ExportFormat } from '@/backup/exportFile';
 import {
   ActionMenu,
-  ListRow,
   readPickResult,
   showToast,
+  ProgressRow,
 } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useExportCatalog } from '@/hooks/useBackup';
-import { ProgressRow } from './ProgressRow';
 
 const ROWS = {
   json: {
@@ -48,11 +47,12 @@ export function ExportRow({ format }: { format: ExportFormat }) {
 
   return (
     <>
-      {exportCatalog.isPending ? (
-        <ProgressRow label="Exporting…" fraction={exportCatalog.fraction} />
-      ) : (
-        <ListRow {...ROWS[format]} onPress={() => setIsMenuOpen(true)} />
-      )}
+      <ProgressRow
+        {...ROWS[format]}
+        fraction={exportCatalog.isPending ? exportCatalog.fraction : null}
+        isDisabled={exportCatalog.isPending}
+        onPress={() => setIsMenuOpen(true)}
+      />
       {isMenuOpen && (
         <ActionMenu
           title={ROWS[format].title}

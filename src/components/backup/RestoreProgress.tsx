@@ -2,9 +2,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { format } from 'date-fns/format';
 import { countAddedRecords } from '@/backup/restorePlan';
-import { RowGroup } from '@/components/common';
+import { RowGroup, ProgressRow } from '@/components/common';
 import type { RestoreState } from '@/hooks/useRestore';
-import { ProgressRow } from './ProgressRow';
 import { RestoreHeadline } from './RestoreHeadline';
 import { RestoreSummary } from './RestoreSummary';
 
@@ -61,7 +60,7 @@ export function RestoreProgress({ state, fileName }: RestoreProgressProps) {
       />
       <RowGroup>
         <ProgressRow
-          label={PROGRESS_LABELS[state.phase]}
+          title={PROGRESS_LABELS[state.phase]}
           fraction={state.fraction}
         />
       </RowGroup>

@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import {
-  LinearProgress,
-  ListRow,
-  type ListRowProps,
-} from '@/components/common';
 import { SPACE } from '@/theme';
+import { LinearProgress } from './LinearProgress';
+import { ListRow, type ListRowProps } from './ListRow';
 
 interface ProgressRowProps extends ListRowProps {
   /** From 0 to 1; null shows no bar. */

@@ -19,6 +19,7 @@ export * from './LoadFailure';
 export * from './ModelThumbnail';
 export * from './NoticeBanner';
 export * from './OptionGrid';
+export * from './ProgressRow';
 export * from './RowGroup';
 export * from './ScreenHeader';
 export * from './ScrollScreen';

@@ -1,11 +1,15 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useState } from 'react';
 import type { CatalogItem } from '@/catalog/types';
-import { readPickResult, RowGroup, showToast } from '@/components/common';
+import {
+  readPickResult,
+  RowGroup,
+  showToast,
+  ProgressRow,
+} from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
 import type { PickedDocument } from '@/platform/documentPicker';
-import { ProgressRow } from './ProgressRow';
 
 /** Offers a missing item's uploaded copy. Empty when there is none, or while sync is off. */
 export function DownloadCopySection({ item }: { item: CatalogItem }) {

@@ -4,6 +4,7 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { formatRelative } from 'date-fns/formatRelative';
+import { ProgressRow } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncState } from '@/hooks/useSync';
 import {
@@ -12,7 +13,6 @@ import {
   type SyncStatus,
 } from '@/sync/syncState';
 import type { ColorName } from '@/theme';
-import { ProgressRow } from './ProgressRow';
 import {
   describePendingCount,
   describeProgress,

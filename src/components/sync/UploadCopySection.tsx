@@ -2,9 +2,8 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { CatalogItem } from '@/catalog/types';
-import { ListRow, RowGroup } from '@/components/common';
+import { ListRow, RowGroup, ProgressRow } from '@/components/common';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
-import { ProgressRow } from './ProgressRow';
 
 /** Offers to upload the item's file for the user's other devices. Empty while sync is off. */
 export function UploadCopySection({ item }: { item: CatalogItem }) {

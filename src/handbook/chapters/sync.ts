@@ -7,12 +7,12 @@ export const SYNC: Chapter = {
   blocks: [
     {
       paragraph:
-        'Sync keeps your libraries, models’ details, pictures, tags and prints the same on every device. It is off until you turn it on in **Settings**. There is nothing to sign up for: your device’s Apple or Google account identifies you, and the system asks once.',
+        'Sync keeps your libraries, models’ details, pictures, tags and prints the same on every device. It is off until you turn on **Sync across devices** in Settings. There is nothing to sign up for: your device’s Apple or Google account identifies you, and the system asks once.',
     },
     { heading: 'On a second device' },
     {
       paragraph:
-        'Model files aren’t synced, so they show as missing at first. If they are in a cloud folder, tap **Find in folder** and pick it once. For a single file, upload a copy from **Copy to cloud folder** on the first device, then tap **Download copy** on the second.',
+        'Model files aren’t synced, so they show as missing at first. If they are in a cloud folder, tap **Find in folder** and pick it once. For a single file, choose **Copy to cloud folder** and **Upload copy** on the first device, then tap **Download copy** on the second.',
     },
     { heading: 'What the banners mean' },
     {
