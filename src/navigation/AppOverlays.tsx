@@ -1,5 +1,6 @@
 import { AutomationListener } from '@/components/automation/AutomationListener';
 import { AutomaticBackup } from '@/components/backup/AutomaticBackup';
+import { ConvertSheetHost } from '@/components/convert/ConvertSheetHost';
 import { ImportSheetHost } from '@/components/import/ImportSheetHost';
 import { RescanSheetHost } from '@/components/import/RescanSheetHost';
 import { LibraryDialogs } from '@/components/libraries/LibraryDialogs';
@@ -13,6 +14,7 @@ export function AppOverlays() {
       <ImportSheetHost />
       <RescanSheetHost />
       <RelinkSheetHost />
+      <ConvertSheetHost />
       <AutomationListener />
       <AutomaticBackup />
     </>

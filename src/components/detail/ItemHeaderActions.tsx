@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionMenu, IconButton, type MenuAction } from '@/components/common';
+import { findConversionObstacle } from '@/conversion/conversionRules';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useEditItem } from '@/hooks/useItems';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -57,7 +58,7 @@ export function ItemHeaderActions({ item, onDelete }: ItemHeaderActionsProps) {
       label: 'Convert',
       description: 'To USDZ or STL',
       icon: Repeat,
-      isDisabled: item.status !== 'ok' || item.triangleCount === 0,
+      isDisabled: findConversionObstacle(item) !== null,
       onPress: () => openConvertSheet({ itemId }),
     },
     {
