@@ -29,6 +29,14 @@ if (query.get('catalog') === 'sample') {
   await importSampleCatalog(services, device.fileSystem);
 }
 
+const launchLink = query.get('link');
+if (launchLink) {
+  device.services.incomingRequests.sendRequest({
+    kind: 'link',
+    url: launchLink,
+  });
+}
+
 window.device = device;
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,

@@ -102,6 +102,14 @@ export function DevicePanel({
                   >
                     Move
                   </button>
+                  <button
+                    onClick={() => {
+                      services.incomingRequests.sendFile(path);
+                      closeDialog();
+                    }}
+                  >
+                    Open with
+                  </button>
                   <button onClick={() => fileSystem.evictPath(path)}>
                     Evict
                   </button>

@@ -1,7 +1,8 @@
 import { execFile } from 'node:child_process';
 import { mkdir, readFile } from 'node:fs/promises';
+import { relative } from 'node:path';
 import { promisify } from 'node:util';
-import { findBundleProblems } from './bundleContents';
+import { findBundleProblems, type BundledModule } from './bundleContents';
 
 export type PhonePlatform = 'ios' | 'android';
 
@@ -30,6 +31,16 @@ function getBundlePath(platform: PhonePlatform): string {
   return `${OUTPUT_DIRECTORY}/${platform}.js`;
 }
 
+async function readModules(sourceMapPath: string): Promise<BundledModule[]> {
+  const { sources, sourcesContent } = JSON.parse(
+    await readFile(sourceMapPath, 'utf8'),
+  );
+  return sources.map((path: string, index: number) => ({
+    path: relative('.', path).replaceAll('\\', '/'),
+    source: sourcesContent[index],
+  }));
+}
+
 /** Generates the native interfaces of the app's and the libraries' specs. */
 export async function checkCodegen(): Promise<string[]> {
   await runCli('codegen', {
@@ -50,11 +61,8 @@ export async function checkBundle(platform: PhonePlatform): Promise<string[]> {
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
-    'sourcemap-sources-root': process.cwd(),
   });
-  return findBundleProblems(
-    JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')),
-  );
+  return findBundleProblems(await readModules(`${bundlePath}.map`));
 }
 
 export async function checkBytecode(
