@@ -1,5 +1,6 @@
 import {
   FileAccessError,
+  getNumberedName,
   type FileAccess,
   type FileInfo,
   type FileReference,
@@ -60,7 +61,7 @@ export function createVirtualFileAccess(
       fileSystem.files.has(`${directoryPath}/${unusedName}`);
       number++
     ) {
-      unusedName = fileName.replace(/(\.[^.]*)?$/, ` ${number}$1`);
+      unusedName = getNumberedName(fileName, number);
     }
     return unusedName;
   }

@@ -47,6 +47,13 @@ export class FileAccessError extends Error {
   }
 }
 
+/** Returns "Gear.stl" for copyNumber 1 and "Gear 2.stl" for copyNumber 2. */
+export function getNumberedName(fileName: string, copyNumber: number): string {
+  return copyNumber === 1
+    ? fileName
+    : fileName.replace(/(\.[^.]*)?$/, ` ${copyNumber}$1`);
+}
+
 /** Access to the files that the user picked. Failures reject with FileAccessError. */
 export interface FileAccess {
   /** Returns one result per reference, in order. */

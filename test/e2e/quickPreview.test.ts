@@ -61,8 +61,8 @@ it('saves a copy beside a file of the same name and catalogs the copy', async ()
   await app.writeFiles({ '/Prints/Cube.stl': createBoxStl(5) });
   await openFileWithApp(app, CUBE_PATH);
   await chooseLastingAccess(app, 'Save a copy', '/Prints');
-  await expect(getCard(app, 'Cube (2)')).toBeVisible();
-  expect(await app.readFile('/Prints/Cube (2).stl')).toEqual(
+  await expect(getCard(app, 'Cube 2')).toBeVisible();
+  expect(await app.readFile('/Prints/Cube 2.stl')).toEqual(
     await app.readFile(CUBE_PATH),
   );
 });

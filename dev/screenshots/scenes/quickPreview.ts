@@ -1,7 +1,8 @@
 import type { AppDriver } from '../../driver/appDriver';
 import { openFileWithApp } from '../../driver/automationFlows';
 import { getLiveModel } from '../../driver/viewerFlows';
-import { generateSampleFiles } from '../../sampleCatalog/sampleFiles';
+import { writeStl } from '../../sampleCatalog/fileWriters';
+import { createImpeller } from '../../sampleCatalog/models/printerParts';
 import type { Scene } from '../scene';
 
 async function shareFile(
@@ -14,10 +15,7 @@ async function shareFile(
 }
 
 async function shareImpeller(app: AppDriver): Promise<void> {
-  const { bytes } = generateSampleFiles().find(({ path }) =>
-    path.includes('Impeller'),
-  )!;
-  await shareFile(app, 'Impeller.stl', bytes);
+  await shareFile(app, 'Impeller.stl', writeStl(createImpeller()));
   await getLiveModel(app).waitFor();
 }
 
@@ -37,7 +35,7 @@ export const scenes: Scene[] = [
     catalog: 'empty',
     async show(app) {
       await shareFile(app, 'Bracket.stl', '<!doctype html><title>Sign in');
-      await app.getButton('Try again').waitFor();
+      await app.getButton('Go back').waitFor();
     },
   },
   {

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import {
   FileAccessError,
+  getNumberedName,
   type FileAccess,
   type FileReference,
   type FileStat,
@@ -28,13 +29,6 @@ function toFileStat(stat: NativeStat, reference: FileReference): FileStat {
     isDownloaded: stat.file.isDownloaded,
     refreshedBookmark: stat.refreshedBookmark,
   };
-}
-
-/** Returns "Gear.stl" for copyNumber 1 and "Gear (2).stl" for copyNumber 2. */
-function getNumberedName(fileName: string, copyNumber: number): string {
-  return copyNumber === 1
-    ? fileName
-    : fileName.replace(/(\.[^.]*)?$/, ` (${copyNumber})$1`);
 }
 
 async function copyUnderUnusedName(

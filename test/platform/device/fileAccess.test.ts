@@ -76,9 +76,9 @@ describe('copyToCache', () => {
 
 describe('copyIntoDirectory', () => {
   it.each([
-    ['Gear.stl', ['Gear.stl', 'Gear (2).stl'], 'Gear (3).stl'],
-    ['v1.2.3mf', ['v1.2.3mf'], 'v1.2 (2).3mf'],
-    ['Gear', ['Gear'], 'Gear (2)'],
+    ['Gear.stl', ['Gear.stl', 'Gear 2.stl'], 'Gear 3.stl'],
+    ['v1.2.3mf', ['v1.2.3mf'], 'v1.2 2.3mf'],
+    ['Gear', ['Gear'], 'Gear 2'],
   ])(
     'numbers the copy of %s beside %j',
     async (fileName, existingNames, expectedName) => {
