@@ -4,6 +4,15 @@ import { chromium, type Browser } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Each of these starts a process or a network request with every browser context. */
+const UNUSED_FEATURES = [
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 function findChromiumPath(): string {
   const candidatePaths = (process.env.PATH ?? '')
     .split(delimiter)
@@ -25,6 +34,10 @@ export function launchChromium(
     args: [
       '--use-angle=swiftshader',
       '--enable-unsafe-swiftshader',
+      // Without a GPU, Chromium's own 2D renderer is several times cheaper than emulated GL.
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
+      `--disable-features=${UNUSED_FEATURES.join(',')}`,
       '--disable-quic',
       ...extraArguments,
     ],
