@@ -1,6 +1,6 @@
-/** A power of two above the 6 million corners of the largest preview. */
-const SLOT_COUNT = 2 ** 23;
 const EMPTY_SLOT = -1;
+/** Alternating bits keep the origin a third of a cell from a boundary, however often the cells double. */
+const INITIAL_ORIGIN_CELL = 0x55555555;
 
 /**
  * Decimates a stream of triangles by vertex clustering: each vertex moves onto the first vertex in
@@ -9,15 +9,32 @@ const EMPTY_SLOT = -1;
  */
 export class ClusterGrid {
   /** An open-addressing table from a cell to the offset in output of its first vertex. */
-  private readonly slots = new Int32Array(SLOT_COUNT);
-  private readonly origin = new Float32Array(3);
+  private readonly slots: Int32Array;
+  private readonly hashShift: number;
+  private readonly origin: Float32Array;
   private readonly cells = new Int32Array(9);
-  private cellsPerMm = 0;
+  private cellsPerMm: number;
+  private originCell = INITIAL_ORIGIN_CELL;
 
-  /** Empties the grid, and centers a cell on origin. */
-  reset(cellSizeMm: number, origin: Float32Array): void {
-    this.cellsPerMm = 1 / cellSizeMm;
-    this.origin.set(origin);
+  /** origin is any point of the mesh, and maxTriangleCount the most that output will hold. */
+  constructor(
+    cellSizeMm: number,
+    origin: Float32Array,
+    maxTriangleCount: number,
+  ) {
+    this.hashShift = Math.clz32(3 * maxTriangleCount);
+    this.slots = new Int32Array(2 ** (32 - this.hashShift)).fill(EMPTY_SLOT);
+    this.origin = origin.slice();
+    this.cellsPerMm = cellSizeMm > 0 ? 1 / cellSizeMm : 0;
+  }
+
+  /**
+   * Empties the grid and doubles its cells. Each new cell is eight whole old ones, so triangles
+   * that were clustered before still meet those that arrive later.
+   */
+  coarsen(): void {
+    this.cellsPerMm /= 2;
+    this.originCell /= 2;
     this.slots.fill(EMPTY_SLOT);
   }
 
@@ -59,7 +76,9 @@ export class ClusterGrid {
 
   private getCell(coordinate: number, axis: number): number {
     return (
-      Math.floor((coordinate - this.origin[axis]) * this.cellsPerMm + 0.5) | 0
+      Math.floor(
+        (coordinate - this.origin[axis]) * this.cellsPerMm + this.originCell,
+      ) | 0
     );
   }
 
@@ -81,7 +100,11 @@ export class ClusterGrid {
       Math.imul(x, 0x9e3779b1) +
       Math.imul(y, 0x85ebca6b) +
       Math.imul(z, 0xc2b2ae35);
-    for (let slot = hash >>> 9; ; slot = (slot + 1) % SLOT_COUNT) {
+    for (
+      let slot = hash >>> this.hashShift;
+      ;
+      slot = (slot + 1) & (this.slots.length - 1)
+    ) {
       const offset = this.slots[slot];
       if (
         offset === EMPTY_SLOT ||

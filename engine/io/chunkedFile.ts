@@ -70,8 +70,12 @@ export class ChunkedFile implements ByteSource {
       hasher.update(chunk);
       this.hashedChunkCount += 1;
     }
-    this.consumedChunkIndices.add(index);
-    this.options.onProgress?.(this.consumedChunkIndices.size / this.chunkCount);
+    if (!this.consumedChunkIndices.has(index)) {
+      this.consumedChunkIndices.add(index);
+      this.options.onProgress?.(
+        this.consumedChunkIndices.size / this.chunkCount,
+      );
+    }
     return chunk;
   }
 

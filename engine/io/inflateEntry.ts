@@ -55,12 +55,21 @@ async function* inflateStream(
     .pipeThrough(new DecompressionStream('gzip'))
     .getReader();
 
+  const readOutput = () =>
+    reader.read().catch(error => {
+      if (error instanceof ModelFormatError) throw error;
+      throw new ModelFormatError(
+        'damagedFile',
+        `The ZIP entry ${entry.name} does not inflate: ${error}`,
+      );
+    });
+
   // An abandoned stream stops pulling once its queue is full, and is then collected.
   let inflatedSize = 0;
   for (
-    let output = await reader.read();
+    let output = await readOutput();
     !output.done;
-    output = await reader.read()
+    output = await readOutput()
   ) {
     inflatedSize += output.value.length;
     if (inflatedSize > entry.inflatedSize) {

@@ -1,27 +1,40 @@
 import { ModelFormatError } from '../../../contracts/analysis';
-import { ByteScanner, isWhitespace, packAscii } from '../../io/byteScanner';
+import { ByteScanner, packAscii } from '../../io/byteScanner';
 import type { ByteSource } from '../../io/byteSource';
 import { createSingleMeshModel, type Model } from '../../model';
 import { TriangleCollector } from './triangleCollector';
 
 const TYPICAL_FACET_SIZE = 200;
-const SPACE = 0x20;
 
 // A keyword is recognized by its first four letters, in either case.
 const LOWERCASE_BITS = 0x20202020;
+const FACET = packAscii('face');
+const NORMAL = packAscii('norm');
 const OUTER = packAscii('oute');
 const LOOP = packAscii('loop');
 const VERTEX = packAscii('vert');
-const END_LOOP = packAscii('endl');
-const END_FACET = packAscii('endf');
+const SOLID = packAscii('soli');
 const END_SOLID = packAscii('ends');
+const END_PREFIX = packAscii('end\0');
+const PREFIX_MASK = 0xffffff;
 
-/** Reads the vertices between `outer loop` and `endloop`, and ignores names, normals and other words. */
+/** True for visible ASCII. Every other byte separates words, such as NUL and a no-break space. */
+function isWordByte(byte: number): boolean {
+  return (byte - 0x21) >>> 0 < 0x5e;
+}
+
+function findWordStart({ bytes, end }: ByteScanner, from: number): number {
+  let offset = from;
+  while (offset < end && !isWordByte(bytes[offset])) offset++;
+  return offset;
+}
+
+/** Reads the vertices of each facet, and ignores names, normals and other words. */
 class AsciiStlParser {
-  /** True when `endsolid` follows the last vertex. */
+  /** True when `endsolid` or `end solid` follows the last vertex. */
   isSolidEnded = false;
-  /** The vertices read in the open loop, or -1 outside a loop. */
-  private loopVertexCount = -1;
+  /** The vertices read in the open facet, or -1 outside a facet. */
+  private facetVertexCount = -1;
   private previousKeyword = 0;
   private batchLength = 0;
 
@@ -35,41 +48,30 @@ class AsciiStlParser {
     const { bytes, view, end, isLastWindow } = scanner;
     let { offset } = scanner;
     while (offset < end) {
-      while (isWhitespace(bytes[offset])) offset++;
-      const start = offset;
-      do offset++;
-      while (bytes[offset] > SPACE);
+      const start = findWordStart(scanner, offset);
+      for (offset = start; isWordByte(bytes[offset]);) offset++;
       if (offset >= end && !isLastWindow) {
         scanner.offset = start;
         return;
       }
 
       const keyword = view.getInt32(start, true) | LOWERCASE_BITS;
-      if (keyword === VERTEX && this.loopVertexCount >= 0) {
+      if (keyword === VERTEX && this.facetVertexCount >= 0) {
         scanner.offset = offset;
         if (!this.readVertex(start)) {
           scanner.offset = start;
           return;
         }
         offset = scanner.offset;
-      } else if (keyword === LOOP && this.previousKeyword === OUTER) {
-        this.closeLoop();
-        this.loopVertexCount = 0;
-      } else if (
-        keyword === END_LOOP ||
-        keyword === END_FACET ||
-        keyword === END_SOLID
-      ) {
-        this.closeLoop();
-        if (keyword === END_SOLID) this.isSolidEnded = true;
+      } else {
+        this.readKeyword(keyword);
       }
-      this.previousKeyword = keyword;
     }
     scanner.offset = end;
   }
 
   finish(): void {
-    if (this.loopVertexCount > 0) {
+    if (this.facetVertexCount > 0) {
       throw new ModelFormatError(
         'truncatedFile',
         'The file ends inside a facet',
@@ -78,13 +80,28 @@ class AsciiStlParser {
     this.collector.flushBatch(this.batchLength);
   }
 
+  private readKeyword(keyword: number): void {
+    const previous = this.previousKeyword;
+    if (
+      (previous === FACET && keyword === NORMAL) ||
+      (previous === OUTER && keyword === LOOP)
+    ) {
+      this.closeFacet();
+      this.facetVertexCount = 0;
+    } else if ((keyword & PREFIX_MASK) === END_PREFIX) {
+      this.closeFacet();
+    }
+    if (keyword === END_SOLID || keyword === SOLID) this.isSolidEnded = true;
+    this.previousKeyword = keyword;
+  }
+
   /** Returns false when the vertex continues in the next window. */
   private readVertex(start: number): boolean {
     const { scanner } = this;
     const { batch } = this.collector;
-    const target = this.batchLength + 3 * this.loopVertexCount;
+    const target = this.batchLength + 3 * this.facetVertexCount;
     for (let axis = 0; axis < 3; axis++) {
-      scanner.skipWhitespace();
+      scanner.offset = findWordStart(scanner, scanner.offset);
       const coordinate = scanner.readNumber();
       if (scanner.offset >= scanner.end) {
         if (!scanner.isLastWindow) return false;
@@ -95,7 +112,7 @@ class AsciiStlParser {
       }
       if (
         Number.isNaN(coordinate) ||
-        !isWhitespace(scanner.bytes[scanner.offset])
+        isWordByte(scanner.bytes[scanner.offset])
       ) {
         throw new ModelFormatError(
           'damagedFile',
@@ -104,14 +121,14 @@ class AsciiStlParser {
       }
       batch[target + axis] = coordinate;
     }
-    this.loopVertexCount += 1;
+    this.facetVertexCount += 1;
     this.isSolidEnded = false;
     return true;
   }
 
-  private closeLoop(): void {
-    const vertexCount = this.loopVertexCount;
-    this.loopVertexCount = -1;
+  private closeFacet(): void {
+    const vertexCount = this.facetVertexCount;
+    this.facetVertexCount = -1;
     if (vertexCount <= 0) return;
     if (vertexCount !== 3) {
       throw new ModelFormatError(

@@ -9,6 +9,7 @@ import { TriangleCollector } from './triangleCollector';
 const COUNT_OFFSET = 80;
 const HEADER_SIZE = 84;
 const FACET_SIZE = 50;
+const ATTRIBUTE_SIZE = 2;
 const FIRST_VERTEX_OFFSET = 12;
 /** More surplus than this after the declared facets means that the file is not an STL. */
 const MAX_TRAILER_SIZE = 2 ** 16;
@@ -68,7 +69,7 @@ async function resolveTriangleCount(
     return isPadding ? declaredCount : storedCount;
   }
   const maxSurplusSize = declaredCount === 0 ? FACET_SIZE : MAX_TRAILER_SIZE;
-  if (surplusSize < 0 || surplusSize > maxSurplusSize)
+  if (surplusSize < -ATTRIBUTE_SIZE || surplusSize > maxSurplusSize)
     throw createSizeError(declaredCount, source.fileSize);
   return declaredCount;
 }
@@ -90,6 +91,8 @@ async function* alignToFacets(
     yield chunk.subarray(start, chunk.length - splitSize);
     splitFacet.set(chunk.subarray(chunk.length - splitSize));
   }
+  // Some exporters omit the last facet's attribute.
+  if (splitSize > 0) yield splitFacet.fill(0, splitSize);
 }
 
 /** Copies the coordinates of facets to the start of batch, and their attributes to the start of attributes. */
@@ -133,10 +136,11 @@ export async function readBinaryStl(
 
   const collector = new TriangleCollector(triangleCount, maxKeptCount);
   const attributes = new Uint16Array(triangleCount);
+  const end = Math.min(getFileSize(triangleCount), source.fileSize);
   const batchSize = BATCH_TRIANGLE_COUNT * FACET_SIZE;
   let readCount = 0;
   for await (const chunk of alignToFacets(
-    source.readChunks(HEADER_SIZE, getFileSize(triangleCount)),
+    source.readChunks(HEADER_SIZE, end),
   )) {
     for (let offset = 0; offset < chunk.length; offset += batchSize) {
       const facets = chunk.subarray(offset, offset + batchSize);

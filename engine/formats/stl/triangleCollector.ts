@@ -9,7 +9,6 @@ import { checkTriangleCount } from '../../limits';
 
 /** A surface of area A that is clustered with cells of size s keeps about 3A/s² triangles. */
 const TRIANGLES_PER_CELL_AREA = 3;
-const REDUCTION_FACTOR = 4;
 
 /** Measures every triangle of a stream, and keeps them, decimated once there are more than maxKeptCount. */
 export class TriangleCollector {
@@ -19,7 +18,6 @@ export class TriangleCollector {
   private readonly kept: ArrayBuilder<Float32Array>;
   private triangleCount = 0;
   private grid: ClusterGrid | null = null;
-  private cellSizeMm = 0;
 
   constructor(
     expectedCount: number,
@@ -68,20 +66,27 @@ export class TriangleCollector {
   /** Coarsens the grid until the kept triangles fill at most half of maxKeptCount. */
   private decimateKept(): void {
     const { kept, maxKeptCount } = this;
-    const areaMm2 = this.meter.getMeasurements(1, false).surfaceAreaMm2 ?? 0;
-    const estimatedSizeMm = Math.sqrt(
-      (TRIANGLES_PER_CELL_AREA * areaMm2 * REDUCTION_FACTOR) / maxKeptCount,
-    );
-    this.grid ??= new ClusterGrid();
+    this.grid ??= this.createGrid();
     do {
-      this.cellSizeMm =
-        Math.max(estimatedSizeMm, this.cellSizeMm * Math.SQRT2) || Infinity;
-      this.grid.reset(this.cellSizeMm, kept.values.subarray(0, 3));
+      this.grid.coarsen();
       kept.length = this.grid.appendTriangles(
         kept.values.subarray(0, kept.length),
         kept.values,
         0,
       );
     } while (kept.length > (maxKeptCount * 9) / 2);
+  }
+
+  /** Returns a grid whose cells are as fine as the triangles so far. */
+  private createGrid(): ClusterGrid {
+    const areaMm2 = this.meter.getMeasurements(1, false).surfaceAreaMm2 ?? 0;
+    const cellSizeMm = Math.sqrt(
+      (TRIANGLES_PER_CELL_AREA * areaMm2) / this.maxKeptCount,
+    );
+    return new ClusterGrid(
+      cellSizeMm,
+      this.kept.values.subarray(0, 3),
+      this.maxKeptCount,
+    );
   }
 }
