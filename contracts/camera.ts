@@ -26,11 +26,21 @@ export interface CameraAxes {
 
 export type ViewName = 'home' | 'front' | 'side' | 'top';
 
-/**
- * Tangent of half the field of view across the viewport's shorter side. The centered square of any
- * viewport therefore shows exactly what a thumbnail of the same pose shows.
- */
+export interface Viewport {
+  width: number;
+  height: number;
+}
+
+/** Tangent of half the field of view across a tile: a thumbnail, or the square of getTileSize. */
 export const HALF_FIELD_TANGENT = 0.2;
+
+/** The most of a viewport's height that its tile takes; the controls have the rest. */
+export const TILE_HEIGHT_SHARE = 0.72;
+
+/** Returns the side of the centered square that shows exactly what a thumbnail of the pose shows. */
+export function getTileSize({ width, height }: Viewport): number {
+  return Math.min(width, height * TILE_HEIGHT_SHARE);
+}
 
 export function getCameraAxes({ azimuth, elevation }: Orientation): CameraAxes {
   const sinAzimuth = Math.sin(azimuth);

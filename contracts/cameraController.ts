@@ -1,4 +1,4 @@
-import type { CameraPose } from './camera';
+import type { CameraPose, Viewport } from './camera';
 import {
   getInertiaDrag,
   getInertiaDurationMs,
@@ -7,7 +7,6 @@ import {
   rotatePose,
   zoomPose,
   type ScreenVector,
-  type Viewport,
 } from './cameraMotion';
 
 const TRANSITION_DURATION_MS = 380;

@@ -1,20 +1,17 @@
 import {
   addScaled,
   getCameraAxes,
+  getTileSize,
   HALF_FIELD_TANGENT,
   type CameraPose,
   type Vector,
+  type Viewport,
 } from './camera';
 
 /** A position, displacement or velocity on the screen, in points. Y points down. */
 export interface ScreenVector {
   x: number;
   y: number;
-}
-
-export interface Viewport {
-  width: number;
-  height: number;
 }
 
 export const MINIMUM_DISTANCE = 0.25;
@@ -60,8 +57,7 @@ export function panPose(
 ): CameraPose {
   const { right, up } = getCameraAxes(pose);
   const unitsPerPoint =
-    (2 * pose.distance * HALF_FIELD_TANGENT) /
-    Math.min(viewport.width, viewport.height);
+    (2 * pose.distance * HALF_FIELD_TANGENT) / getTileSize(viewport);
   const shifted = addScaled(pose.target, right, -drag.x * unitsPerPoint);
   return {
     ...pose,

@@ -134,3 +134,11 @@ export function formatCount(
 ): string {
   return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** Returns e.g. "Plate 2 · Lid". */
+export function formatPlateTitle(
+  plateNumber: number,
+  name?: string | null,
+): string {
+  return name ? `Plate ${plateNumber} · ${name}` : `Plate ${plateNumber}`;
+}

@@ -1,3 +1,5 @@
+/** The radius at which the grid has faded out, in scene units. */
+export const GRID_EXTENT = 3.2;
 /** The grid has at least this many cells along the model's bounding radius. */
 const MINIMUM_CELLS_PER_RADIUS = 3;
 

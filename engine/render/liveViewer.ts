@@ -1,5 +1,9 @@
 import type { Thumbnail } from '../../contracts/analysis';
-import { addScaled, type CameraPose } from '../../contracts/camera';
+import {
+  addScaled,
+  getTileSize,
+  type CameraPose,
+} from '../../contracts/camera';
 import type { ViewerScene, ViewerStyle } from '../../contracts/viewerMessages';
 import { getInstancedTriangleCount, type Model } from '../model';
 import { fitNamedViews } from './framing';
@@ -101,10 +105,14 @@ export class LiveViewer {
     const { clientWidth, clientHeight } = this.renderer.canvas;
     if (!this.view || clientWidth === 0 || clientHeight === 0) return;
     const pixelRatio = Math.min(window.devicePixelRatio, MAXIMUM_PIXEL_RATIO);
-    this.renderer.drawFrame(this.view.scene, {
-      pose: this.view.pose,
+    const size = {
       width: Math.round(clientWidth * pixelRatio),
       height: Math.round(clientHeight * pixelRatio),
+    };
+    this.renderer.drawFrame(this.view.scene, {
+      pose: this.view.pose,
+      ...size,
+      tileSize: getTileSize(size),
       pixelRatio,
       style: this.style,
     });

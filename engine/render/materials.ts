@@ -3,7 +3,6 @@ import {
   FrontSide,
   GLSL3,
   RawShaderMaterial,
-  type IUniform,
   type ShaderMaterialParameters,
 } from 'three';
 import type { ShaderSource } from './shaders/common';
@@ -12,8 +11,7 @@ import { GROUND_SHADER } from './shaders/ground';
 import { POINTS_SHADER } from './shaders/points';
 import { SURFACE_SHADER } from './shaders/surface';
 import { WIREFRAME_SHADER } from './shaders/wireframe';
-
-export type Uniforms = Record<string, IUniform>;
+import type { Uniforms } from './uniforms';
 
 export type Materials = Record<
   | 'depth'

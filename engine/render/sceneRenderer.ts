@@ -1,9 +1,7 @@
 import {
-  Color,
   DepthTexture,
   LessEqualCompare,
   LinearFilter,
-  LinearSRGBColorSpace,
   Matrix4,
   Mesh,
   OrthographicCamera,
@@ -11,53 +9,38 @@ import {
   PlaneGeometry,
   Points,
   Scene,
-  Vector2,
   Vector3,
   WebGLRenderer,
   WebGLRenderTarget,
   type Camera,
   type Object3D,
-  type Texture,
 } from 'three';
 import {
   addScaled,
   getCameraAxes,
   HALF_FIELD_TANGENT,
-  type CameraPose,
 } from '../../contracts/camera';
-import type { ViewerStyle } from '../../contracts/viewerMessages';
 import { CONTACT_SHADOW_EXTENT } from './contactShadow';
-import { chooseGridSpacingMm } from './groundGrid';
+import type { Frame } from './frame';
+import { GRID_EXTENT } from './groundGrid';
 import { createMaterials } from './materials';
 import type { ModelScene, ScenePart } from './modelScene';
+import { createUniforms, KEY_DIRECTION, updateUniforms } from './uniforms';
 
-export interface Frame {
-  pose: CameraPose;
-  /** The drawing buffer's size in device pixels. */
-  width: number;
-  height: number;
-  pixelRatio: number;
-  /** Null draws a thumbnail: shaded, without the grid. */
-  style: ViewerStyle | null;
-}
-
-/** In view space, so that the model is lit alike from every side. */
-const KEY_DIRECTION = new Vector3(-0.52, 0.62, 0.59).normalize();
 const SHADOW_MAP_SIZE = 768;
-/** Lengths in scene units. */
-const OCCLUSION_RADIUS = 0.2;
-const GRID_EXTENT = 3.2;
+/** In scene units. */
 const GROUND_CLEARANCE = 0.003;
-/** Maps clip space (-1 to 1) to texture space (0 to 1). */
-const CLIP_TO_TEXTURE = new Matrix4()
-  .makeScale(0.5, 0.5, 0.5)
-  .setPosition(0.5, 0.5, 0.5);
 
 function createDepthTarget(size: number): WebGLRenderTarget {
   return new WebGLRenderTarget(size, size, {
     depthTexture: new DepthTexture(size, size),
   });
 }
+
+/** Maps clip space (-1 to 1) to texture space (0 to 1). */
+const CLIP_TO_TEXTURE = new Matrix4()
+  .makeScale(0.5, 0.5, 0.5)
+  .setPosition(0.5, 0.5, 0.5);
 
 /** Draws model scenes into one canvas, synchronously. Creating it is costly; reuse it. */
 export class SceneRenderer {
@@ -76,27 +59,10 @@ export class SceneRenderer {
   );
   private readonly shadowTarget = createDepthTarget(SHADOW_MAP_SIZE);
   private readonly depthTarget = createDepthTarget(1);
-  private readonly uniforms = {
-    keyDirection: { value: KEY_DIRECTION },
-    viewToShadow: { value: new Matrix4() },
-    shadowMap: { value: this.shadowTarget.depthTexture },
-    depthMap: { value: this.depthTarget.depthTexture },
-    depthRange: { value: new Vector2() },
-    fieldTangents: { value: new Vector2() },
-    occlusionRadius: { value: 0 },
-    colorMap: { value: null as Texture | null },
-    pointDiameter: { value: 0 },
-    viewportHeight: { value: 0 },
-    pixelRatio: { value: 1 },
-    edgeColor: { value: new Color() },
-    fillColor: { value: new Color() },
-    gridColor: { value: new Color() },
-    gridOrigin: { value: new Vector2() },
-    gridSpacing: { value: 0 },
-    gridExtent: { value: GRID_EXTENT },
-    contactShadow: { value: null as Texture | null },
-    contactShadowExtent: { value: CONTACT_SHADOW_EXTENT },
-  };
+  private readonly uniforms = createUniforms(
+    this.shadowTarget.depthTexture!,
+    this.depthTarget.depthTexture!,
+  );
   private readonly materials = createMaterials(this.uniforms);
   private readonly shadowPlane = new PlaneGeometry(
     2 * CONTACT_SHADOW_EXTENT,
@@ -132,7 +98,7 @@ export class SceneRenderer {
       this.renderer.setSize(frame.width, frame.height, false);
     }
     this.placeCameras(frame);
-    this.updateUniforms(scene, frame);
+    updateUniforms(this.uniforms, scene, frame);
 
     const isWireframe = frame.style?.isWireframe ?? false;
     if (!isWireframe) {
@@ -148,7 +114,7 @@ export class SceneRenderer {
     );
   }
 
-  private placeCameras({ pose, width, height }: Frame): void {
+  private placeCameras({ pose, width, height, tileSize }: Frame): void {
     const { camera, keyCamera, uniforms } = this;
     const { right, up, backward } = getCameraAxes(pose);
     const backwardAxis = new Vector3(...backward);
@@ -163,7 +129,7 @@ export class SceneRenderer {
 
     const tangents = uniforms.fieldTangents.value
       .set(width, height)
-      .multiplyScalar(HALF_FIELD_TANGENT / Math.min(width, height));
+      .multiplyScalar(HALF_FIELD_TANGENT / tileSize);
     const centerDepth = camera.position.dot(backwardAxis);
     camera.near = Math.max(centerDepth - GRID_EXTENT, pose.distance / 50);
     camera.far = Math.max(centerDepth, 0) + GRID_EXTENT;
@@ -182,46 +148,6 @@ export class SceneRenderer {
       .multiplyMatrices(CLIP_TO_TEXTURE, keyCamera.projectionMatrix)
       .multiply(keyCamera.matrixWorldInverse)
       .multiply(camera.matrixWorld);
-  }
-
-  private updateUniforms(
-    { layout, parts, contactShadow }: ModelScene,
-    frame: Frame,
-  ): void {
-    const { uniforms } = this;
-    const { halfSize, millimetersPerUnit } = layout;
-    uniforms.contactShadow.value = contactShadow;
-    uniforms.occlusionRadius.value =
-      OCCLUSION_RADIUS * Math.min(1, frame.pose.distance / 5);
-    uniforms.pixelRatio.value = frame.pixelRatio;
-    uniforms.viewportHeight.value = frame.height;
-    uniforms.gridOrigin.value.set(-halfSize[0], -halfSize[1]);
-    uniforms.gridSpacing.value =
-      chooseGridSpacingMm(millimetersPerUnit) / millimetersPerUnit;
-
-    const pointCount = parts
-      .filter(part => part.primitive === 'points')
-      .reduce(
-        (sum, { geometry }) => sum + geometry.attributes.position.count,
-        0,
-      );
-    uniforms.pointDiameter.value = Math.min(0.1, 2.2 / Math.sqrt(pointCount));
-
-    if (frame.style) {
-      // The shaders write these colors unchanged, so three must not convert them.
-      uniforms.edgeColor.value.setStyle(
-        frame.style.edgeColor,
-        LinearSRGBColorSpace,
-      );
-      uniforms.fillColor.value.setStyle(
-        frame.style.fillColor,
-        LinearSRGBColorSpace,
-      );
-      uniforms.gridColor.value.setStyle(
-        frame.style.gridColor,
-        LinearSRGBColorSpace,
-      );
-    }
   }
 
   /** Draws the depth from the key light for shadows, and from the camera for ambient occlusion. */

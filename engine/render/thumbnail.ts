@@ -40,6 +40,7 @@ export async function captureThumbnail(
     pose,
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
+    tileSize: THUMBNAIL_SIZE,
     pixelRatio: 1,
     style: null,
   });

@@ -2,7 +2,7 @@ import { ZodError } from 'zod';
 import { ModelFormatError } from '@contracts/analysis';
 import { CatalogError, type CatalogErrorCode } from '@/catalog/errors';
 import type { ItemErrorCode } from '@/catalog/types';
-import { getModelErrorText } from '@/engineClient/modelErrorText';
+import { getModelErrorText } from '@contracts/modelErrorText';
 import { FileAccessError, type FileErrorCode } from '@/platform/fileAccess';
 import { SyncApiError, type SyncErrorCode } from '@/platform/syncApi';
 

@@ -69,7 +69,7 @@ export const SURFACE_SHADER: ShaderSource = {
     const vec3 FILL_DIRECTION = vec3(0.25, -0.1, 0.963);
     const vec3 RIM_COLOR = vec3(0.26, 0.36, 0.54);
     const vec3 RIM_DIRECTION = vec3(0.68, 0.25, -0.69);
-    const float SHADOW_BLUR = 0.004;
+    const float SHADOW_BLUR = 0.0022;
     const float SHADOW_NORMAL_OFFSET = 0.014;
 
     vec3 normal;
@@ -78,7 +78,7 @@ export const SURFACE_SHADER: ShaderSource = {
     mat2 sampleRotation;
 
     float sampleShadow(vec2 offset) {
-      vec2 uv = shadowPosition.xy + sampleRotation * offset * SHADOW_BLUR;
+      vec2 uv = shadowPosition.xy + offset * SHADOW_BLUR;
       return textureLod(shadowMap, vec3(uv, shadowPosition.z), 0.0);
     }
 
@@ -102,15 +102,18 @@ export const SURFACE_SHADER: ShaderSource = {
       float alignment = dot(viewNormal, faceNormal);
       normal = abs(alignment) > 1e-6 ? normalize(viewNormal) * sign(alignment) : faceNormal;
 
-      // Rotating the samples in a 2 × 2 pixel pattern turns banding into grain too fine to see.
-      vec2 parity = mod(floor(gl_FragCoord.xy), 2.0);
-      float angle = 1.5708 * (2.0 * abs(parity.x - parity.y) + parity.y);
-      sampleRotation = mat2(cos(angle), sin(angle), -sin(angle), cos(angle));
-
       shadowPosition =
         (viewToShadow * vec4(viewPosition + normal * SHADOW_NORMAL_OFFSET, 1.0)).xyz;
-      float keyVisibility = ${sumOverDisk('sampleShadow', 5)};
-      float openness = max(1.0 - 2.3 * (${sumOverDisk('sampleOcclusion', 10)}), 0.0);
+      float keyVisibility = ${sumOverDisk('sampleShadow', 4)};
+
+      // Each pixel of a 2 × 2 block turns the samples by another quarter, and the derivatives
+      // average the block: four times the samples at no cost, and without grain.
+      vec2 corner = mod(floor(gl_FragCoord.xy), 2.0) - 0.5;
+      sampleRotation = sqrt(2.0) * mat2(corner.x, corner.y, -corner.y, corner.x);
+      float occlusion = ${sumOverDisk('sampleOcclusion', 7)};
+      occlusion -= dFdx(occlusion) * corner.x;
+      occlusion -= dFdy(occlusion) * corner.y;
+      float openness = clamp(1.0 - 2.3 * occlusion, 0.0, 1.0);
 
       #ifdef HAS_TEXTURE
         vec3 srgb = texture(colorMap, textureUv).rgb;

@@ -1,6 +1,7 @@
 import {
   formatDimensions,
   formatDuration,
+  formatPlateTitle,
   formatWeight,
 } from '@contracts/formatting';
 import type { Plate } from '@contracts/records';
@@ -8,10 +9,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { CatalogItem } from '@/catalog/types';
 import { ListRow, RowGroup } from '@/components/common';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-
-function getPlateTitle({ plateNumber, name }: Plate): string {
-  return name ? `Plate ${plateNumber} · ${name}` : `Plate ${plateNumber}`;
-}
 
 function describePlate({
   dimensionsMm,
@@ -43,7 +40,7 @@ export function PlateList({ item }: { item: CatalogItem }) {
         <ListRow
           key={plate.plateNumber}
           icon={Layers}
-          title={getPlateTitle(plate)}
+          title={formatPlateTitle(plate.plateNumber, plate.name)}
           isTitleStrong
           subtitle={describePlate(plate)}
           onPress={

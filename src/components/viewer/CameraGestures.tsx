@@ -1,5 +1,5 @@
+import type { Viewport } from '@contracts/camera';
 import type { CameraController } from '@contracts/cameraController';
-import type { Viewport } from '@contracts/cameraMotion';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';

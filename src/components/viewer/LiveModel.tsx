@@ -1,5 +1,5 @@
 import type { ModelAnalysis, Thumbnail } from '@contracts/analysis';
-import type { Viewport } from '@contracts/cameraMotion';
+import type { Viewport } from '@contracts/camera';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common';

@@ -1,9 +1,10 @@
-import { formatDimensions } from '@contracts/formatting';
+import { formatDimensions, formatPlateTitle } from '@contracts/formatting';
 import type { Plate } from '@contracts/records';
 import type { ViewerScene } from '@contracts/viewerMessages';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ActionMenu, type MenuAction } from '@/components/common';
 import { BarButton } from './BarButton';
 import { FloatingBar } from './FloatingBar';
@@ -21,10 +22,11 @@ export function PlatePicker({ scene, plates, onSelect }: PlatePickerProps) {
     const plate = plates.find(
       candidate => candidate.plateNumber === plateNumber,
     );
-    const name = plate?.name ? ` · ${plate.name}` : '';
     return {
       label:
-        plateNumber === null ? 'All plates' : `Plate ${plateNumber}${name}`,
+        plateNumber === null
+          ? 'All plates'
+          : formatPlateTitle(plateNumber, plate?.name),
       description: plate?.dimensionsMm
         ? formatDimensions(plate.dimensionsMm)
         : undefined,
@@ -35,7 +37,7 @@ export function PlatePicker({ scene, plates, onSelect }: PlatePickerProps) {
   const { label } = createAction(scene.plateNumber);
 
   return (
-    <FloatingBar>
+    <FloatingBar style={styles.bar}>
       <BarButton
         label={label}
         accessibilityLabel={`Choose plate: ${label}`}
@@ -53,3 +55,5 @@ export function PlatePicker({ scene, plates, onSelect }: PlatePickerProps) {
     </FloatingBar>
   );
 }
+
+const styles = StyleSheet.create({ bar: { alignSelf: 'flex-start' } });

@@ -5,14 +5,16 @@ import { SPACE } from '@/theme';
 
 interface StageOverlayProps extends PropsWithChildren {
   top?: ReactNode;
+  /** Puts the children in the lower corners, which leaves a landscape stage's center free. */
+  isWide?: boolean;
 }
 
 /** Floats top along the stage's upper edge and children along its lower one. Touches pass between them. */
-export function StageOverlay({ top, children }: StageOverlayProps) {
+export function StageOverlay({ top, isWide, children }: StageOverlayProps) {
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.overlay}>
       {top}
-      <View style={styles.bottom}>{children}</View>
+      <View style={[styles.bottom, isWide && styles.wide]}>{children}</View>
     </SafeAreaView>
   );
 }
@@ -20,6 +22,7 @@ export function StageOverlay({ top, children }: StageOverlayProps) {
 const styles = StyleSheet.create({
   overlay: {
     ...StyleSheet.absoluteFill,
+    gap: SPACE.sm,
     padding: SPACE.md,
     pointerEvents: 'box-none',
   },
@@ -28,5 +31,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     pointerEvents: 'box-none',
+  },
+  wide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
   },
 });

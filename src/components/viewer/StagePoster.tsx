@@ -1,3 +1,4 @@
+import { TILE_HEIGHT_SHARE } from '@contracts/camera';
 import { Image, StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -31,12 +32,17 @@ export function StagePoster({ uri, isHidden = false }: StagePosterProps) {
         source={{ uri }}
         resizeMode="contain"
         fadeDuration={0}
-        style={StyleSheet.absoluteFill}
+        style={styles.image}
       />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  poster: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  poster: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  image: { height: `${TILE_HEIGHT_SHARE * 100}%` },
 });

@@ -1,10 +1,11 @@
 import type { ModelAnalysis } from '@contracts/analysis';
-import type { CameraPose } from '@contracts/camera';
+import type { CameraPose, Viewport } from '@contracts/camera';
 import type { CameraController } from '@contracts/cameraController';
-import { zoomPose, type Viewport } from '@contracts/cameraMotion';
+import { zoomPose } from '@contracts/cameraMotion';
 import type { ViewerScene } from '@contracts/viewerMessages';
 import { useCallback } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SIZE } from '@/theme';
 import { CameraGestures } from './CameraGestures';
 import { PlatePicker } from './PlatePicker';
 import { SceneFacts } from './SceneFacts';
@@ -50,6 +51,22 @@ export function ViewerControls({
     moveCamera(zoomPose(camera.getPose(), scale, center, viewport));
   }
 
+  const topControls = (
+    <>
+      <ViewBar
+        onSelectView={viewName => moveCamera(scene.views[viewName])}
+        onZoom={zoomAboutCenter}
+      />
+      {scene.plateNumbers.length > 1 && (
+        <PlatePicker
+          scene={scene}
+          plates={analysis.metadata?.plates ?? []}
+          onSelect={onSelectPlate}
+        />
+      )}
+    </>
+  );
+
   return (
     <>
       <CameraGestures
@@ -59,22 +76,12 @@ export function ViewerControls({
         onReset={resetView}
       />
       <StageOverlay
-        top={
-          !isFullScreen && (
-            <ViewBar
-              onSelectView={viewName => moveCamera(scene.views[viewName])}
-              onZoom={zoomAboutCenter}
-            />
-          )
+        top={!isFullScreen && topControls}
+        isWide={
+          viewport.width > SIZE.readableWidth &&
+          viewport.width > viewport.height
         }
       >
-        {scene.plateNumbers.length > 1 && (
-          <PlatePicker
-            scene={scene}
-            plates={analysis.metadata?.plates ?? []}
-            onSelect={onSelectPlate}
-          />
-        )}
         <SceneFacts scene={scene} measurements={analysis.measurements} />
         <ShadingBar
           isWireframe={isWireframe}
