@@ -1,41 +1,28 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isInList } from './bulkSql';
 import type { Catalog, Database, Transaction } from './catalog';
 import { QUEUED_STATE, selectFiles, updateItemFiles } from './itemFiles';
-import { SORT_COLUMNS } from './itemSelects';
+import { countIndexRows, selectItemIds } from './itemSelects';
 import { itemFiles, itemIndex } from './schema';
 import { patchRecords } from './undoableEdits';
 
-// A cross join makes SQLite start from the few queued rows, not from the sorted index.
-const isAnalyzable = and(
-  sql`${itemFiles.isQueued} = 1`,
-  eq(itemFiles.isMissing, false),
-  eq(itemIndex.id, itemFiles.itemId),
-);
+const isAnalyzable = sql`${itemIndex.isAnalyzable} = 1`;
 
-/** Returns queued items in grid order, newest first; only those among itemIds, if given. */
-export async function listQueuedItemIds(
+/** Returns the first queued item in grid order, newest first; one among itemIds, if given. */
+export async function findQueuedItemId(
   db: Database,
-  limit: number,
   itemIds?: string[],
-): Promise<string[]> {
-  const rows = await db
-    .select({ itemId: itemFiles.itemId })
-    .from(itemFiles)
-    .crossJoin(itemIndex)
-    .where(and(isAnalyzable, itemIds && isInList(itemFiles.itemId, itemIds)))
-    .orderBy(...SORT_COLUMNS.dateAdded)
-    .limit(limit);
-  return rows.map(row => row.itemId);
+): Promise<string | undefined> {
+  const condition = and(
+    isAnalyzable,
+    itemIds && isInList(itemIndex.id, itemIds),
+  );
+  const [itemId] = await selectItemIds(db, condition, 'dateAdded', 1);
+  return itemId;
 }
 
-export async function countQueuedItems(db: Database): Promise<number> {
-  const [{ itemCount }] = await db
-    .select({ itemCount: count() })
-    .from(itemFiles)
-    .crossJoin(itemIndex)
-    .where(isAnalyzable);
-  return itemCount;
+export function countQueuedItems(db: Database): Promise<number> {
+  return countIndexRows(db, isAnalyzable);
 }
 
 /** A failed read says nothing about the content: the cloud drive may have been offline. */

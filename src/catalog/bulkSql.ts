@@ -69,7 +69,7 @@ export async function insertRows<Table extends SQLiteTable>(
   for (const batch of splitIntoBatches(rows)) {
     await db.run(
       sql`${sql.raw(verb)} into ${table} (${sql.raw(targets)})
-        select ${sql.raw(sources)} from json_each(${JSON.stringify(batch)})
+        select ${sql.raw(sources)} from jsonb_each(${JSON.stringify(batch)})
         ${sql.raw(upsertClause)}`,
     );
   }

@@ -58,6 +58,7 @@ export async function listMissingFiles(db: Database): Promise<MissingFile[]> {
     select ${items.id}, ${items.deleted}, ${itemFiles.displayPath},
       ${items.record} ->> 'fileSize', ${items.record} ->> 'contentHash',
       ${itemFiles.locationKey} is not null and ${itemFiles.thumbnailPath} is not null
+        and ${itemFiles.errorCode} is null
     from ${itemFiles} cross join ${items} on ${items.id} = ${itemFiles.itemId}
     where ${itemFiles.isMissing} order by ${items.deleted}`);
   return rows.map(

@@ -75,6 +75,13 @@ export const QUEUED_STATE = {
   attemptCount: 0,
 } as const;
 
+const FILE_ASPECTS = [
+  ['displayPath', 'directory'],
+  ['isMissing', 'missing'],
+  ['isQueued', 'queued'],
+  ['thumbnailPath', 'thumbnail'],
+] as const;
+
 /** The only function that updates item_files. Patches for unknown items are ignored. */
 export async function updateItemFiles(
   { db, change }: Transaction,
@@ -98,20 +105,12 @@ export async function updateItemFiles(
       rows.push(next);
       change.affectedItemIds.add(next.itemId);
 
-      const hasMoved = next.displayPath !== previous.displayPath;
-      const hasPresenceChanged = next.isMissing !== previous.isMissing;
-      if (hasMoved || hasPresenceChanged) {
+      const aspects = FILE_ASPECTS.filter(
+        ([field]) => next[field] !== previous[field],
+      );
+      aspects.forEach(([, aspect]) => change.itemAspects.add(aspect));
+      if (aspects.length > 0) {
         reindexedIds.push(next.itemId);
-        change.itemAspects.add('directory');
-      }
-      if (hasPresenceChanged) {
-        change.itemAspects.add('missing');
-      }
-      if (next.thumbnailPath !== previous.thumbnailPath) {
-        change.itemAspects.add('thumbnail');
-      }
-      if (next.isQueued !== previous.isQueued) {
-        change.itemAspects.add('queued');
       }
     }
     await insertRows(db, itemFiles, rows, 'update');

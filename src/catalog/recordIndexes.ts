@@ -73,8 +73,8 @@ export async function indexFileState(
   const directory = sql`rtrim(${itemFiles.displayPath}, replace(${itemFiles.displayPath}, '/', ''))`;
   await db.run(sql`
     update ${itemIndex}
-    set (isMissing, sourceDirectory) = (
-      select ${itemFiles.isMissing}, ${directory}
+    set (isMissing, isAnalyzable, sourceDirectory) = (
+      select ${itemFiles.isMissing}, ${itemFiles.isQueued} and not ${itemFiles.isMissing}, ${directory}
       from ${itemFiles} where ${itemFiles.itemId} = ${itemIndex.id}
     )
     where ${isInList(itemIndex.id, itemIds)}`);

@@ -40,6 +40,8 @@ export const itemIndex = sqliteTable(
     sortName: text().notNull(),
     contentHash: text(),
     isMissing: booleanColumn().default(false),
+    /** True while the item is queued and its file is present. */
+    isAnalyzable: booleanColumn().default(false),
     sourceDirectory: text().notNull().default(''),
     foldedName: text().notNull(),
     foldedNotes: text().notNull(),
@@ -67,6 +69,9 @@ export const itemIndex = sqliteTable(
     index('item_missing')
       .on(table.isMissing)
       .where(sql`isMissing = 1`),
+    index('item_analyzable')
+      .on(table.dateRank, table.sortName, table.id)
+      .where(sql`isAnalyzable = 1`),
     index('item_directory').on(table.sourceDirectory),
     index('item_content')
       .on(table.contentHash)
@@ -139,9 +144,6 @@ export const itemFiles = sqliteTable(
   table => [
     index('file_location').on(table.locationKey),
     index('file_grant').on(table.grantId),
-    index('file_queued')
-      .on(table.isQueued)
-      .where(sql`isQueued = 1`),
   ],
 );
 

@@ -53,8 +53,10 @@ export function createCacheUpdater(
     refetchingQueries.add(query);
     await waitForFetch(query);
     refetchingQueries.delete(query);
+    // An item's query is refetched off screen too, so that an editor never starts from old text.
+    const refetchType = getDependencies(query).itemId ? 'all' : 'active';
     await queryClient.invalidateQueries(
-      { queryKey: query.queryKey, exact: true },
+      { queryKey: query.queryKey, exact: true, refetchType },
       { cancelRefetch: false },
     );
   }

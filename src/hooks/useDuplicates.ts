@@ -16,7 +16,7 @@ import { useCatalog } from './useAppRuntime';
 import { useCatalogMutation, type Mutation } from './useCatalogMutation';
 
 const DUPLICATE_LIST_META = createQueryMeta<DuplicateGroup[]>({
-  itemAspects: ['existence', 'content', 'directory'],
+  itemAspects: ['existence', 'content', 'directory', 'missing'],
   mapItems: (groups, mapItem) =>
     mapPreservingIdentity(groups, group =>
       mapListField(group, 'items', mapItem),

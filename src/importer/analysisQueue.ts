@@ -1,11 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { listQueuedItemIds } from '@/catalog/analysisState';
+import { findQueuedItemId } from '@/catalog/analysisState';
 import { analyzeItem } from './analyzeItem';
 import type { ImporterContext } from './context';
 import { isStorageFullError } from './errorMessages';
-
-/** The number of items to take from the catalog at once; sorting the queue is the costly part. */
-const LOOKAHEAD_COUNT = 20;
 
 export interface AnalysisState {
   /** While `stopped`, only prioritized items are analyzed; otherwise a pause halts all work. */
@@ -35,37 +32,23 @@ export function createAnalysisQueue(
   let hasUnseenWork = false;
   let runningLoop: Promise<void> | null = null;
   let priorityIds: string[] = [];
-  let lookaheadIds: string[] = [];
 
-  async function takeNextItemId(): Promise<string | undefined> {
+  async function findNextItemId(): Promise<string | undefined> {
     const { pauseReason } = state.getState();
     if (!isStarted || (pauseReason && pauseReason !== 'stopped')) {
       return undefined;
     }
-    if (priorityIds.length > 0) {
-      const [itemId] = await catalog.read(db =>
-        listQueuedItemIds(db, 1, priorityIds),
-      );
-      if (itemId) {
-        return itemId;
-      }
-    }
-    if (pauseReason) {
-      return undefined;
-    }
-    if (lookaheadIds.length === 0) {
-      lookaheadIds = await catalog.read(db =>
-        listQueuedItemIds(db, LOOKAHEAD_COUNT),
-      );
-    }
-    return lookaheadIds.shift();
+    return catalog.read(async db => {
+      const priorityId = await findQueuedItemId(db, priorityIds);
+      return priorityId ?? (pauseReason ? undefined : findQueuedItemId(db));
+    });
   }
 
   async function runLoop(): Promise<void> {
     try {
       do {
         hasUnseenWork = false;
-        const itemId = await takeNextItemId();
+        const itemId = await findNextItemId();
         if (itemId) {
           await analyzeItem(context, itemId);
           hasUnseenWork = true;
@@ -90,9 +73,6 @@ export function createAnalysisQueue(
     start() {
       isStarted = true;
       const unsubscribe = catalog.subscribe(({ itemAspects }) => {
-        if (itemAspects.has('existence')) {
-          lookaheadIds = [];
-        }
         if (
           itemAspects.has('existence') ||
           itemAspects.has('queued') ||

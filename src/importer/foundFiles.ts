@@ -17,7 +17,8 @@ export interface FoundFile {
 
 export interface SkippedFile {
   path: string;
-  reason: 'unsupportedFormat' | 'notFound' | 'deletedFromCatalog';
+  reason:
+    'unsupportedFormat' | 'notFound' | 'readFailed' | 'deletedFromCatalog';
 }
 
 export interface Listing {

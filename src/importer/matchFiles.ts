@@ -11,9 +11,17 @@ export interface FileMatch<File> {
   missingFile: MissingFile;
 }
 
+export interface MatchResult<File> {
+  matches: FileMatch<File>[];
+  /** Files that can belong to a missing item but were not hashed; adding one risks a duplicate. */
+  unconfirmedFiles: File[];
+  unmatchedFiles: File[];
+}
+
 interface HashedFile<File> {
   file: File;
-  contentHash: string;
+  /** Null when the file could not be read, or the run was aborted before it. */
+  contentHash: string | null;
 }
 
 function getPathSuffix(path: string, depth: number): string {
@@ -22,24 +30,33 @@ function getPathSuffix(path: string, depth: number): string {
     : path.normalize('NFC').split('/').slice(-depth).join('/');
 }
 
-/** Returns the file with its real size and hash. */
-export async function hashFoundFile<File extends FoundFile>(
+function excludeFiles<File extends FoundFile>(
+  files: File[],
+  excludedFiles: File[],
+): File[] {
+  const keys = new Set(excludedFiles.map(file => file.info.locationKey));
+  return files.filter(file => !keys.has(file.info.locationKey));
+}
+
+async function hashFile<File extends FoundFile>(
   { fileAccess, geometryAnalyzer }: ImporterContext,
   file: File,
 ): Promise<HashedFile<File>> {
   const { reference, format } = file;
-  const info = await getDownloadedInfo(fileAccess, reference);
-  if (!info) {
-    throw new FileAccessError(
-      'notFound',
-      `path ${file.info.displayPath} does not exist`,
-    );
+  try {
+    const info = await getDownloadedInfo(fileAccess, reference);
+    if (!info) {
+      return { file, contentHash: null };
+    }
+    const source = { reference, format, fileSize: info.fileSize };
+    const contentHash = await geometryAnalyzer.hashFile(source);
+    return { file: { ...file, info }, contentHash };
+  } catch (error) {
+    if (error instanceof FileAccessError && error.code !== 'storageFull') {
+      return { file, contentHash: null };
+    }
+    throw error;
   }
-  const source = { reference, format, fileSize: info.fileSize };
-  return {
-    file: { ...file, info },
-    contentHash: await geometryAnalyzer.hashFile(source),
-  };
 }
 
 /** Hashes the files that can equal a missing file, judging by size; the others are not read. */
@@ -64,18 +81,11 @@ async function hashCandidates<File extends FoundFile>(
   const hashedFiles: HashedFile<File>[] = [];
   for (const [completedCount, file] of candidates.entries()) {
     if (signal?.aborted) {
-      break;
+      hashedFiles.push({ file, contentHash: null });
+      continue;
     }
     onProgress?.({ completedCount, totalCount: candidates.length });
-    try {
-      hashedFiles.push(await hashFoundFile(context, file));
-    } catch (error) {
-      // A file that vanished since the listing matches nothing. Any other failure ends the run,
-      // since an import would otherwise add the unconfirmed file as a duplicate.
-      if (!(error instanceof FileAccessError && error.code === 'notFound')) {
-        throw error;
-      }
-    }
+    hashedFiles.push(await hashFile(context, file));
   }
   return hashedFiles;
 }
@@ -93,6 +103,9 @@ function pairByIdentity<File extends FoundFile>(
   let unpairedFiles = files;
   let unpairedMissingFiles = missingFiles;
   for (let depth = MAXIMUM_PATH_DEPTH; depth >= minimumDepth; depth--) {
+    if (unpairedMissingFiles.length === 0) {
+      break;
+    }
     const filesByKey = new Map<string, typeof files>();
     for (const entry of unpairedFiles) {
       const key = `${entry[0]}/${getPathSuffix(entry[1].info.displayPath, depth)}`;
@@ -124,7 +137,7 @@ export async function matchFiles<File extends FoundFile>(
   files: File[],
   missingFiles: MissingFile[],
   options: RunOptions,
-): Promise<FileMatch<File>[]> {
+): Promise<MatchResult<File>> {
   const hashedFiles = await hashCandidates(
     context,
     files,
@@ -132,26 +145,34 @@ export async function matchFiles<File extends FoundFile>(
     options,
   );
   const hashMatches = pairByIdentity(
-    hashedFiles.map(({ file, contentHash }) => [contentHash, file]),
+    hashedFiles.flatMap(({ file, contentHash }) =>
+      contentHash ? [[contentHash, file]] : [],
+    ),
     missingFiles.flatMap(file =>
       file.contentHash ? [[file.contentHash, file]] : [],
     ),
     0,
   );
 
+  const unconfirmedFiles = hashedFiles
+    .filter(({ contentHash }) => contentHash === null)
+    .map(({ file }) => file);
   const unhashedMissingFiles = missingFiles.filter(file => !file.contentHash);
-  if (unhashedMissingFiles.length === 0) {
-    return hashMatches;
-  }
-  const matchedKeys = new Set(
-    hashMatches.map(({ file }) => file.info.locationKey),
-  );
+  const remainingFiles = excludeFiles(files, [
+    ...hashMatches.map(({ file }) => file),
+    ...unconfirmedFiles,
+  ]);
   const sizeMatches = pairByIdentity(
-    files
-      .filter(file => !matchedKeys.has(file.info.locationKey))
-      .map(file => [String(file.info.fileSize), file]),
+    remainingFiles.map(file => [String(file.info.fileSize), file]),
     unhashedMissingFiles.map(file => [String(file.fileSize), file]),
     1,
   );
-  return [...hashMatches, ...sizeMatches];
+  return {
+    matches: [...hashMatches, ...sizeMatches],
+    unconfirmedFiles,
+    unmatchedFiles: excludeFiles(
+      remainingFiles,
+      sizeMatches.map(({ file }) => file),
+    ),
+  };
 }

@@ -39,6 +39,13 @@ function toItemPath({ itemId, file }: ItemAndFile<NewFile>): ItemPath {
   return { itemId, path: getListedPath(file) };
 }
 
+function toSkippedFiles(
+  files: NewFile[],
+  reason: SkippedFile['reason'],
+): SkippedFile[] {
+  return files.map(file => ({ path: getListedPath(file), reason }));
+}
+
 async function listSource(
   context: ImporterContext,
   { source, libraryId }: ImportRequest,
@@ -78,19 +85,19 @@ export async function planImport(
   // of such a file is the user's wish to have it.
   const movedDeletedFiles = result.movedDeletedFiles.map(({ file }) => file);
   const isRelinking = result.relinkedFiles.length > 0;
-  const omittedFiles = (isRelinking ? movedDeletedFiles : []).map(
-    (file): SkippedFile => ({
-      path: getListedPath(file),
-      reason: 'deletedFromCatalog',
-    }),
-  );
+  const omittedFiles = isRelinking ? movedDeletedFiles : [];
+  const unreadFiles = options.signal?.aborted ? [] : result.unconfirmedFiles;
   return {
     newFiles: [
       ...result.newFiles,
       ...revivedFiles,
       ...(isRelinking ? [] : movedDeletedFiles),
     ],
-    skippedFiles: [...skippedFiles, ...omittedFiles],
+    skippedFiles: [
+      ...skippedFiles,
+      ...toSkippedFiles(omittedFiles, 'deletedFromCatalog'),
+      ...toSkippedFiles(unreadFiles, 'readFailed'),
+    ],
     duplicateFiles: result.catalogedFiles.map(toItemPath),
     linkedFiles: result.relinkedFiles.map(toItemPath),
   };

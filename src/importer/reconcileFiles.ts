@@ -31,6 +31,8 @@ export interface Reconciliation<File> {
   deletedFiles: ItemAndFile<File>[];
   /** Equal to the missing file of a deleted item, which is linked to it now. */
   movedDeletedFiles: ItemAndFile<File>[];
+  /** Has the size of a missing item's file, but could not be read or was not reached. */
+  unconfirmedFiles: File[];
   newFiles: File[];
 }
 
@@ -136,7 +138,12 @@ async function reconcileByContent<File extends FoundFile>(
   options: RunOptions,
 ): Promise<void> {
   const missingFiles = await context.catalog.read(listMissingFiles);
-  const matches = await matchFiles(context, files, missingFiles, options);
+  const { matches, unconfirmedFiles, unmatchedFiles } = await matchFiles(
+    context,
+    files,
+    missingFiles,
+    options,
+  );
   await saveLinks(
     context,
     matches.map(({ file, missingFile: { itemId, isAnalyzed } }) => ({
@@ -150,15 +157,13 @@ async function reconcileByContent<File extends FoundFile>(
     const list = deleted ? result.movedDeletedFiles : result.relinkedFiles;
     list.push({ itemId, file });
   }
-  const matchedKeys = new Set(matches.map(({ file }) => file.info.locationKey));
-  result.newFiles = files.filter(
-    file => !matchedKeys.has(file.info.locationKey),
-  );
+  result.unconfirmedFiles = unconfirmedFiles;
+  result.newFiles = unmatchedFiles;
 }
 
 /**
  * Determines which item, if any, each file belongs to, and relinks the missing items among them.
- * It changes no synced record. After an abort, newFiles can include unconfirmed files.
+ * It changes no synced record.
  */
 export async function reconcileFiles<File extends FoundFile>(
   context: ImporterContext,
@@ -170,6 +175,7 @@ export async function reconcileFiles<File extends FoundFile>(
     relinkedFiles: [],
     deletedFiles: [],
     movedDeletedFiles: [],
+    unconfirmedFiles: [],
     newFiles: [],
   };
   let unownedFiles = removeRepeatedFiles(files);

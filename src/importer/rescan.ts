@@ -61,7 +61,7 @@ export async function rescanDirectories(
     options,
   );
   return {
-    newFiles: options.signal?.aborted ? [] : newFiles,
+    newFiles,
     relinkedCount: relinkedFiles.length,
     unreachableDirectoryNames,
   };

@@ -5,6 +5,7 @@ import { listLocalChanges } from '@/catalog/localChanges';
 import { checkAllFiles } from '@/importer/fileCheck';
 import { relinkDirectory } from '@/importer/relinkDirectory';
 import { rescanDirectories } from '@/importer/rescan';
+import { FileAccessError } from '@/platform/fileAccess';
 import { launchTestDevice, pullItems, type TestDevice } from '../fakes/device';
 
 let device: TestDevice;
@@ -208,6 +209,18 @@ describe('a second device', () => {
     expect(await second.catalog.read(db => listLocalChanges(db, 0, 9))).toEqual(
       [],
     );
+  });
+
+  it('links the other files when one cannot be read, and adds no duplicate', async () => {
+    await pullItems(second.catalog, device.catalog);
+    jest
+      .spyOn(second.fileAccess, 'readChunk')
+      .mockRejectedValueOnce(new FileAccessError('ioFailure', 'offline'));
+    expect(await second.importDirectory('/Cloud')).toMatchObject({
+      linkedCount: 1,
+      addedCount: 0,
+      skippedFiles: [{ path: 'gear.stl', reason: 'readFailed' }],
+    });
   });
 
   it('does not undo the first device’s deletions by linking', async () => {

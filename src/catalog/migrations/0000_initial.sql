@@ -24,7 +24,6 @@ CREATE TABLE `item_files` (
 --> statement-breakpoint
 CREATE INDEX `file_location` ON `item_files` (`locationKey`);--> statement-breakpoint
 CREATE INDEX `file_grant` ON `item_files` (`grantId`);--> statement-breakpoint
-CREATE INDEX `file_queued` ON `item_files` (`isQueued`) WHERE isQueued = 1;--> statement-breakpoint
 CREATE TABLE `item_index` (
 	`id` text PRIMARY KEY NOT NULL,
 	`libraryId` text,
@@ -35,6 +34,7 @@ CREATE TABLE `item_index` (
 	`sortName` text NOT NULL,
 	`contentHash` text,
 	`isMissing` integer DEFAULT false NOT NULL,
+	`isAnalyzable` integer DEFAULT false NOT NULL,
 	`sourceDirectory` text DEFAULT '' NOT NULL,
 	`foldedName` text NOT NULL,
 	`foldedNotes` text NOT NULL
@@ -48,6 +48,7 @@ CREATE INDEX `item_library_date` ON `item_index` (`libraryId`,`dateRank`,`sortNa
 CREATE INDEX `item_library_rating` ON `item_index` (`libraryId`,`ratingRank`,`sortName`,`id`);--> statement-breakpoint
 CREATE INDEX `item_favorite` ON `item_index` (`favorite`) WHERE favorite = 1;--> statement-breakpoint
 CREATE INDEX `item_missing` ON `item_index` (`isMissing`) WHERE isMissing = 1;--> statement-breakpoint
+CREATE INDEX `item_analyzable` ON `item_index` (`dateRank`,`sortName`,`id`) WHERE isAnalyzable = 1;--> statement-breakpoint
 CREATE INDEX `item_directory` ON `item_index` (`sourceDirectory`);--> statement-breakpoint
 CREATE INDEX `item_content` ON `item_index` (`contentHash`) WHERE contentHash is not null;--> statement-breakpoint
 CREATE TABLE `item_merges` (

@@ -53,6 +53,12 @@ export function listFileReports(state: ImportState): FileReport[] {
       entries: selectSkippedFiles('notFound'),
     },
     {
+      title: 'Skipped: couldn’t be opened, try again later',
+      icon: FileX,
+      color: 'warning',
+      entries: selectSkippedFiles('readFailed'),
+    },
+    {
       title: 'Skipped: deleted or merged earlier',
       icon: Trash,
       color: 'secondaryText',
