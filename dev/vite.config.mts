@@ -1,11 +1,15 @@
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
+import { transformSync } from '@babel/core';
 import react from '@vitejs/plugin-react';
+import workletsManifest from 'react-native-worklets/package.json' with { type: 'json' };
 import { defineConfig, type Plugin } from 'vite';
 
 const resolveProjectPath = (path: string) =>
   fileURLToPath(new URL(`../${path}`, import.meta.url));
 
+const workletsCacheDirectory = resolveProjectPath('.cache/worklets');
 const extensions = [
   '.web.mjs',
   '.web.js',
@@ -17,6 +21,28 @@ const extensions = [
 ];
 const moduleTypes = { '.js': 'jsx' } as const;
 
+/** Babel takes most of the build's time, so its output is cached by content. */
+function transformWorklets(code: string, filename: string): string {
+  const cacheKey = createHash('sha1')
+    .update(workletsManifest.version + filename + code)
+    .digest('hex');
+  const cachePath = `${workletsCacheDirectory}/${cacheKey}`;
+  if (existsSync(cachePath)) {
+    return readFileSync(cachePath, 'utf8');
+  }
+  const output = transformSync(code, {
+    filename,
+    configFile: false,
+    parserOpts: {
+      plugins: /\.tsx?$/.test(filename) ? ['typescript', 'jsx'] : ['jsx'],
+    },
+    plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+  })!.code!;
+  mkdirSync(workletsCacheDirectory, { recursive: true });
+  writeFileSync(cachePath, output);
+  return output;
+}
+
 /** Reanimated needs its Babel plugin on the web as well, to capture each worklet's closure. */
 const workletsPlugin: Plugin = {
   name: 'worklets',
@@ -26,19 +52,7 @@ const workletsPlugin: Plugin = {
       id: /^(?!.*node_modules).*\/src\/.*\.tsx?$|node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\/.*\.js$/,
       code: /['"]worklet['"]|useAnimated|useDerivedValue|useFrameCallback|Gesture\.|with(Timing|Spring|Decay)\(/,
     },
-    async handler(code, filename) {
-      const result = await transformAsync(code, {
-        filename,
-        configFile: false,
-        parserOpts: {
-          plugins: /\.tsx?$/.test(filename) ? ['typescript', 'jsx'] : ['jsx'],
-        },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      });
-      return result?.code;
-    },
+    handler: transformWorklets,
   },
 };
 
