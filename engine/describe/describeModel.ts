@@ -3,6 +3,7 @@ import { formatInteger } from '../../contracts/formatting';
 import { forEachWorldBatch } from '../geometry/worldBatches';
 import { getInstancedTriangleCount, type Model } from '../model';
 import { renderDepthViews, type DepthView } from './depthView';
+import { capitalize } from './phrases';
 import { findIslands, type Region } from './regions';
 import { describeShape } from './sentences';
 import { analyzeShape } from './shapeFeatures';
@@ -42,17 +43,16 @@ function selectTriangles(
   return selected.subarray(0, length);
 }
 
-function capitalize(text: string): string {
-  return text[0].toUpperCase() + text.slice(1);
-}
-
-/** Pieces that overlap in the view count as one, so the count is exact only if the file states the same. */
+/** Pieces that overlap or nearly touch form one island, so the file's partCount wins where it is higher. */
 function describePieces(
   triangles: Float32Array,
   view: DepthView,
   islands: Region[],
   partCount: number,
 ): string {
+  if (partCount > islands.length) {
+    return `A set of ${formatInteger(partCount)} parts${view.axis === 2 ? ', spread out side by side' : ''}.`;
+  }
   const [largest] = islands;
   const areAlike = islands.every(
     ({ pixelIndices }) =>
@@ -62,16 +62,10 @@ function describePieces(
     renderDepthViews(selectTriangles(triangles, view, largest)),
     null,
   );
-  const { subject, sentences } = describeShape(shape, 'part');
-  const count = formatInteger(islands.length);
-  const pieces =
-    partCount > islands.length
-      ? `${formatInteger(partCount)} parts in ${count} separate groups`
-      : `${count} separate pieces`;
-  const introduction = `A set of ${pieces}${areAlike ? ' of similar size' : ''}.`;
-  if (partCount > islands.length) return introduction;
+  const { subject, sentences } = describeShape(shape, 1);
+
   return [
-    introduction,
+    `A set of ${formatInteger(islands.length)} separate pieces${areAlike ? ' of similar size' : ''}.`,
     `${areAlike ? 'One' : 'The largest'} is ${subject}.`,
     ...sentences,
   ].join(' ');
@@ -114,11 +108,9 @@ export function describeModel(
     volumeCm3 === null || isVolumeApproximate
       ? null
       : volumeCm3 * CUBIC_MM_PER_CUBIC_CM;
-  const noun =
-    partCount > 1 ? `model of ${formatInteger(partCount)} parts` : 'part';
   const { subject, sentences } = describeShape(
     analyzeShape(views, volumeMm3),
-    noun,
+    partCount,
   );
   return [`${capitalize(subject)}.`, ...sentences].join(' ');
 }

@@ -2,15 +2,19 @@ import type { Mask } from './depthView';
 import type { Region } from './regions';
 
 export type Outline =
-  | { kind: 'round' | 'oval' | 'square' | 'rectangular' | 'irregular' }
+  | {
+      kind:
+        'round' | 'oval' | 'square' | 'rectangular' | 'L-shaped' | 'irregular';
+    }
   | { kind: 'polygon'; sideCount: number }
   /** depth is the height of the projections as a fraction of the outer radius. */
-  | { kind: 'toothed'; toothCount: number; depth: number };
+  | { kind: 'toothed'; toothCount: number; depth: number; hasArms: boolean };
 
 const RAY_COUNT = 720;
 const RAY_STEP = 0.5;
 /** The error of a radius that the pixel grid causes. */
 const PIXEL_TOLERANCE = 1.6;
+const LEG_FRACTION = 0.33;
 const MAX_POLYGON_SIDE_COUNT = 8;
 
 /** Returns the distance from the center to the last covered pixel in each direction. */
@@ -60,33 +64,93 @@ function countRegularPeaks(
   return isEven ? risingRays.length : 0;
 }
 
-function classifyByExtent(
+/** True when turning the contour by one period leaves it nearly unchanged. */
+function isPeriodic(
+  radii: number[],
+  periodCount: number,
+  range: number,
+): boolean {
+  const shift = Math.round(RAY_COUNT / periodCount);
+  const differenceSum = radii.reduce(
+    (sum, radius, ray) =>
+      sum + Math.abs(radius - radii[(ray + shift) % RAY_COUNT]),
+    0,
+  );
+  return differenceSum / RAY_COUNT < 0.08 * range + PIXEL_TOLERANCE / 2;
+}
+
+/** True when two thin legs follow adjacent sides of the bounding box. */
+function isLShaped(
   { width }: Mask,
-  { pixelIndices, centerX, centerY }: Region,
-): Outline {
-  let [left, right, bottom, top] = [Infinity, 0, Infinity, 0];
-  for (const pixel of pixelIndices) {
-    left = Math.min(left, pixel % width);
-    right = Math.max(right, pixel % width);
-    bottom = Math.min(bottom, Math.floor(pixel / width));
-    top = Math.max(top, Math.floor(pixel / width));
-  }
-  const [extentX, extentY] = [right - left + 1, top - bottom + 1];
-  if (pixelIndices.length > 0.95 * extentX * extentY) {
-    return {
-      kind:
-        Math.abs(extentX - extentY) < 0.03 * extentX ? 'square' : 'rectangular',
-    };
-  }
+  { pixelIndices, left, right, bottom, top }: Region,
+): boolean {
+  return [left, right].some(cornerX =>
+    [bottom, top].some(cornerY =>
+      pixelIndices.every(
+        pixel =>
+          Math.abs((pixel % width) - cornerX) < LEG_FRACTION * (right - left) ||
+          Math.abs(Math.floor(pixel / width) - cornerY) <
+            LEG_FRACTION * (top - bottom),
+      ),
+    ),
+  );
+}
+
+function classifyByExtent(mask: Mask, region: Region): Outline {
+  const { width } = mask;
+  const { pixelIndices, centerX, centerY } = region;
+  const [extentX, extentY] = [
+    region.right - region.left + 1,
+    region.top - region.bottom + 1,
+  ];
+  const fillFraction = pixelIndices.length / (extentX * extentY);
+  const extentDifference = Math.abs(extentX - extentY) / extentX;
+  if (fillFraction > 0.95)
+    return { kind: extentDifference < 0.03 ? 'square' : 'rectangular' };
+  if (
+    Math.max(extentX, extentY) < 3 * Math.min(extentX, extentY) &&
+    isLShaped(mask, region)
+  )
+    return { kind: 'L-shaped' };
+
   const isInEllipse = (pixel: number) =>
     (((pixel % width) - centerX) / extentX) ** 2 +
       ((Math.floor(pixel / width) - centerY) / extentY) ** 2 <
     0.27;
   const isOval =
-    Math.abs(extentX - extentY) > 0.1 * extentX &&
-    pixelIndices.length > 0.76 * extentX * extentY &&
+    extentDifference > 0.1 &&
+    fillFraction > 0.76 &&
     pixelIndices.every(isInEllipse);
   return { kind: isOval ? 'oval' : 'irregular' };
+}
+
+function classifyPeriodicContour(
+  radii: number[],
+  peakCount: number,
+  area: number,
+): Outline | null {
+  const [minimum, maximum] = [Math.min(...radii), Math.max(...radii)];
+  const depth = 1 - minimum / maximum;
+  const halfAngle = Math.PI / peakCount;
+  const polygonDepth = 1 - Math.cos(halfAngle);
+  const inscribedPolygonArea = peakCount * minimum ** 2 * Math.tan(halfAngle);
+  if (
+    Math.abs(area / inscribedPolygonArea - 1) < 0.035 &&
+    depth > 0.6 * polygonDepth &&
+    depth < polygonDepth + 0.02
+  ) {
+    if (peakCount === 4) return { kind: 'square' };
+    return peakCount <= MAX_POLYGON_SIDE_COUNT
+      ? { kind: 'polygon', sideCount: peakCount }
+      : null;
+  }
+  const peakFraction =
+    radii.filter(radius => radius > (minimum + maximum) / 2).length / RAY_COUNT;
+  const hasArms = depth > 0.3 && peakFraction < 0.2;
+  const isConcave = hasArms || depth > 1.3 * polygonDepth + 0.015;
+  return isConcave
+    ? { kind: 'toothed', toothCount: peakCount, depth, hasArms }
+    : null;
 }
 
 /** Classifies the outer contour of region, which must be the only area in mask and have no holes. */
@@ -94,29 +158,16 @@ export function classifyOutline(mask: Mask, region: Region): Outline {
   const byExtent = classifyByExtent(mask, region);
   if (byExtent.kind !== 'irregular') return byExtent;
 
+  const area = region.pixelIndices.length;
   const radii = measureRadii(mask, region);
   const [minimum, maximum] = [Math.min(...radii), Math.max(...radii)];
-  const depth = 1 - minimum / maximum;
+  const range = maximum - minimum;
   const peakCount =
-    maximum - minimum > PIXEL_TOLERANCE
-      ? countRegularPeaks(radii, minimum, maximum)
-      : 0;
-  if (peakCount >= 3) {
-    const polygonDepth = 1 - Math.cos(Math.PI / peakCount);
-    const polygonArea =
-      peakCount * minimum ** 2 * Math.tan(Math.PI / peakCount);
-    const areaRatio = region.pixelIndices.length / polygonArea;
-    const isPolygon =
-      Math.abs(areaRatio - 1) < 0.035 &&
-      depth > 0.6 * polygonDepth &&
-      depth < polygonDepth + 0.02;
-    if (isPolygon && peakCount === 4) return { kind: 'square' };
-    if (isPolygon && peakCount <= MAX_POLYGON_SIDE_COUNT)
-      return { kind: 'polygon', sideCount: peakCount };
-    if (depth > 1.3 * polygonDepth + 0.015)
-      return { kind: 'toothed', toothCount: peakCount, depth };
-  }
-  const isDisk =
-    depth < 0.07 && region.pixelIndices.length > 0.9 * Math.PI * maximum ** 2;
-  return { kind: isDisk ? 'round' : 'irregular' };
+    range > PIXEL_TOLERANCE ? countRegularPeaks(radii, minimum, maximum) : 0;
+  const periodicOutline =
+    peakCount >= 3 && isPeriodic(radii, peakCount, range)
+      ? classifyPeriodicContour(radii, peakCount, area)
+      : null;
+  const isDisk = range < 0.07 * maximum && area > 0.9 * Math.PI * maximum ** 2;
+  return periodicOutline ?? { kind: isDisk ? 'round' : 'irregular' };
 }

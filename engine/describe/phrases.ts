@@ -1,4 +1,4 @@
-import type { Cavity } from './cavities';
+import type { Cavity } from './relief';
 import type { Openings } from './openings';
 import type { Outline } from './outline';
 
@@ -11,9 +11,9 @@ const SIDE_NAMES = [
 ];
 const POLYGON_NAMES: Record<number, string> = {
   3: 'triangular',
-  5: 'five-sided',
+  5: 'pentagonal',
   6: 'hexagonal',
-  7: 'seven-sided',
+  7: 'heptagonal',
   8: 'octagonal',
 };
 /** Above this, some openings are probably too small to see. */
@@ -25,12 +25,12 @@ export function joinPhrases(phrases: string[]): string {
     : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
 }
 
-export function addArticle(phrase: string): string {
-  return `${/^[aeiou]/.test(phrase) ? 'an' : 'a'} ${phrase}`;
+export function capitalize(text: string): string {
+  return text[0].toUpperCase() + text.slice(1);
 }
 
-function formatQuantity(count: number, noun: string): string {
-  return count === 1 ? addArticle(noun) : `${count} ${noun}s`;
+export function addArticle(phrase: string): string {
+  return `${/^([aeiou]|L-)/.test(phrase) ? 'an' : 'a'} ${phrase}`;
 }
 
 /** Returns null for an outline that has no name. */
@@ -41,7 +41,9 @@ export function describeOutline(outline: Outline): string | null {
     case 'polygon':
       return POLYGON_NAMES[outline.sideCount];
     case 'toothed':
-      return outline.depth < 0.3 && outline.toothCount >= 8 ? 'round' : null;
+      return !outline.hasArms && outline.depth < 0.3 && outline.toothCount >= 8
+        ? 'round'
+        : null;
     default:
       return outline.kind;
   }
@@ -52,8 +54,8 @@ export function describeProjections(
   isTall: boolean,
 ): string[] {
   if (outline.kind !== 'toothed') return [];
-  const { toothCount, depth } = outline;
-  if (depth > 0.45) return [`${toothCount} evenly spaced arms`];
+  const { toothCount, depth, hasArms } = outline;
+  if (hasArms) return [`${toothCount} evenly spaced arms`];
   if (toothCount < 8) return [`${toothCount} lobes`];
   return [
     isTall || depth < 0.06
@@ -64,31 +66,41 @@ export function describeProjections(
 
 export function describeOpenings(openings: Openings): string[] {
   const { centerFraction, isCenterRound, isCountPartial } = openings;
+  const isCenterLarge = centerFraction > 0.15;
   const totalCount = openings.roundCount + openings.otherCount;
-  if (totalCount > MAX_EXACT_COUNT)
-    return [`more than ${Math.floor((totalCount - 1) / 10) * 10} openings`];
-  if (isCountPartial && totalCount > 1)
-    return [`at least ${totalCount} openings`];
+  // Among many openings, a small one that happens to be central is not special.
+  const hasCenter = isCenterLarge || (centerFraction > 0 && totalCount <= 9);
+  const phrases = hasCenter
+    ? [isCenterLarge ? 'a large center opening' : 'a center hole']
+    : [];
+  const remainingCount = totalCount - Number(hasCenter);
+  const plural = hasCenter ? 'other openings' : 'openings';
+  if (remainingCount > MAX_EXACT_COUNT)
+    return [
+      ...phrases,
+      `more than ${Math.floor((remainingCount - 1) / 10) * 10} ${plural}`,
+    ];
+  if (isCountPartial && remainingCount > 1)
+    return [...phrases, `at least ${remainingCount} ${plural}`];
 
-  // Among many openings, the one that happens to be central is not special.
-  const hasCenter =
-    centerFraction > 0 && (totalCount <= 9 || centerFraction > 0.15);
   const roundCount = openings.roundCount - Number(hasCenter && isCenterRound);
-  const otherCount = openings.otherCount - Number(hasCenter && !isCenterRound);
-  const phrases: string[] = [];
-  if (hasCenter)
+  const otherCount = remainingCount - roundCount;
+  if (roundCount > 0)
     phrases.push(
-      centerFraction > 0.15 ? 'a large center opening' : 'a center hole',
+      roundCount === 1 ? 'a round hole' : `${roundCount} round holes`,
     );
-  if (roundCount > 0) phrases.push(formatQuantity(roundCount, 'round hole'));
-  if (otherCount > 0)
+  if (otherCount === 1)
+    phrases.push(phrases.length > 0 ? 'one other opening' : 'an opening');
+  if (otherCount > 1)
     phrases.push(
-      formatQuantity(
-        otherCount,
-        phrases.length > 0 ? 'other opening' : 'opening',
-      ).replace('an other', 'one other'),
+      `${otherCount} ${phrases.length > 0 ? 'other openings' : 'openings'}`,
     );
   return phrases;
+}
+
+export function describeRecesses(cavity: Cavity): string {
+  const adjective = cavity.isDeep ? 'deep ' : '';
+  return `${cavity.count === 1 ? `a ${adjective}recess` : `${cavity.count} ${adjective}recesses`} ${describeSide(cavity)}`;
 }
 
 export function describeSide({ axis, isOnHighSide }: Cavity): string {

@@ -1,8 +1,11 @@
+import { formatInteger } from '../../contracts/formatting';
 import {
   addArticle,
+  capitalize,
   describeOpenings,
   describeOutline,
   describeProjections,
+  describeRecesses,
   describeSide,
   joinPhrases,
   VIEW_NAMES,
@@ -11,7 +14,7 @@ import type { ShapeFeatures, ViewFeatures } from './shapeFeatures';
 
 type Proportion = 'flat' | 'long, flat' | 'long' | 'tall' | 'low' | null;
 
-const MIRROR_NAMES = ['left to right', 'front to back'];
+const MIN_BASE_FRACTION = 0.3;
 
 function classifyProportion({ dimensionsMm }: ShapeFeatures): Proportion {
   const [length, width, thickness] = [...dimensionsMm].sort((a, b) => b - a);
@@ -19,22 +22,24 @@ function classifyProportion({ dimensionsMm }: ShapeFeatures): Proportion {
   if (thickness < 0.26 * width)
     return length > 2.5 * width ? 'long, flat' : 'flat';
   if (z > 1.4 * Math.max(x, y)) return 'tall';
-  if (length > 2.2 * width) return 'long';
+  if (length > z && length > 1.8 * Math.min(x, y)) return 'long';
   return z < 0.45 * Math.min(x, y) ? 'low' : null;
 }
 
-/** Returns the view that says most: the face of a flat piece, else the most distinctive outline. */
+function isRadial({ outline }: ViewFeatures): boolean {
+  return ['toothed', 'round', 'polygon'].includes(outline.kind);
+}
+
+/** Returns the view that says most: the face of a flat piece, else a distinctive outline, else the largest. */
 function selectMainView(
   { views, dimensionsMm }: ShapeFeatures,
-  proportion: Proportion,
+  isFlat: boolean,
 ): ViewFeatures {
-  if (proportion?.includes('flat'))
-    return views[dimensionsMm.indexOf(Math.min(...dimensionsMm))];
-  const isRadial = ({ outline }: ViewFeatures) =>
-    ['toothed', 'round', 'polygon'].includes(outline.kind);
+  if (isFlat) return views[dimensionsMm.indexOf(Math.min(...dimensionsMm))];
   const fromAboveFirst = [...views].reverse();
   return (
     fromAboveFirst.find(isRadial) ??
+    fromAboveFirst.find(({ outline }) => outline.kind === 'L-shaped') ??
     fromAboveFirst.reduce((largest, view) =>
       view.areaMm2 > 1.2 * largest.areaMm2 ? view : largest,
     )
@@ -43,9 +48,8 @@ function selectMainView(
 
 /** Returns a name for the whole shape where all three outlines agree on one. */
 function findSolidName({ views }: ShapeFeatures): string | null {
-  const kinds = views.map(({ outline }) => outline.kind);
-  const countKinds = (...names: string[]) =>
-    kinds.filter(kind => names.includes(kind)).length;
+  const countKinds = (...kinds: string[]) =>
+    views.filter(({ outline }) => kinds.includes(outline.kind)).length;
   if (
     countKinds('round') === 3 &&
     views.every(view => view.rotationOrder === Infinity)
@@ -58,40 +62,25 @@ function findSolidName({ views }: ShapeFeatures): string | null {
     : null;
 }
 
-function describeMainShape(
+/** Returns the adjective for the outline; null unless it holds for the piece and not only for one view. */
+function findShapeName(
   shape: ShapeFeatures,
-  proportion: Proportion,
   mainView: ViewFeatures,
-  noun: string,
-): string {
-  const isFlat = proportion?.includes('flat');
+  isFlat: boolean,
+): string | null {
   const outlineName = describeOutline(mainView.outline);
-  const isRadial =
-    outlineName && !['square', 'rectangular', 'oval'].includes(outlineName);
-  const shapeName = isFlat
-    ? outlineName
-    : (findSolidName(shape) ?? (isRadial ? outlineName : null));
-  const isSolid =
-    !isFlat &&
-    shape.solidFractions?.every(fraction => fraction > 0.96 && fraction < 1.01);
-  const adjectives = [proportion, isSolid && 'solid', shapeName]
-    .filter(Boolean)
-    .join(', ');
-
-  const isViewImplied = isFlat || isRadial;
-  const openings = describeOpenings(mainView.openings);
-  const details = [
-    ...describeProjections(mainView.outline, proportion === 'tall'),
-    ...(!shapeName && outlineName
-      ? [addArticle(`${outlineName} outline`)]
-      : []),
-    ...openings,
-  ];
-  const subject = addArticle(
-    `${adjectives || (details.length > 0 ? '' : 'freeform')} ${noun}`.trim(),
+  if (isFlat) return outlineName;
+  return (
+    findSolidName(shape) ??
+    (isRadial(mainView) || outlineName === 'L-shaped' ? outlineName : null)
   );
-  if (details.length === 0) return subject;
-  return `${subject} with ${joinPhrases(details)}${isViewImplied ? '' : `, seen ${VIEW_NAMES[mainView.axis]}`}`;
+}
+
+function describeTop({ peakCount, peakFraction }: ShapeFeatures): string[] {
+  if (peakCount === 1) return peakFraction < 0.04 ? ['one narrow peak'] : [];
+  if (peakCount > 4 && peakFraction < 0.02)
+    return [`${peakCount} thin spikes on top`];
+  return peakCount > 1 ? [`${peakCount} separate peaks`] : [];
 }
 
 function describeInterior(
@@ -99,35 +88,73 @@ function describeInterior(
   isFlat: boolean,
 ): string | null {
   const cavities = views.flatMap(view => view.cavities).reverse();
-  const deepSides = cavities.filter(cavity => cavity.isDeep).map(describeSide);
-  if (deepSides.length > 0 && !isFlat)
-    return `It is hollow and open ${joinPhrases(deepSides)}.`;
+  const isMostlyEmpty = (axes: number[]) =>
+    solidFractions !== null && axes.every(axis => solidFractions[axis] < 0.5);
+  const mouth = cavities.find(({ axis, count, isDeep, areaFraction }) => {
+    const otherAxes = [0, 1, 2].filter(other => other !== axis);
+    return (
+      (isDeep && areaFraction > 0.5) ||
+      (count === 1 && isMostlyEmpty(otherAxes))
+    );
+  });
+  if (mouth && !isFlat) {
+    return `It is hollow and open ${describeSide(mouth)}${mouth.count > 1 ? `, with ${mouth.count} compartments` : ''}.`;
+  }
   if (cavities.length > 2)
     return `It has recesses on ${cavities.length} sides.`;
   if (cavities.length > 0)
-    return `It has a recess ${joinPhrases(cavities.map(describeSide))}.`;
-  return !isFlat && solidFractions?.every(fraction => fraction < 0.5)
+    return `It has ${joinPhrases(cavities.map(describeRecesses))}.`;
+  return !isFlat && isMostlyEmpty([0, 1, 2])
     ? 'Most of its inside is empty.'
     : null;
 }
 
-function describeSideOpenings(
-  { views }: ShapeFeatures,
-  mainView: ViewFeatures,
-): string | null {
-  const [phrase] = views
-    .filter(
-      view => view !== mainView && describeOpenings(view.openings).length > 0,
-    )
-    .sort((a, b) => b.areaMm2 - a.areaMm2)
-    .map(
-      view =>
-        `Seen ${VIEW_NAMES[view.axis]}, it has ${joinPhrases(describeOpenings(view.openings))}.`,
-    );
-  return phrase ?? null;
+/** Describes the two views that show the most openings. */
+function describeViews(views: ViewFeatures[]): string | null {
+  const countOpenings = ({ openings }: ViewFeatures) =>
+    openings.roundCount + openings.otherCount;
+  const [first, second] = views
+    .filter(view => countOpenings(view) > 0)
+    .sort((a, b) => countOpenings(b) - countOpenings(a))
+    .map(view => ({
+      viewName: VIEW_NAMES[view.axis],
+      openings: joinPhrases(describeOpenings(view.openings)),
+    }));
+  if (!first) return null;
+  const secondClause = second
+    ? `, and ${second.viewName} through ${second.openings}`
+    : '';
+  return `${capitalize(first.viewName)} you can see through ${first.openings}${secondClause}.`;
 }
 
-function describeTaper({ widthProfiles }: ShapeFeatures): string | null {
+/** Names the outline from above where the adjectives do not. */
+function describeFootprint({ views, baseFraction }: ShapeFeatures): string[] {
+  const outlineName = describeOutline(views[2].outline);
+  return outlineName
+    ? [
+        addArticle(
+          `${outlineName} ${baseFraction > MIN_BASE_FRACTION ? 'footprint' : 'top view'}`,
+        ),
+      ]
+    : [];
+}
+
+function selectNoun(
+  partCount: number,
+  { outline, openings }: ViewFeatures,
+  isFlat: boolean,
+): string {
+  if (partCount > 1) return `model of ${formatInteger(partCount)} parts`;
+  if (!isFlat || openings.centerFraction < 0.5) return 'part';
+  return outline.kind === 'square' || outline.kind === 'rectangular'
+    ? 'frame'
+    : 'loop';
+}
+
+function describeTaper({
+  widthProfiles,
+  baseFraction,
+}: ShapeFeatures): string | null {
   const holds = (
     isTrue: (bottom: number, middle: number, top: number) => boolean,
   ) =>
@@ -142,51 +169,93 @@ function describeTaper({ widthProfiles }: ShapeFeatures): string | null {
   if (
     holds(
       (bottom, middle, top) =>
-        bottom < 0.75 * top && middle < 1.1 * top && bottom < 1.05 * middle,
+        bottom < 0.8 * top && bottom < middle && middle < 1.3 * top,
     )
   )
-    return 'widens toward the top';
-  if (holds((bottom, middle, top) => middle > 1.3 * Math.max(bottom, top)))
-    return 'is wider in the middle than at the top and bottom';
-  return holds((bottom, middle, top) => middle < 0.7 * Math.min(bottom, top))
-    ? 'narrows in the middle'
-    : null;
+    return 'narrows toward the bottom';
+  if (holds((bottom, middle, top) => middle > 1.15 * Math.max(bottom, top)))
+    return 'bulges in the middle';
+  if (holds((bottom, middle, top) => middle < 0.7 * Math.min(bottom, top)))
+    return 'narrows in the middle';
+  const isPointed =
+    baseFraction < 0.02 &&
+    widthProfiles.some(([bottom, , top]) => bottom < 0.65 * top);
+  return isPointed ? 'tapers to a small tip at the bottom' : null;
 }
 
 function describeSymmetry(
   { mirrorAxes }: ShapeFeatures,
-  { rotationOrder, outline }: ViewFeatures,
+  { rotationOrder, contour }: ViewFeatures,
 ): string | null {
-  if (rotationOrder === Infinity) return 'is the same all around its axis';
-  if (rotationOrder > 1 && outline.kind !== 'toothed')
-    return `repeats ${rotationOrder} times around its center`;
-  const names = mirrorAxes.flatMap(axis => MIRROR_NAMES[axis] ?? []);
-  return names.length > 0 ? `is symmetric ${joinPhrases(names)}` : null;
+  if (rotationOrder === Infinity) return 'looks the same all the way around';
+  if (rotationOrder > 1) {
+    const isImplied = contour.kind === 'toothed' || contour.kind === 'polygon';
+    return isImplied
+      ? null
+      : `repeats its shape ${rotationOrder} times around its center`;
+  }
+  return mirrorAxes.length > 0 && contour.kind !== 'square'
+    ? 'is mirror-symmetric'
+    : null;
+}
+
+function describeStance({
+  footCount,
+  baseFraction,
+}: ShapeFeatures): string | null {
+  if (footCount > 1)
+    return footCount <= 6 ? `stands on ${footCount} feet` : null;
+  return baseFraction > MIN_BASE_FRACTION ? 'stands on a flat base' : null;
 }
 
 /** Returns a noun phrase for the shape, and further sentences about it. */
 export function describeShape(
   shape: ShapeFeatures,
-  noun: string,
+  partCount: number,
 ): { subject: string; sentences: string[] } {
   const proportion = classifyProportion(shape);
-  const isFlat = Boolean(proportion?.includes('flat'));
-  const mainView = selectMainView(shape, proportion);
-  const isBasic = findSolidName(shape) !== null;
-  const traits = [
-    !isFlat && !isBasic && shape.baseFraction > 0.3
-      ? 'stands on a flat base'
-      : null,
-    isFlat ? null : describeTaper(shape),
-    describeSymmetry(shape, mainView),
-  ].filter(trait => trait !== null);
-  const sentences = [
-    describeInterior(shape, isFlat),
-    describeSideOpenings(shape, mainView),
-    traits.length > 0 ? `It ${joinPhrases(traits)}.` : null,
+  const isFlat = proportion === 'flat' || proportion === 'long, flat';
+  const isBasic = isFlat || findSolidName(shape) !== null;
+  const mainView = selectMainView(shape, isFlat);
+  const hasFace = isFlat || isRadial(mainView);
+
+  const isSolid =
+    !isFlat &&
+    shape.solidFractions?.every(fraction => fraction > 0.96 && fraction < 1.01);
+  const shapeName = findShapeName(shape, mainView, isFlat);
+  const adjectives = [proportion, isSolid && 'solid', shapeName]
+    .filter(Boolean)
+    .join(', ');
+  const noun = selectNoun(partCount, mainView, isFlat);
+  const details = [
+    ...(shapeName || isFlat ? [] : describeFootprint(shape)),
+    ...describeProjections(mainView.contour, proportion === 'tall'),
+    ...(hasFace ? describeOpenings(mainView.openings) : []),
+    ...(isBasic || proportion === 'low' ? [] : describeTop(shape)),
   ];
+  const traits = [
+    isBasic ? null : describeStance(shape),
+    isBasic ? null : describeTaper(shape),
+    // A flat piece of even thickness mirrors trivially across its own plane.
+    describeSymmetry(
+      {
+        ...shape,
+        mirrorAxes: shape.mirrorAxes.filter(
+          axis => !isFlat || axis !== mainView.axis,
+        ),
+      },
+      mainView,
+    ),
+  ].filter(trait => trait !== null);
+
   return {
-    subject: describeMainShape(shape, proportion, mainView, noun),
-    sentences: sentences.filter(sentence => sentence !== null),
+    subject: `${addArticle([adjectives || (details.length === 0 && 'compact'), noun].filter(Boolean).join(' '))}${details.length > 0 ? ` with ${joinPhrases(details)}` : ''}`,
+    sentences: [
+      describeInterior(shape, isFlat),
+      describeViews(
+        isFlat ? [] : shape.views.filter(view => !hasFace || view !== mainView),
+      ),
+      traits.length > 0 ? `It ${joinPhrases(traits)}.` : null,
+    ].filter(sentence => sentence !== null),
   };
 }

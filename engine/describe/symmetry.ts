@@ -5,7 +5,8 @@ const DEPTH_TOLERANCE = 0.02;
 /** The fraction of pixels that may differ from their counterparts. */
 const MAX_MISMATCH = 0.004;
 const MAX_ROTATION_ORDER = 12;
-const SAMPLE_STEP = 3;
+/** Views have an odd width, so an even step samples every column. */
+const SAMPLE_STEP = 8;
 
 /** True when the view shows the same as pixel at target or next to it, which absorbs rounding. */
 function isMatched(
