@@ -33,33 +33,36 @@ export function QuickPreviewContent({
   return (
     <View style={[styles.content, isLandscape && styles.row]}>
       <ModelViewer
+        isCompact
         source={model.source}
         onLoaded={analysis => setMeasurements(analysis.measurements)}
         onClose={onClose}
       />
-      <SafeAreaView
-        edges={['bottom', 'right']}
-        style={[styles.panel, isLandscape ? styles.side : styles.bottom]}
-      >
-        {measurements?.dimensionsMm && (
-          <ScrollView style={styles.figures}>
-            <MeasurementsTable
-              {...measurements}
-              dimensionsMm={measurements.dimensionsMm}
-              densityGcm3={densityGcm3}
-              onDensityChange={setDensityGcm3}
+      {measurements && (
+        <SafeAreaView
+          edges={['bottom', 'right']}
+          style={[styles.panel, isLandscape ? styles.side : styles.bottom]}
+        >
+          {measurements.dimensionsMm && (
+            <ScrollView style={styles.figures}>
+              <MeasurementsTable
+                {...measurements}
+                dimensionsMm={measurements.dimensionsMm}
+                densityGcm3={densityGcm3}
+                onDensityChange={setDensityGcm3}
+              />
+            </ScrollView>
+          )}
+          {itemId === null ? (
+            <AddToCatalogButton model={model} onImportOpened={onClose} />
+          ) : (
+            <ActionButton
+              label="Show in catalog"
+              onPress={() => onOpenItem(itemId)}
             />
-          </ScrollView>
-        )}
-        {itemId === null ? (
-          <AddToCatalogButton model={model} onImportOpened={onClose} />
-        ) : (
-          <ActionButton
-            label="Show in catalog"
-            onPress={() => onOpenItem(itemId)}
-          />
-        )}
-      </SafeAreaView>
+          )}
+        </SafeAreaView>
+      )}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function TemporaryAccessSheet({
         <ListRow
           icon={FileSearch}
           title="Choose the file"
-          subtitle="It’s already on this device or in a cloud drive"
+          subtitle="It’s on this device or a cloud drive"
           onPress={onPickFile}
         />
         <ListRow

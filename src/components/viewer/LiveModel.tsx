@@ -21,6 +21,8 @@ export interface LiveModelProps {
   thumbnailUri?: string | null;
   initialPlateNumber?: number;
   isFullScreen?: boolean;
+  /** Leaves out the facts and the shading bar, for a small stage beside the model's figures. */
+  isCompact?: boolean;
   /** Called once the file is measured. */
   onLoaded?(analysis: ModelAnalysis): void;
   /** Receives a function while a live model is shown, and null otherwise. */
@@ -36,6 +38,7 @@ export function LiveModel({
   thumbnailUri = null,
   initialPlateNumber,
   isFullScreen = false,
+  isCompact = false,
   onLoaded,
   onCaptureChange,
   ...remedies
@@ -102,6 +105,7 @@ export function LiveModel({
           analysis={analysis}
           viewport={viewport}
           isFullScreen={isFullScreen}
+          isCompact={isCompact}
           isWireframe={isWireframe}
           onWireframeChange={setIsWireframe}
           onSelectPlate={plateNumber => session.showPlate(plateNumber)}

@@ -19,6 +19,7 @@ interface ViewerControlsProps {
   camera: CameraController;
   viewport: Viewport;
   isFullScreen: boolean;
+  isCompact: boolean;
   isWireframe: boolean;
   onWireframeChange(isWireframe: boolean): void;
   onSelectPlate(plateNumber: number | null): void;
@@ -31,6 +32,7 @@ export function ViewerControls({
   camera,
   viewport,
   isFullScreen,
+  isCompact,
   isWireframe,
   onWireframeChange,
   onSelectPlate,
@@ -82,12 +84,16 @@ export function ViewerControls({
           viewport.width > viewport.height
         }
       >
-        <SceneFacts scene={scene} measurements={analysis.measurements} />
-        <ShadingBar
-          isWireframe={isWireframe}
-          onWireframeChange={onWireframeChange}
-          onReset={resetView}
-        />
+        {!isCompact && (
+          <>
+            <SceneFacts scene={scene} measurements={analysis.measurements} />
+            <ShadingBar
+              isWireframe={isWireframe}
+              onWireframeChange={onWireframeChange}
+              onReset={resetView}
+            />
+          </>
+        )}
       </StageOverlay>
     </>
   );
