@@ -13,7 +13,7 @@ export type ItemAspect =
   | 'missing'
   | 'directory'
   | 'printed'
-  | 'thumbnail'
+  | 'unreadable'
   | 'queued';
 
 /** What one committed transaction changed. */

@@ -79,7 +79,7 @@ const FILE_ASPECTS = [
   ['displayPath', 'directory'],
   ['isMissing', 'missing'],
   ['isQueued', 'queued'],
-  ['thumbnailPath', 'thumbnail'],
+  ['errorCode', 'unreadable'],
 ] as const;
 
 /** The only function that updates item_files. Patches for unknown items are ignored. */

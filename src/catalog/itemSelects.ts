@@ -54,7 +54,11 @@ export async function countIndexRows(
   return rowCount;
 }
 
-/** Returns three of the first matching items, preferring those that have a thumbnail. */
+function hasPreview(item: CatalogItem): boolean {
+  return item.thumbnailHash !== null || item.isAnalysisPending;
+}
+
+/** Returns three of the first matching items, preferring those that have or await a thumbnail. */
 export async function loadPreviewItems(
   db: Database,
   condition: Condition,
@@ -65,7 +69,7 @@ export async function loadPreviewItems(
     await selectItemIds(db, condition, sort, PREVIEW_CANDIDATE_COUNT),
   );
   return [
-    ...candidates.filter(item => item.thumbnailHash !== null),
-    ...candidates.filter(item => item.thumbnailHash === null),
+    ...candidates.filter(hasPreview),
+    ...candidates.filter(item => !hasPreview(item)),
   ].slice(0, PREVIEW_COUNT);
 }

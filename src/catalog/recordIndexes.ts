@@ -24,7 +24,6 @@ const ASPECT_BY_FIELD = [
   ['rating', 'rating'],
   ['favorite', 'favorite'],
   ['contentHash', 'content'],
-  ['thumbnailHash', 'thumbnail'],
 ] as const;
 
 function listChangedAspects({ previous, next }: Revision<Item>): ItemAspect[] {

@@ -20,7 +20,7 @@ import { useCatalogMutation, type Mutation } from './useCatalogMutation';
 
 const LIBRARY_LIST_META = createQueryMeta<LibrarySummary[]>({
   recordTypes: ['library'],
-  itemAspects: ['existence', 'library', 'thumbnail'],
+  itemAspects: ['existence', 'library', 'unreadable'],
   mapItems: (libraries, mapItem) =>
     mapPreservingIdentity(libraries, library =>
       mapListField(library, 'previewItems', mapItem),

@@ -102,7 +102,11 @@ async function runEngine(
   const analysis = await geometryAnalyzer.loadModel(source);
   const { modelId } = analysis;
   try {
-    const thumbnail = await thumbnailRenderer.renderThumbnail(modelId);
+    // A model that can be measured but not drawn ends up readable, without a thumbnail.
+    const isLastAttempt = item.file.attemptCount === MAXIMUM_ATTEMPT_COUNT - 1;
+    const thumbnail = await thumbnailRenderer
+      .renderThumbnail(modelId)
+      .catch(error => (isLastAttempt ? null : Promise.reject(error)));
     // A failed description must not cost the measurements; the item shows the state `failed`.
     const description = shouldDescribe(item, analysis.contentHash)
       ? await descriptionGenerator

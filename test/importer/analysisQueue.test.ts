@@ -251,6 +251,17 @@ describe('failures', () => {
     expect((await getGear()).file.errorCode).toBe('engineCrashed');
   });
 
+  it('keeps the measurements of a model that cannot be drawn', async () => {
+    jest
+      .spyOn(device.engine, 'renderThumbnail')
+      .mockRejectedValue(new Error('the WebGL context was lost'));
+    expect(await importGear()).toMatchObject({
+      status: 'ok',
+      volume: 4,
+      thumbnailHash: null,
+    });
+  });
+
   it('tries an unreadable item again on request', async () => {
     const { id } = await importGear('damaged');
     await requeueItem(device.catalog, id);
