@@ -85,3 +85,24 @@ export async function logPrint(
   await app.getButton('Save').click();
   await app.getButton('Save').waitFor({ state: 'hidden' });
 }
+
+/** Uses the grid's menu, the button alternative to pull to refresh. */
+export async function startRescan(app: AppDriver): Promise<void> {
+  await app.getButton('Grid options').click();
+  await app.getButton(/^Check for new files/).click();
+}
+
+/** Lets the app read readableCount files; reads of any other stay pending until the app restarts. */
+export async function blockFileReads(app: AppDriver, readableCount: number): Promise<void> {
+  await app.page.evaluate(maximumCount => {
+    const { fileAccess } = window.device.services;
+    const { readChunk } = fileAccess;
+    const readablePaths = new Set<string | null>();
+    fileAccess.readChunk = (reference, ...range) => {
+      if (readablePaths.size < maximumCount) {
+        readablePaths.add(reference.relativePath);
+      }
+      return readablePaths.has(reference.relativePath) ? readChunk(reference, ...range) : new Promise(() => {});
+    };
+  }, readableCount);
+}

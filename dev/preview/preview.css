@@ -10,6 +10,11 @@ body,
 }
 
 /* A phone draws no focus ring around a text field. */
+/* A multiline input on a phone grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
+
 #root :is(input, textarea) {
   outline: none;
 }

@@ -25,6 +25,7 @@ export interface ActionButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -35,6 +36,7 @@ export function ActionButton({
   icon: Icon,
   isDisabled,
   isBusy,
+  accessibilityLabel = label,
   style,
 }: ActionButtonProps) {
   const palette = usePalette();
@@ -42,7 +44,7 @@ export function ActionButton({
 
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -11,7 +11,7 @@ import { createThemedStyles, SIZE, SPACE } from '@/theme';
 interface ScrollScreenProps
   extends
     PropsWithChildren,
-    Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl'> {
+    Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl' | 'onScroll'> {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator, e.g. a Save button. */
   footer?: ReactNode;
@@ -23,6 +23,7 @@ export function ScrollScreen({
   footer,
   contentContainerStyle,
   refreshControl,
+  onScroll,
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
@@ -34,6 +35,8 @@ export function ScrollScreen({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+onScroll={onScroll}
+scrollEventThrottle={50}
         contentContainerStyle={[
           styles.column,
           !footer && bottomPadding,

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LoadFailure, ScreenHeader, ScrollScreen } from '@/components/common';
 import { useCheckFile } from '@/hooks/useFileLinks';
@@ -9,6 +10,9 @@ import { ItemDetailSkeleton } from './ItemDetailSkeleton';
 import { ItemHeaderActions } from './ItemHeaderActions';
 import { useDeleteItem } from './useDeleteItem';
 
+/** About where the item's name scrolls out of view. */
+const HEADER_TITLE_OFFSET = 280;
+
 interface ItemDetailProps {
   itemId: string;
   /** Omits the header's surface, for a tablet's detail column. */
@@ -19,6 +23,7 @@ interface ItemDetailProps {
   onClose(): void;
 }
 
+/** Give it `key={itemId}`, so that typed text never carries over to another item. */
 export function ItemDetail({
   itemId,
   isColumn,
@@ -27,15 +32,17 @@ export function ItemDetail({
 }: ItemDetailProps) {
   const { data: item, isPending, isError, refetch } = useItem(itemId);
   const deleteItem = useDeleteItem(onClose);
+  const [hasHeaderTitle, setHasHeaderTitle] = useState(false);
   useCheckFile(itemId);
 
   return (
     <ScrollScreen
-      key={itemId}
+onScroll={({ nativeEvent }) => setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)}
       contentContainerStyle={[styles.content, isColumn && styles.columnContent]}
       header={
         <ScreenHeader
-          isTransparent={isColumn}
+          title={hasHeaderTitle ? item?.name : undefined}
+isTransparent={isColumn}
           onBack={onBack}
           trailing={
             item && (

@@ -37,7 +37,7 @@ export function PrintHistory({ itemId }: { itemId: string }) {
           isTitleStrong
           subtitle={[formatCalendarDate(print.printedOn, today), print.note]
             .filter(Boolean)
-            .join(' · ')}
+            .join('\n')}
           trailing={
             <StarRating rating={print.quality} size={15} hasEmptyStars />
           }
