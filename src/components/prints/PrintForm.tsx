@@ -18,8 +18,9 @@ import {
   ScrollScreen,
 } from '@/components/common';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
+import { useServices } from '@/hooks/useAppRuntime';
 import { useBackHandler } from '@/hooks/useBackHandler';
-import { useToday } from '@/hooks/useToday';
+import { toCalendarDate } from '@/utils/calendarDate';
 import { DateField } from './DateField';
 import { QualityField } from './QualityField';
 import { SuggestingInput } from './SuggestingInput';
@@ -49,7 +50,7 @@ export function PrintForm({
   suggestions,
   onClose,
 }: PrintFormProps) {
-  const today = useToday();
+  const { clock } = useServices();
   const { savePrint, deletePrint, isSaving } = usePrintActions(
     item.id,
     onClose,
@@ -59,9 +60,10 @@ export function PrintForm({
     control,
     handleSubmit,
     formState: { isDirty },
-  } = useForm({
+  } = useForm<PrintFormValues>({
     defaultValues: initialValues,
-    resolver: zodResolver(createPrintFormSchema(today)),
+    // The form can stay open past midnight, so each validation reads the clock.
+resolver: (...args) => zodResolver(createPrintFormSchema(toCalendarDate(clock.getNowMs())))(...args),
     mode: 'onChange',
   });
 

@@ -3,16 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { formatCount } from '@contracts/formatting';
-import {
-  ActionButton,
-  AppText,
-  ButtonRow,
-  LinearProgress,
-  ListRow,
-  NoticeBanner,
-  RowGroup,
-  Sheet,
-} from '@/components/common';
+import { ActionButton, AppText, ButtonRow, LinearProgress, ListRow, NoticeBanner, RowGroup, Sheet } from '@/components/common';
 import { formatProgress, getFraction } from '@/components/import/importStatus';
 import { useRelinkDirectory } from '@/hooks/useFileLinks';
 import type { PickedDocument } from '@/platform/documentPicker';
@@ -20,16 +11,14 @@ import { closeRelinkSheet } from '@/store/relinkSheet';
 import { useFindInDirectory } from './useFindInDirectory';
 
 export function RelinkSheet({ directory }: { directory: PickedDocument }) {
-  const {
-    mutate: relinkDirectory,
-    data: result,
-    isError,
-    progress,
-    stop,
-  } = useRelinkDirectory();
+  const { mutate: relinkDirectory, data: result, isError, progress, stop } = useRelinkDirectory();
   const findInDirectory = useFindInDirectory();
 
-  useEffect(() => relinkDirectory(directory), [relinkDirectory, directory]);
+  // Closing the sheet stops the search; the files that it linked stay linked.
+  useEffect(() => {
+    relinkDirectory(directory);
+    return stop;
+  }, [relinkDirectory, stop, directory]);
 
   if (!result && !isError) {
     return (
@@ -43,7 +32,7 @@ export function RelinkSheet({ directory }: { directory: PickedDocument }) {
             ? `Checking ${formatProgress(progress)} in “${directory.name}”`
             : `Looking through “${directory.name}”…`}
         </AppText>
-        <ActionButton variant="secondary" label="Stop" onPress={stop} />
+        <ActionButton variant="secondary" label="Stop" onPress={closeRelinkSheet} />
       </Sheet>
     );
   }
