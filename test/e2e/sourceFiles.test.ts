@@ -1,0 +1,88 @@
+import { getOption, getScopeRow, openScope, openTab, waitForSheetToClose } from '../../dev/driver/browseFlows';
+import { chooseItemAction, goBack, importDirectory, logPrint, startRescan } from '../../dev/driver/flows';
+import { chooseBackupDirectory, exportCatalog, openSettings, restoreBackup } from '../../dev/driver/settingsFlows';
+import { openLivePreview } from '../../dev/driver/viewerFlows';
+import { createBoxStl, createRepeatedObjectThreeMf, createTruncatedStl } from '../support/modelFiles';
+import { openApp } from './support/app';
+
+// Every write is aimed at this directory, under names that these files already have.
+const DIRECTORY = '/Parts';
+const SOURCE_FILES = {
+  '/Parts/pair.3mf': createRepeatedObjectThreeMf(),
+  '/Parts/pair.stl': createBoxStl(),
+  '/Parts/old/cube.stl': createBoxStl(),
+  '/Parts/broken.stl': createTruncatedStl(),
+  '/Parts/readme.txt': Buffer.from('Print at 0.2 mm'),
+};
+
+async function editItem(app) {
+  await app.getButton('Add to favorites').click();
+  await getOption(app, '5 stars').click();
+  await app.getField('Notes').fill('No supports');
+  await logPrint(app, { printer: 'P1', filament: 'PLA', quality: 4 });
+  await app.getButton(/^Rename/).click();
+  await app.getField('Name').fill('Twins');
+  await app.getField('Name').press('Enter');
+}
+
+async function readAndCopyItem(app) {
+  await openLivePreview(app);
+  await app.getButton('Close preview').click();
+  await Promise.all([app.page.waitForEvent('download'), app.getButton('Share file').click()]);
+
+  await chooseItemAction(app, 'Copy to cloud folder');
+  await app.answerPicker([DIRECTORY]);
+  await app.getButton('Choose folder').click();
+  await waitForSheetToClose(app);
+
+  await chooseItemAction(app, 'Convert');
+  await getOption(app, /^STL/).click();
+  await app.getButton('Convert to STL').click();
+  await app.answerPicker([DIRECTORY]);
+  await app.getButton('Save to folder').click();
+  await app.getText(/^Saved to/).waitFor();
+  await app.getButton('Done').click();
+}
+
+async function rescanAndMerge(app) {
+  await startRescan(app);
+  await app.getButton('Not now').click();
+  await goBack(app);
+  await getScopeRow(app, 'Duplicates').click();
+  await app.getButton('Merge all').click();
+  await app.getButton('Done').click();
+}
+
+async function backUpAndRestore(app) {
+  await openSettings(app);
+  await chooseBackupDirectory(app, DIRECTORY);
+  await app.getText('Backup saved').waitFor();
+  await restoreBackup(app, await exportCatalog(app, 'JSON'));
+  await openTab(app, 'Libraries');
+}
+
+async function deleteLibraryWithItems(app) {
+  await openScope(app, 'Parts');
+  await app.getButton('Grid options').click();
+  await app.getButton('Delete library').click();
+  await app.getButton('Delete items from catalog').click();
+  await app.getText('No libraries yet').waitFor();
+}
+
+it('leaves every source file byte-identical after all of the app’s actions', async () => {
+  const app = await openApp();
+  await app.writeFiles(SOURCE_FILES);
+
+  await importDirectory(app, DIRECTORY);
+  await app.page.getByTestId('entry').filter({ hasText: '3MF' }).click();
+  await readAndCopyItem(app);
+  await editItem(app);
+  await chooseItemAction(app, 'Delete from catalog');
+  await rescanAndMerge(app);
+  await backUpAndRestore(app);
+  await deleteLibraryWithItems(app);
+
+  for (const [path, content] of Object.entries(SOURCE_FILES)) {
+    expect(await app.readFile(path)).toEqual(content);
+  }
+});
