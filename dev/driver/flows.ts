@@ -93,7 +93,10 @@ export async function startRescan(app: AppDriver): Promise<void> {
 }
 
 /** Lets the app read readableCount files; reads of any other stay pending until the app restarts. */
-export async function blockFileReads(app: AppDriver, readableCount: number): Promise<void> {
+export async function blockFileReads(
+  app: AppDriver,
+  readableCount: number,
+): Promise<void> {
   await app.page.evaluate(maximumCount => {
     const { fileAccess } = window.device.services;
     const { readChunk } = fileAccess;
@@ -102,7 +105,9 @@ export async function blockFileReads(app: AppDriver, readableCount: number): Pro
       if (readablePaths.size < maximumCount) {
         readablePaths.add(reference.relativePath);
       }
-      return readablePaths.has(reference.relativePath) ? readChunk(reference, ...range) : new Promise(() => {});
+      return readablePaths.has(reference.relativePath)
+        ? readChunk(reference, ...range)
+        : new Promise(() => {});
     };
   }, readableCount);
 }

@@ -67,5 +67,6 @@ body > div[style*='safe-area-inset'] {
 
 /* The closest match to a phone's system font that the computer has. */
 #root * {
-  font-family: -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
+  font-family:
+    -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
 }

@@ -48,6 +48,17 @@ export function createImporter(
     null;
   let lastRun: Promise<void> = Promise.resolve();
 
+  analysisQueue.state.subscribe(({ pauseReason }) => {
+    const { phase, analyzedCount, addedCount } = state.getState();
+    if (
+      pauseReason === null &&
+      phase === 'stopped' &&
+      analyzedCount < addedCount
+    ) {
+      state.setState({ phase: 'analyzing' });
+    }
+  });
+
   function reportFailure(error: unknown): void {
     state.setState({ phase: 'failed', errorMessage: describeError(error) });
   }

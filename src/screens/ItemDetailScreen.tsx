@@ -7,7 +7,7 @@ export function ItemDetailScreen({
 }: AppScreenProps<'ItemDetail'>) {
   return (
     <ItemDetail
-key={route.params.itemId}
+      key={route.params.itemId}
       itemId={route.params.itemId}
       onBack={navigation.goBack}
       onClose={navigation.goBack}

@@ -1,5 +1,14 @@
-import { getOption, getScopeRow, openScope } from '../../dev/driver/browseFlows';
-import { goBack, importDirectory, logPrint, openItem } from '../../dev/driver/flows';
+import {
+  getOption,
+  getScopeRow,
+  openScope,
+} from '../../dev/driver/browseFlows';
+import {
+  goBack,
+  importDirectory,
+  logPrint,
+  openItem,
+} from '../../dev/driver/flows';
 import { createBoxStl } from '../support/modelFiles';
 import { openApp } from './support/app';
 

@@ -1,11 +1,27 @@
-import { getCard, getOption, getScopeRow, listCardNames } from '../../dev/driver/browseFlows';
-import { blockFileReads, finishImport, importDirectory, importFiles, openImportSheet, openItem, startImport } from '../../dev/driver/flows';
+import {
+  getCard,
+  getOption,
+  getScopeRow,
+  listCardNames,
+} from '../../dev/driver/browseFlows';
+import {
+  blockFileReads,
+  finishImport,
+  importDirectory,
+  importFiles,
+  openImportSheet,
+  openItem,
+  startImport,
+} from '../../dev/driver/flows';
 import { createBoxStl, createTruncatedStl } from '../support/modelFiles';
 import { openApp } from './support/app';
 
 function createBoxFiles(fileCount) {
   return Object.fromEntries(
-    Array.from({ length: fileCount }, (_, index) => [`/Parts/box ${index + 1}.stl`, createBoxStl(index + 1)]),
+    Array.from({ length: fileCount }, (_, index) => [
+      `/Parts/box ${index + 1}.stl`,
+      createBoxStl(index + 1),
+    ]),
   );
 }
 
@@ -47,7 +63,9 @@ it('lists a file that was picked alone as a duplicate when its directory is impo
 
   await startImport(app, 'Folder', ['/Parts']);
 
-  await expect(app.getButton(/^Already in your catalog box 1\.stl/)).toBeVisible();
+  await expect(
+    app.getButton(/^Already in your catalog box 1\.stl/),
+  ).toBeVisible();
   await expect(app.getText('1 model imported').last()).toBeVisible();
 });
 
@@ -86,7 +104,9 @@ it('offers to resume after Stop', async () => {
 
   await app.getButton('Stop').click();
 
-  await expect(app.page.getByRole('dialog').getByRole('button', { name: 'Resume' })).toBeVisible();
+  await expect(
+    app.page.getByRole('dialog').getByRole('button', { name: 'Resume' }),
+  ).toBeVisible();
 });
 
 it('finishes the analysis after a restart in the middle of an import', async () => {
@@ -98,4 +118,13 @@ it('finishes the analysis after a restart in the middle of an import', async () 
   for (const name of ['box 1', 'box 2', 'box 3']) {
     await expect(getCard(app, name).getByTestId('thumbnail')).toBeVisible();
   }
+});
+
+it('leaves no library behind for a directory without models', async () => {
+  const app = await openApp();
+  await app.writeFiles({ '/Downloads/kit.zip': '' });
+
+  await importDirectory(app, '/Downloads');
+
+  await expect(app.getText('No libraries yet')).toBeVisible();
 });

@@ -1,13 +1,23 @@
 import { readFile } from 'node:fs/promises';
 import { getCard } from '../../dev/driver/browseFlows';
 import { chooseItemAction, goBack, openItem } from '../../dev/driver/flows';
-import { createBoxStl, createRepeatedObjectThreeMf, createSlicerProjectThreeMf } from '../support/modelFiles';
+import {
+  createBoxStl,
+  createRepeatedObjectThreeMf,
+  createSlicerProjectThreeMf,
+} from '../support/modelFiles';
 import { openModel } from './support/openModel';
 
 it('acceptance check 3: shows the dimensions, volume and PLA weight of a 20 mm cube', async () => {
   const app = await openModel();
 
-  for (const text of ['20 × 20 × 20 mm', '8.00 cm³', '2,400 mm²', '9.92 g', 'PLA · 1.24 g/cm³']) {
+  for (const text of [
+    '20 × 20 × 20 mm',
+    '8.00 cm³',
+    '2,400 mm²',
+    '9.92 g',
+    'PLA · 1.24 g/cm³',
+  ]) {
     await expect(app.getText(text)).toBeVisible();
   }
 });
@@ -53,7 +63,9 @@ it('shows the designer, license and plates of a slicer project', async () => {
 
   await expect(app.getText('Example Workshop')).toBeVisible();
   await expect(app.getText('CC BY 4.0')).toBeVisible();
-  await expect(app.getButton('Plate 1 · Base 60 × 40 × 10 mm 1 h 30 min · 14.50 g sliced')).toBeVisible();
+  await expect(
+    app.getButton('Plate 1 · Base 60 × 40 × 10 mm 1 h 30 min · 14.50 g sliced'),
+  ).toBeVisible();
 });
 
 it('keeps a name that is still being typed when the user leaves', async () => {
@@ -73,7 +85,9 @@ it('keeps notes that are still being typed when the user leaves', async () => {
   await goBack(app);
   await openItem(app, 'cube');
 
-  await expect(app.getField('Notes').filter({ hasText: 'No supports' })).toBeVisible();
+  await expect(
+    app.getField('Notes').filter({ hasText: 'No supports' }),
+  ).toBeVisible();
 });
 
 it('replaces an edited description only after a confirmation', async () => {
@@ -84,14 +98,19 @@ it('replaces an edited description only after a confirmation', async () => {
   await app.getButton('Regenerate').click();
   await app.getButton('Replace').click();
 
-  await expect(app.getField('Description').filter({ hasText: generatedText })).toBeVisible();
+  await expect(
+    app.getField('Description').filter({ hasText: generatedText }),
+  ).toBeVisible();
   await expect(app.getText('Made on your device')).toBeVisible();
 });
 
 it('shares the source file under its own name', async () => {
   const app = await openModel();
 
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.getButton('Share file').click()]);
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    app.getButton('Share file').click(),
+  ]);
 
   expect(download.suggestedFilename()).toBe('cube.stl');
   expect(await readFile(await download.path())).toEqual(createBoxStl());

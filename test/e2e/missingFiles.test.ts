@@ -6,7 +6,10 @@ import { openApp } from './support/app';
 /** Imports a cube and a plate, moves their directory to /Archive and opens "Missing files". */
 async function openMovedDirectory() {
   const app = await openApp();
-  await app.writeFiles({ '/Parts/cube.stl': createBoxStl(), '/Parts/flat/plate.stl': createBoxStl(40, 40, 2) });
+  await app.writeFiles({
+    '/Parts/cube.stl': createBoxStl(),
+    '/Parts/flat/plate.stl': createBoxStl(40, 40, 2),
+  });
   await importDirectory(app, '/Parts');
   await goBack(app);
   await app.movePath('/Parts', '/Archive');
@@ -27,7 +30,10 @@ async function locateFile(app, path) {
 
 it('acceptance check 6: marks a deleted file as missing, and Locate relinks it', async () => {
   const app = await openApp();
-  await app.writeFiles({ '/Parts/cube.stl': createBoxStl(), '/Backup/cube.stl': createBoxStl() });
+  await app.writeFiles({
+    '/Parts/cube.stl': createBoxStl(),
+    '/Backup/cube.stl': createBoxStl(),
+  });
   await importDirectory(app, '/Parts');
 
   await app.deletePath('/Parts/cube.stl');

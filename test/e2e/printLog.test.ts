@@ -48,7 +48,9 @@ it('prefills the printer and filament of the last print', async () => {
 });
 
 it('keeps an edited date in a time zone west of UTC', async () => {
-  const app = await openModel(undefined, undefined, { timezoneId: 'Pacific/Honolulu' });
+  const app = await openModel(undefined, undefined, {
+    timezoneId: 'Pacific/Honolulu',
+  });
   await logPrint(app, PRINT);
   await app.getButton(/^P1 · PETG/).click();
 

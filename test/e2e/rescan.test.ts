@@ -1,5 +1,12 @@
 import { getCard } from '../../dev/driver/browseFlows';
-import { chooseItemAction, finishImport, goBack, logPrint, openItem, startRescan } from '../../dev/driver/flows';
+import {
+  chooseItemAction,
+  finishImport,
+  goBack,
+  logPrint,
+  openItem,
+  startRescan,
+} from '../../dev/driver/flows';
 import { createBoxStl } from '../support/modelFiles';
 import { openModel } from './support/openModel';
 

@@ -1,8 +1,29 @@
-import { getOption, getScopeRow, openScope, openTab, waitForSheetToClose } from '../../dev/driver/browseFlows';
-import { chooseItemAction, goBack, importDirectory, logPrint, startRescan } from '../../dev/driver/flows';
-import { chooseBackupDirectory, exportCatalog, openSettings, restoreBackup } from '../../dev/driver/settingsFlows';
+import {
+  getOption,
+  getScopeRow,
+  openScope,
+  openTab,
+  waitForSheetToClose,
+} from '../../dev/driver/browseFlows';
+import {
+  chooseItemAction,
+  goBack,
+  importDirectory,
+  logPrint,
+  startRescan,
+} from '../../dev/driver/flows';
+import {
+  chooseBackupDirectory,
+  exportCatalog,
+  openSettings,
+  restoreBackup,
+} from '../../dev/driver/settingsFlows';
 import { openLivePreview } from '../../dev/driver/viewerFlows';
-import { createBoxStl, createRepeatedObjectThreeMf, createTruncatedStl } from '../support/modelFiles';
+import {
+  createBoxStl,
+  createRepeatedObjectThreeMf,
+  createTruncatedStl,
+} from '../support/modelFiles';
 import { openApp } from './support/app';
 
 // Every write is aimed at this directory, under names that these files already have.
@@ -28,7 +49,10 @@ async function editItem(app) {
 async function readAndCopyItem(app) {
   await openLivePreview(app);
   await app.getButton('Close preview').click();
-  await Promise.all([app.page.waitForEvent('download'), app.getButton('Share file').click()]);
+  await Promise.all([
+    app.page.waitForEvent('download'),
+    app.getButton('Share file').click(),
+  ]);
 
   await chooseItemAction(app, 'Copy to cloud folder');
   await app.answerPicker([DIRECTORY]);

@@ -3,7 +3,11 @@ import { AppState } from 'react-native';
 import { useTextDraft } from '@/hooks/useTextDraft';
 
 function typeText(text, saveText = jest.fn(async () => {})) {
-  const hook = renderHook(({ savedText }) => useTextDraft({ savedText, saveText, autosaveDelayMs: 500 }), { initialProps: { savedText: '' } });
+  const hook = renderHook(
+    ({ savedText }) =>
+      useTextDraft({ savedText, saveText, autosaveDelayMs: 500 }),
+    { initialProps: { savedText: '' } },
+  );
   act(() => hook.result.current.inputProps.onChangeText(text));
   return { ...hook, saveText };
 }

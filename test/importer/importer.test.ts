@@ -199,6 +199,15 @@ describe('progress', () => {
       analyzedCount: 1,
     });
   });
+
+  it('reports progress again when a stopped run resumes', async () => {
+    writeNumberedFiles(3);
+    device.engine.onLoad = () => device.importer.stopImport();
+    await device.importDirectory('/Models');
+    device.engine.onLoad = () => {};
+    device.analysisQueue.resume();
+    expect(device.importer.state.getState().phase).toBe('analyzing');
+  });
 });
 
 describe('grants', () => {

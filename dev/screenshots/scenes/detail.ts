@@ -1,7 +1,15 @@
-import { createOpenBoxStl, createSlicerProjectThreeMf, createTruncatedStl } from '../../../test/support/modelFiles';
+import {
+  createOpenBoxStl,
+  createSlicerProjectThreeMf,
+  createTruncatedStl,
+} from '../../../test/support/modelFiles';
 import type { AppDriver } from '../../driver/appDriver';
 import { openScope } from '../../driver/browseFlows';
-import { chooseItemAction, importDirectory, openItem } from '../../driver/flows';
+import {
+  chooseItemAction,
+  importDirectory,
+  openItem,
+} from '../../driver/flows';
 import type { Scene } from '../scene';
 
 const IMPELLER_DIRECTORY = '/Cloud Drive/3D models/Printer parts';
@@ -19,7 +27,10 @@ async function openResolver(app: AppDriver): Promise<void> {
 }
 
 /** Creates a scene that starts on the detail of a sample item. */
-function createItemScene(name: string, show: (app: AppDriver) => Promise<unknown>): Scene {
+function createItemScene(
+  name: string,
+  show: (app: AppDriver) => Promise<unknown>,
+): Scene {
   return {
     name,
     catalog: 'sample',
@@ -31,7 +42,12 @@ function createItemScene(name: string, show: (app: AppDriver) => Promise<unknown
 }
 
 /** Creates a scene of the detail of one imported file, scrolled to visibleText. */
-function createFileScene(name: string, fileName: string, content: Uint8Array, visibleText: string | RegExp): Scene {
+function createFileScene(
+  name: string,
+  fileName: string,
+  content: Uint8Array,
+  visibleText: string | RegExp,
+): Scene {
   return {
     name,
     catalog: 'empty',
@@ -46,22 +62,43 @@ function createFileScene(name: string, fileName: string, content: Uint8Array, vi
 
 export const scenes: Scene[] = [
   { name: 'detail', catalog: 'sample', show: openImpeller },
-  createItemScene('detail-lower', app => app.getText('Location').evaluate(element => element.scrollIntoView())),
+  createItemScene('detail-lower', app =>
+    app.getText('Location').evaluate(element => element.scrollIntoView()),
+  ),
   createItemScene('detail-menu', app => app.getButton('Model actions').click()),
-  createItemScene('detail-rename', app => app.getButton('Rename Impeller').click()),
+  createItemScene('detail-rename', app =>
+    app.getButton('Rename Impeller').click(),
+  ),
   createItemScene('detail-density', async app => {
     await app.getButton(/^Material:/).click();
     await app.getButton(/^Resin/).scrollIntoViewIfNeeded();
   }),
-  createItemScene('detail-cloud-copy', app => chooseItemAction(app, 'Copy to cloud folder')),
+  createItemScene('detail-cloud-copy', app =>
+    chooseItemAction(app, 'Copy to cloud folder'),
+  ),
   createItemScene('detail-missing', async app => {
     await app.deletePath(IMPELLER_DIRECTORY);
     await app.returnToForeground();
     await app.getText('File missing').waitFor();
   }),
-  createFileScene('detail-unreadable', 'Interrupted download.stl', createTruncatedStl(), 'Can’t read this file'),
-  createFileScene('detail-approximate', 'scan_2024-03-01_left_bracket_open_mesh_final_v12_repaired.stl', createOpenBoxStl(), /^Volume and weight are approximate/),
-  createFileScene('detail-plates', 'Project box.3mf', createSlicerProjectThreeMf(), 'License'),
+  createFileScene(
+    'detail-unreadable',
+    'Interrupted download.stl',
+    createTruncatedStl(),
+    'Can’t read this file',
+  ),
+  createFileScene(
+    'detail-approximate',
+    'scan_2024-03-01_left_bracket_open_mesh_final_v12_repaired.stl',
+    createOpenBoxStl(),
+    /^Volume and weight are approximate/,
+  ),
+  createFileScene(
+    'detail-plates',
+    'Project box.3mf',
+    createSlicerProjectThreeMf(),
+    'License',
+  ),
   createItemScene('print-new', app => app.getButton('Log print').click()),
   createItemScene('print-edit', app => app.getButton(/^Mini · PLA/).click()),
   createItemScene('print-errors', async app => {

@@ -1,16 +1,29 @@
 import { createTruncatedStl } from '../../../test/support/modelFiles';
 import type { AppDriver } from '../../driver/appDriver';
 import { getScopeRow, openScope } from '../../driver/browseFlows';
-import { blockFileReads, finishImport, goBack, openImportSheet, startImport, startRescan } from '../../driver/flows';
+import {
+  blockFileReads,
+  finishImport,
+  goBack,
+  openImportSheet,
+  startImport,
+  startRescan,
+} from '../../driver/flows';
 import type { Scene } from '../scene';
 
 const SAMPLE_DIRECTORY = '/Cloud Drive/3D models';
 const IMPORT_DIRECTORY = '/Downloads/Pump kit';
 
-async function copySampleFiles(app: AppDriver, fileCount: number, directoryPath: string): Promise<void> {
+async function copySampleFiles(
+  app: AppDriver,
+  fileCount: number,
+  directoryPath: string,
+): Promise<void> {
   const paths = await app.listPaths(`${SAMPLE_DIRECTORY}/Printer parts`);
   for (const path of paths.slice(0, fileCount)) {
-    await app.writeFiles({ [`${directoryPath}/${path.split('/').pop()}`]: await app.readFile(path) });
+    await app.writeFiles({
+      [`${directoryPath}/${path.split('/').pop()}`]: await app.readFile(path),
+    });
   }
 }
 

@@ -11,7 +11,10 @@ import { createThemedStyles, SIZE, SPACE } from '@/theme';
 interface ScrollScreenProps
   extends
     PropsWithChildren,
-    Pick<ScrollViewProps, 'contentContainerStyle' | 'refreshControl' | 'onScroll'> {
+    Pick<
+      ScrollViewProps,
+      'contentContainerStyle' | 'refreshControl' | 'onScroll'
+    > {
   header?: ReactNode;
   /** Stays above the keyboard and the home indicator, e.g. a Save button. */
   footer?: ReactNode;
@@ -35,8 +38,8 @@ export function ScrollScreen({
       <ScrollView
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-onScroll={onScroll}
-scrollEventThrottle={50}
+        onScroll={onScroll}
+        scrollEventThrottle={50}
         contentContainerStyle={[
           styles.column,
           !footer && bottomPadding,

@@ -13,6 +13,9 @@ import {
   usePalette,
 } from '@/theme';
 
+/** Fits every option, also with large text, so that the list does not scroll inside the screen. */
+const MAXIMUM_LIST_HEIGHT = 1000;
+
 interface DensityPickerProps {
   /** Read by screen readers before the selected material. */
   label: string;
@@ -58,6 +61,7 @@ export function DensityPicker({
       open={isOpen}
       setOpen={setIsOpen}
       closeOnBackPressed
+      maxHeight={MAXIMUM_LIST_HEIGHT}
       listMode="SCROLLVIEW"
       dropDownDirection="BOTTOM"
       props={{
@@ -101,7 +105,6 @@ const useStyles = createThemedStyles(palette => ({
   list: {
     position: 'relative',
     top: 0,
-    maxHeight: undefined,
     borderWidth: 0,
     borderTopWidth: 1,
     borderRadius: 0,

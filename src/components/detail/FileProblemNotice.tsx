@@ -29,16 +29,23 @@ export function FileProblemNotice({ item }: { item: CatalogItem }) {
     );
   }
   if (errorCode !== null && !item.isAnalysisPending) {
+    // Other causes lie in the content, and a changed file is read again unasked.
+    const isRetryable =
+      errorCode === 'readFailed' || errorCode === 'engineCrashed';
     return (
       <NoticeBanner
         icon={FileWarning}
         color="danger"
         title="Can’t read this file"
         message={describeFileError(errorCode)}
-        action={{
-          label: 'Try again',
-          onPress: () => retryAnalysis.mutate(item.id),
-        }}
+        action={
+          isRetryable
+            ? {
+                label: 'Try again',
+                onPress: () => retryAnalysis.mutate(item.id),
+              }
+            : undefined
+        }
       />
     );
   }

@@ -37,12 +37,14 @@ export function ItemDetail({
 
   return (
     <ScrollScreen
-onScroll={({ nativeEvent }) => setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)}
+      onScroll={({ nativeEvent }) =>
+        setHasHeaderTitle(nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)
+      }
       contentContainerStyle={[styles.content, isColumn && styles.columnContent]}
       header={
         <ScreenHeader
           title={hasHeaderTitle ? item?.name : undefined}
-isTransparent={isColumn}
+          isTransparent={isColumn}
           onBack={onBack}
           trailing={
             item && (

@@ -48,7 +48,9 @@ export function ItemTitle({ item }: { item: CatalogItem }) {
           >
             {item.name}
           </AppText>
-          <Pencil size={16} color={palette.secondaryText} />
+          <View>
+            <Pencil size={16} color={palette.secondaryText} />
+          </View>
         </Touchable>
       )}
       <View style={styles.factsRow}>

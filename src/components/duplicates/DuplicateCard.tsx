@@ -47,7 +47,12 @@ export function DuplicateCard({
         isTitleStrong
         subtitle={`${formatCount(items.length, 'copy', 'copies')} · ${formatFileSize(keptItem.fileSize)}`}
         trailing={
-          <ActionButton variant="secondary" label="Merge" accessibilityLabel={`Merge ${keptItem.name}`} onPress={onMerge} />
+          <ActionButton
+            variant="secondary"
+            label="Merge"
+            accessibilityLabel={`Merge ${keptItem.name}`}
+            onPress={onMerge}
+          />
         }
       />
       {items.map(item => (

@@ -3,7 +3,6 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInteger } from '@contracts/formatting';
-import { getFileName } from '@/catalog/paths';
 import {
   ActionButton,
   ButtonRow,
@@ -19,7 +18,7 @@ import type { ImportState } from '@/importer/importState';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { openImportSheet } from '@/store/importSheet';
 import { FileList } from './FileList';
-import { listFileReports } from './fileReports';
+import { listFileReports, previewFileNames } from './fileReports';
 import { getFraction, getRunProgress, isRunning } from './importStatus';
 import { RecentThumbnails } from './RecentThumbnails';
 import { RunNotices } from './RunNotices';
@@ -113,9 +112,7 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
               icon={icon}
               iconColor={color}
               title={title}
-              subtitle={
-                entries.length === 1 ? getFileName(entries[0].path) : undefined
-              }
+              subtitle={previewFileNames(entries)}
               value={formatInteger(entries.length)}
               onPress={() => setOpenReportTitle(title)}
             />

@@ -44,7 +44,10 @@ export function ImportSetup({ libraryId, documents }: ImportSheetOptions) {
     const selection =
       documents ?? (await readPickResult(documentPicker.pickFiles()));
     if (selection) {
-      startImport({ kind: 'files', documents: selection }, destination);
+      startImport({
+        source: { kind: 'files', documents: selection },
+        destination,
+      });
     }
   }
 
@@ -52,7 +55,7 @@ export function ImportSetup({ libraryId, documents }: ImportSheetOptions) {
     Keyboard.dismiss();
     const document = await readPickResult(documentPicker.pickDirectory());
     if (document) {
-      startImport({ kind: 'directory', document }, destination);
+      startImport({ source: { kind: 'directory', document }, destination });
     }
   }
 

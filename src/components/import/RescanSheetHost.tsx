@@ -27,11 +27,16 @@ export function RescanSheetHost() {
 
   function importNewFiles() {
     closeRescanSheet();
-    // Each file carries the library of its directory.
-    startImport(
-      { kind: 'rescan', newFiles },
-      { kind: 'existing', libraryId: null },
-    );
+    // Each file carries the library of its directory; the destination only decides where Done leads.
+    const [{ libraryId }] = newFiles;
+    const hasOneLibrary = newFiles.every(file => file.libraryId === libraryId);
+    startImport({
+      source: { kind: 'rescan', newFiles },
+      destination: {
+        kind: 'existing',
+        libraryId: hasOneLibrary ? libraryId : null,
+      },
+    });
   }
 
   function findMovedDirectory() {

@@ -4,11 +4,14 @@ import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import FileX from 'lucide-react-native/icons/file-x';
 import Link from 'lucide-react-native/icons/link';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { getFileName } from '@/catalog/paths';
 import { describeFileError } from '@/importer/errorMessages';
 import type { SkippedFile } from '@/importer/foundFiles';
 import type { ImportState } from '@/importer/importState';
 import type { ColorName } from '@/theme';
 import type { FileListEntry } from './FileList';
+
+const PREVIEW_NAME_COUNT = 2;
 
 /** The files of a run that share an outcome other than a plain import. */
 export interface FileReport {
@@ -72,4 +75,12 @@ export function listFileReports(state: ImportState): FileReport[] {
     },
   ];
   return reports.filter(report => report.entries.length > 0);
+}
+
+/** Returns e.g. "README.txt, photo.jpg, …". */
+export function previewFileNames(entries: FileListEntry[]): string {
+  const names = entries
+    .slice(0, PREVIEW_NAME_COUNT)
+    .map(entry => getFileName(entry.path));
+  return [...names, ...(entries.length > names.length ? ['…'] : [])].join(', ');
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { formatCount } from '@contracts/formatting';
 import {
   createPrintFormSchema,
@@ -63,10 +64,19 @@ export function PrintForm({
   } = useForm<PrintFormValues>({
     defaultValues: initialValues,
     // The form can stay open past midnight, so each validation reads the clock.
-resolver: (...args) => zodResolver(createPrintFormSchema(toCalendarDate(clock.getNowMs())))(...args),
+    resolver: (...args) =>
+      zodResolver(createPrintFormSchema(toCalendarDate(clock.getNowMs())))(
+        ...args,
+      ),
     mode: 'onChange',
+    shouldFocusError: false,
   });
 
+  // The keyboard could cover an error.
+  const submitForm = handleSubmit(
+    values => savePrint(printId, values),
+    Keyboard.dismiss,
+  );
   const confirmDiscard = () => setIsConfirmingDiscard(true);
   useBackHandler(isDirty, confirmDiscard);
 
@@ -95,11 +105,7 @@ resolver: (...args) => zodResolver(createPrintFormSchema(toCalendarDate(clock.ge
         />
       }
       footer={
-        <ActionButton
-          label="Save"
-          isBusy={isSaving}
-          onPress={handleSubmit(values => savePrint(printId, values))}
-        />
+        <ActionButton label="Save" isBusy={isSaving} onPress={submitForm} />
       }
     >
       <RowGroup>

@@ -31,7 +31,7 @@ export function FileFoundMessage({ item, onDone }: FileFoundMessageProps) {
     <StatusMessage
       icon={CircleCheck}
       title="File found"
-      message={`${formatCount(missingCount, 'other file is', 'other files are')} still missing. If a whole folder moved, one pick relinks everything in it.`}
+      message={`${formatCount(missingCount, 'other file is', 'other files are')} still missing. If their folder moved, pick it to relink them all.`}
       action={{
         label: 'Find in folder',
         icon: FolderSearch,

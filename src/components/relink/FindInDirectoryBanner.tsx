@@ -11,7 +11,7 @@ export function FindInDirectoryBanner() {
       icon={FolderSearch}
       color="accent"
       title="Moved a folder?"
-      message="Pick it once to relink every file in it."
+      message="Relink its files in one go."
       action={{ label: 'Find in folder', onPress: findInDirectory }}
       style={styles.banner}
     />

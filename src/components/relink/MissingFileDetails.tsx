@@ -8,6 +8,7 @@ import {
   ActionButton,
   AppText,
   ConfirmationDialog,
+  HandbookLink,
   ListRow,
   NoticeBanner,
   readPickResult,
@@ -105,6 +106,7 @@ export function MissingFileDetails({
           onPress={onRemove}
         />
       </RowGroup>
+      <HandbookLink chapterId="missing-files" />
       {outcome === 'differentContent' && request && (
         <ConfirmationDialog
           title="Use a different file?"

@@ -3,7 +3,16 @@ import Link from 'lucide-react-native/icons/link';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 import { formatCount } from '@contracts/formatting';
-import { ActionButton, AppText, ButtonRow, LinearProgress, ListRow, NoticeBanner, RowGroup, Sheet } from '@/components/common';
+import {
+  ActionButton,
+  AppText,
+  ButtonRow,
+  LinearProgress,
+  ListRow,
+  NoticeBanner,
+  RowGroup,
+  Sheet,
+} from '@/components/common';
 import { formatProgress, getFraction } from '@/components/import/importStatus';
 import { useRelinkDirectory } from '@/hooks/useFileLinks';
 import type { PickedDocument } from '@/platform/documentPicker';
@@ -11,7 +20,13 @@ import { closeRelinkSheet } from '@/store/relinkSheet';
 import { useFindInDirectory } from './useFindInDirectory';
 
 export function RelinkSheet({ directory }: { directory: PickedDocument }) {
-  const { mutate: relinkDirectory, data: result, isError, progress, stop } = useRelinkDirectory();
+  const {
+    mutate: relinkDirectory,
+    data: result,
+    isError,
+    progress,
+    stop,
+  } = useRelinkDirectory();
   const findInDirectory = useFindInDirectory();
 
   // Closing the sheet stops the search; the files that it linked stay linked.
@@ -32,7 +47,11 @@ export function RelinkSheet({ directory }: { directory: PickedDocument }) {
             ? `Checking ${formatProgress(progress)} in “${directory.name}”`
             : `Looking through “${directory.name}”…`}
         </AppText>
-        <ActionButton variant="secondary" label="Stop" onPress={closeRelinkSheet} />
+        <ActionButton
+          variant="secondary"
+          label="Stop"
+          onPress={closeRelinkSheet}
+        />
       </Sheet>
     );
   }
