@@ -1,12 +1,15 @@
-import { createXXHash128, type IHasher } from 'hash-wasm';
+import { createXXHash128 } from 'hash-wasm';
 import { ModelFormatError } from '../../contracts/analysis';
 import type { CallOptions } from '../../contracts/rpc';
 import type { ByteSource } from './byteSource';
+import { StreamingHash } from './streamingHash';
 
 export const CHUNK_SIZE = 2 ** 20;
 const PREFETCH_CHUNK_COUNT = 3;
 /** A ZIP archive of up to this many chunks is transferred once, although it is read out of order. */
 const CACHED_CHUNK_COUNT = 32;
+
+const xxh3Hasher = createXXHash128();
 
 export type RangeFetcher = (
   offset: number,
@@ -18,7 +21,7 @@ export class ChunkedFile implements ByteSource {
   private readonly chunkCount: number;
   private readonly cachedChunks = new Map<number, Promise<Uint8Array>>();
   private readonly consumedChunkIndices = new Set<number>();
-  private readonly hasher: Promise<IHasher> = createXXHash128();
+  private readonly hash = xxh3Hasher.then(hasher => new StreamingHash(hasher));
   private hashedChunkCount = 0;
 
   constructor(
@@ -47,7 +50,7 @@ export class ChunkedFile implements ByteSource {
     while (this.hashedChunkCount < this.chunkCount) {
       await this.consumeChunk(this.hashedChunkCount, this.chunkCount);
     }
-    return (await this.hasher).digest();
+    return (await this.hash).digest();
   }
 
   private async consumeChunk(
@@ -65,9 +68,9 @@ export class ChunkedFile implements ByteSource {
       this.requestChunk(nextIndex).catch(() => undefined);
     }
 
-    const [chunk, hasher] = await Promise.all([pendingChunk, this.hasher]);
+    const [chunk, hash] = await Promise.all([pendingChunk, this.hash]);
     if (index === this.hashedChunkCount) {
-      hasher.update(chunk);
+      hash.update(chunk);
       this.hashedChunkCount += 1;
     }
     if (!this.consumedChunkIndices.has(index)) {

@@ -2,6 +2,7 @@ import { inflateSync } from 'fflate';
 import { createCRC32 } from 'hash-wasm';
 import { ModelFormatError } from '../../contracts/analysis';
 import { readBytes, type ByteSource } from './byteSource';
+import { StreamingHash } from './streamingHash';
 import { findEntryData, type ZipEntry } from './zipDirectory';
 
 const STORED_METHOD = 0;
@@ -22,6 +23,8 @@ const GZIP_HEADER = Uint8Array.of(
   0,
   0xff,
 );
+
+const crc32Hasher = createCRC32();
 
 /** Frames deflate data as gzip, so that the system's decoder also verifies its CRC-32 and size. */
 async function* frameAsGzip(
@@ -86,12 +89,12 @@ async function* verifyChecksum(
   chunks: AsyncIterable<Uint8Array> | Uint8Array[],
   entry: ZipEntry,
 ): AsyncIterable<Uint8Array> {
-  const hasher = await createCRC32();
+  const hash = new StreamingHash(await crc32Hasher);
   for await (const chunk of chunks) {
-    hasher.update(chunk);
+    hash.update(chunk);
     yield chunk;
   }
-  if (parseInt(hasher.digest(), 16) !== entry.checksum) {
+  if (parseInt(hash.digest(), 16) !== entry.checksum) {
     throw new ModelFormatError(
       'damagedFile',
       `The ZIP entry ${entry.name} fails its CRC-32 check`,

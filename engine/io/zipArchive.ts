@@ -5,7 +5,7 @@ import { readZipDirectory, type ZipEntry } from './zipDirectory';
 
 /** Mesh data deflates by 5 to 30 times. Content far beyond that is refused unread, unless it is small. */
 const MAX_COMPRESSION_RATIO = 200;
-const MIN_RATIO_CHECKED_SIZE = 64 * 2 ** 20;
+const MIN_RATIO_CHECKED_SIZE = 16 * 2 ** 20;
 
 export interface ZipArchive {
   /** In the order of the central directory. */

@@ -58,16 +58,17 @@ async function resolveTriangleCount(
   const declaredSize = getFileSize(declaredCount);
   const surplusSize = source.fileSize - declaredSize;
   const storedCount = (source.fileSize - HEADER_SIZE) / FACET_SIZE;
-  if (Number.isInteger(storedCount)) {
-    if (surplusSize <= 0) return storedCount;
+  if (surplusSize >= FACET_SIZE) {
     const surplus = await readBytes(
       source,
       declaredSize,
       declaredSize + FACET_SIZE,
     );
     const isPadding = surplus.every(byte => byte === surplus[0]);
-    return isPadding ? declaredCount : storedCount;
+    if (isPadding) return declaredCount;
   }
+  if (Number.isInteger(storedCount)) return storedCount;
+
   const maxSurplusSize = declaredCount === 0 ? FACET_SIZE : MAX_TRAILER_SIZE;
   if (surplusSize < -ATTRIBUTE_SIZE || surplusSize > maxSurplusSize)
     throw createSizeError(declaredCount, source.fileSize);

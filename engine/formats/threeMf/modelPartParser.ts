@@ -13,6 +13,14 @@ import type { ModelObject, ModelPart, ObjectReference } from './modelPart';
 import { PropertyGroupReader } from './propertyGroups';
 import { XmlParser, type XmlElement } from './xmlParser';
 
+/** Geometry other than triangles; a measurement without it would be of a partial model. */
+const UNSUPPORTED_SHAPES = [
+  'beam',
+  'booleanshape',
+  'displacementmesh',
+  'levelset',
+];
+
 /** What the parts of one package have used of the limits, which apply to their sum. */
 export class PackageUsage {
   vertexCount = 0;
@@ -136,6 +144,11 @@ class ModelPartParser {
       throw new ModelFormatError(
         'damagedFile',
         `Unexpected ${name} element in ${parentName}`,
+      );
+    } else if (UNSUPPORTED_SHAPES.includes(name)) {
+      throw new ModelFormatError(
+        'unsupportedVariant',
+        `The ${name} element of a 3MF extension is not supported`,
       );
     } else {
       this.propertyGroups.readElement(element);

@@ -1,5 +1,4 @@
 import { ModelFormatError } from '../../../contracts/analysis';
-import { gatherValues, reindexVertices } from '../../geometry/reindexVertices';
 import { multiplyTransforms } from '../../geometry/transform';
 import {
   checkInstanceCount,
@@ -8,7 +7,7 @@ import {
 } from '../../limits';
 import type { Mesh, MeshInstance } from '../../model';
 import { createMeshes } from './meshAppearance';
-import { PROPERTY_STRIDE, type MeshData } from './meshScanner';
+import type { MeshData } from './meshScanner';
 import type { ModelObject, ModelPart, ObjectReference } from './modelPart';
 import type { PartLoader } from './partLoader';
 import type {
@@ -16,6 +15,7 @@ import type {
   SlicerVolume,
   VolumeRole,
 } from './slicerSettings';
+import { listTriangleRanges, sliceMesh } from './triangleRanges';
 
 /** What an object inherits from the references that lead to it. */
 interface Placement {
@@ -38,29 +38,6 @@ function getCuraRole({ metadata }: ModelObject): VolumeRole {
     name => metadata.get(name)?.toLowerCase() === 'true',
   );
   return isModifier ? 'modifier' : 'solid';
-}
-
-/** Returns the triangles of volume, with only the vertices that they use. */
-function sliceMesh(
-  data: MeshData,
-  { firstTriangle, lastTriangle }: SlicerVolume,
-): MeshData {
-  const end = lastTriangle + 1;
-  if (firstTriangle === 0 && 3 * end >= data.indices.length) return data;
-  const { indices, sourceVertices } = reindexVertices(
-    data.indices.subarray(3 * firstTriangle, 3 * end),
-    data.positions.length / 3,
-  );
-  return {
-    indices,
-    positions: gatherValues(data.positions, sourceVertices, 3),
-    properties:
-      data.properties &&
-      data.properties.subarray(
-        PROPERTY_STRIDE * firstTriangle,
-        PROPERTY_STRIDE * end,
-      ),
-  };
 }
 
 /** Expands build items and components into instances of the meshes that get printed. */
@@ -183,12 +160,7 @@ export class SceneBuilder {
     if (cachedIndices) return cachedIndices;
 
     const firstIndex = this.meshes.length;
-    const ranges = volumes.filter(
-      ({ firstTriangle, lastTriangle }) =>
-        firstTriangle >= 0 && lastTriangle >= firstTriangle,
-    );
-    if (ranges.length === 0) await this.addMeshes(mesh, object, placement);
-    for (const range of ranges) {
+    for (const range of listTriangleRanges(mesh.indices.length / 3, volumes)) {
       if (!this.recordRole(range.role)) continue;
       await this.addMeshes(sliceMesh(mesh, range), object, {
         ...placement,
@@ -210,7 +182,6 @@ export class SceneBuilder {
     object: ModelObject,
     { part, extruder }: Placement,
   ): Promise<void> {
-    if (data.indices.length === 0) return;
     this.storedTriangleCount += data.indices.length / 3;
     checkTriangleCount(this.storedTriangleCount);
     const meshes = await createMeshes(data, {

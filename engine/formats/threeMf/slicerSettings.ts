@@ -1,4 +1,5 @@
 import { parseHexColor } from '../../colors';
+import { checkInstanceCount } from '../../limits';
 import type { OpcPackage } from './opcPackage';
 
 export type VolumeRole = 'solid' | 'negative' | 'modifier';
@@ -68,6 +69,7 @@ async function readSettingsNodes(
     children: [],
   };
   const openNodes = [document];
+  let nodeCount = 0;
   await opcPackage.parseXml(partName, {
     onOpen({ name, attributes }) {
       const parent = openNodes[openNodes.length - 1];
@@ -77,9 +79,12 @@ async function readSettingsNodes(
         values: new Map(),
         children: [],
       };
-      if (name === 'metadata')
+      if (name === 'metadata') {
         parent.values.set(attributes.key ?? '', attributes.value ?? '');
-      else parent.children.push(node);
+      } else {
+        checkInstanceCount(++nodeCount);
+        parent.children.push(node);
+      }
       openNodes.push(node);
     },
     onClose: () => openNodes.pop(),

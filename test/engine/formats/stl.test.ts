@@ -27,6 +27,10 @@ describe('binary STL', () => {
       'padding the size of two facets',
       Buffer.concat([binaryCube, Buffer.alloc(100, ' ')]),
     ],
+    [
+      'a megabyte of padding',
+      Buffer.concat([binaryCube, Buffer.alloc(2 ** 20)]),
+    ],
     ['a count of 0', writeBinaryStl(cube, { declaredCount: 0 })],
     ['a count that is too low', writeBinaryStl(cube, { declaredCount: 10 })],
     [

@@ -146,6 +146,14 @@ describe('3MF markup', () => {
       'no build item',
       writeModelXml({ resources: cubeObject, build: '' }),
     ],
+    [
+      'unsupportedVariant',
+      'a beam lattice',
+      cubeXml.replace(
+        '</mesh>',
+        '<b:beamlattice><b:beams><b:beam v1="0" v2="7"/></b:beams></b:beamlattice></mesh>',
+      ),
+    ],
     ['wrongFormat', 'another root element', '<html></html>'],
   ])('reports %s for a model with %s', async (code, _, modelXml) => {
     await expect(analyzeModelXml(modelXml)).rejects.toMatchObject({ code });

@@ -77,6 +77,17 @@ describe('PrusaSlicer volumes', () => {
     });
   });
 
+  it('keeps the triangles that no volume claims', async () => {
+    const { measurements } = await analyzeModelXml(
+      writeModelXml({ resources: cubeObject }),
+      {
+        'Metadata/Slic3r_PE_model.config':
+          '<config><object id="1"><volume firstid="4" lastid="7"/></object></config>',
+      },
+    );
+    expect(measurements).toEqual(CUBE_MEASUREMENTS);
+  });
+
   it('colors each volume by its extruder, or else its filament', async () => {
     const { meshes } = await analyzePrusaProject({
       volume_type: 'ModelPart',
