@@ -2,7 +2,7 @@ import { ModelFormatError, type Measurements } from '../../contracts/analysis';
 import {
   createEmptyBounds,
   getDimensions,
-  growBounds,
+  includePoint,
   type Vector,
 } from './bounds';
 import { hashTriangleEdges, hashVertex } from './edgeHash';
@@ -26,7 +26,6 @@ export class SurfaceMeter {
   addTriangles(corners: Float32Array | Float64Array): void {
     this.sumTriangles(corners);
     this.triangleCount += corners.length / 9;
-    growBounds(this.bounds, corners);
   }
 
   getMeasurements(partCount: number, hasNegativeParts: boolean): Measurements {
@@ -55,6 +54,7 @@ export class SurfaceMeter {
     this.origin ??= [corners[0], corners[1], corners[2]];
     const [originX, originY, originZ] = this.origin;
 
+    const { bounds } = this;
     let { edgeHashSum } = this;
     let doubleArea = 0;
     let sixfoldVolume = 0;
@@ -68,6 +68,9 @@ export class SurfaceMeter {
       const cx = corners[offset + 6];
       const cy = corners[offset + 7];
       const cz = corners[offset + 8];
+      includePoint(bounds, ax, ay, az);
+      includePoint(bounds, bx, by, bz);
+      includePoint(bounds, cx, cy, cz);
       const normalX = (by - ay) * (cz - az) - (bz - az) * (cy - ay);
       const normalY = (bz - az) * (cx - ax) - (bx - ax) * (cz - az);
       const normalZ = (bx - ax) * (cy - ay) - (by - ay) * (cx - ax);
