@@ -4,18 +4,16 @@ import {
   type Material as LoaderMaterial,
   type Mesh as LoaderMesh,
 } from 'three';
-import { convertLinearColors } from './colors';
+import { convertLinearColors, packLinearColor } from './colors';
 import type { Material, MeshAttribute, PolygonMesh } from './polygonMesh';
 
-function convertMaterial(
-  material: LoaderMaterial & { color?: Color },
-): Material {
-  return {
-    color:
-      material.name === Loader.DEFAULT_MATERIAL_NAME
-        ? undefined
-        : material.color?.getHex(),
-  };
+function convertMaterial({
+  name,
+  color,
+}: LoaderMaterial & { color?: Color }): Material {
+  return color && name !== Loader.DEFAULT_MATERIAL_NAME
+    ? { color: packLinearColor(color.toArray()) }
+    : {};
 }
 
 function getAttribute(

@@ -47,7 +47,7 @@ const STRENGTH_ORDER = [
   'specializes',
 ] as const;
 /** Bounds the work for layers that reference each other many times over. */
-const MAX_NODE_COUNT = 2_000_000;
+const MAX_NODE_COUNT = 1_000_000;
 
 function isAtOrBelow(path: string, ancestorPath: string): boolean {
   return (
@@ -93,28 +93,34 @@ function listTargets(
   );
 }
 
-/** Returns the node and everything that its arcs lead to, strongest first. */
-export function listNodes(node: CompositionNode): CompositionNode[] {
-  return [node, ...node.arcs.flatMap(arc => listNodes(arc.node))];
+/** Appends the node and everything that its arcs lead to, strongest first. */
+export function listNodes(
+  node: CompositionNode,
+  nodes: CompositionNode[] = [],
+): CompositionNode[] {
+  nodes.push(node);
+  for (const arc of node.arcs) listNodes(arc.node, nodes);
+  return nodes;
 }
 
-/** Returns the opinions about a prim, strongest first. */
+/** Appends the opinions about a prim, strongest first. */
 export function listOpinions(
   node: CompositionNode,
   mapPath = (path: string) => path,
+  opinions: Opinion[] = [],
 ): Opinion[] {
-  return [
-    ...node.specs.map(layerSpec => ({ ...layerSpec, mapPath })),
-    ...node.arcs.flatMap(({ node: target, sourcePath, targetPath }) =>
-      listOpinions(target, path =>
-        mapPath(
-          isAtOrBelow(path, targetPath)
-            ? sourcePath + path.slice(targetPath.length)
-            : path,
-        ),
-      ),
-    ),
-  ];
+  for (const { spec, layer } of node.specs)
+    opinions.push({ spec, layer, mapPath });
+  for (const { node: target, sourcePath, targetPath } of node.arcs) {
+    const mapArcPath = (path: string) =>
+      mapPath(
+        isAtOrBelow(path, targetPath)
+          ? sourcePath + path.slice(targetPath.length)
+          : path,
+      );
+    listOpinions(target, mapArcPath, opinions);
+  }
+  return opinions;
 }
 
 /** Composes sublayers, references, payloads, variants, inherits and specializes. */
@@ -160,7 +166,8 @@ export class Composer {
       missingAssetPaths: [],
     };
     for (const kind of STRENGTH_ORDER) {
-      if (kind === 'variant') continue;
+      if (kind === 'variant' || !specs.some(({ spec }) => spec.arcs[kind]))
+        continue;
       for (const target of listTargets(specs, kind))
         this.addArc(node, kind, target);
     }

@@ -1,3 +1,4 @@
+import { DataUtils } from 'three';
 import {
   USDCParser,
   type ValueRep,
@@ -9,16 +10,21 @@ import type { ArcEdits, ArcTarget, ListOperation } from './layer';
 const TYPE = {
   int: 3,
   int64: 5,
+  half: 7,
   quath: 18,
-  vec3h: 21,
   vec3d: 23,
+  vec3h: 25,
   dictionary: 31,
   referenceListOp: 35,
   payload: 47,
+  layerOffsetVector: 49,
   stringVector: 50,
   valueBlock: 51,
   payloadListOp: 55,
 };
+
+/** A value block means no value, and the other two never affect geometry. */
+const NULL_TYPES = [TYPE.valueBlock, TYPE.dictionary, TYPE.layerOffsetVector];
 
 /** The flag of each list in a list operation's header, in the order of the lists. */
 const LIST_FLAGS: [ListOperation, number][] = [
@@ -78,10 +84,11 @@ export class CrateParser extends USDCParser {
   }
 
   protected override _readValue(valueRep: ValueRep): unknown {
-    const isEmpty =
-      valueRep.typeEnum === TYPE.valueBlock ||
-      valueRep.typeEnum === TYPE.dictionary;
-    return isEmpty ? null : super._readValue(valueRep);
+    const { typeEnum, isInlined, payload } = valueRep;
+    if (NULL_TYPES.includes(typeEnum)) return null;
+    if (typeEnum === TYPE.half && isInlined)
+      return DataUtils.fromHalfFloat(payload % 0x10000);
+    return super._readValue(valueRep);
   }
 
   protected override _readScalarValue(type: number): unknown {

@@ -3,6 +3,8 @@ declare module 'three/addons/loaders/usd/USDCParser.js' {
   export interface ValueRep {
     typeEnum: number;
     isCompressed: boolean;
+    isInlined: boolean;
+    payload: number;
   }
 
   export class USDCParser {

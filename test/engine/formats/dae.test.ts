@@ -1,0 +1,117 @@
+import { installDom } from '../fixtures/installDom';
+import type { Point } from '../fixtures/meshes';
+import { BOX } from '../fixtures/polygons';
+import { getErrorCode, measureScene, readScene } from '../fixtures/readScene';
+import { DAE_INSTANCE, writeDae } from '../fixtures/sceneFiles';
+
+const VERTEX_INPUT = '<input semantic="VERTEX" source="#vertices" offset="0"/>';
+
+function createPlane(points: number[][]) {
+  return { vertices: points.map(([x, y]): Point => [x, y, 0]), faces: [] };
+}
+
+// prettier-ignore
+const NESTED_SQUARES = createPlane([[0, 0], [4, 0], [4, 4], [0, 4], [1, 1], [2, 1], [2, 2], [1, 2]]);
+
+function writeBoundBox(diffuse: string): string {
+  return writeDae(BOX, {
+    libraries: `<library_images><image id="photo"><init_from>absent.png</init_from></image></library_images>
+      <library_effects><effect id="effect"><profile_COMMON><technique><phong><diffuse>${diffuse}</diffuse></phong></technique></profile_COMMON></effect></library_effects>
+      <library_materials><material id="material"><instance_effect url="#effect"/></material></library_materials>`,
+    nodes: `<node><instance_geometry url="#shape"><bind_material><technique_common>
+      <instance_material symbol="paint" target="#material"/></technique_common></bind_material></instance_geometry></node>`,
+  });
+}
+
+beforeAll(installDom);
+
+it('reads meters and Y up by default', async () => {
+  expect(
+    (await measureScene('dae', writeDae(BOX, { asset: '' }))).dimensionsMm,
+  ).toEqual([10_000, 30_000, 20_000]);
+});
+
+it('reads UTF-16', async () => {
+  const bytes = Buffer.from(`\ufeff${writeDae(BOX)}`, 'utf16le');
+  expect((await measureScene('dae', bytes)).volumeCm3).toBe(6);
+});
+
+it.each([
+  ['tristrips', '<p>0 1 3 2</p>', 16],
+  ['trifans', '<p>0 1 2 3</p>', 16],
+  ['polygons', '<ph><p>0 1 2 3</p><h>4 5 6 7</h></ph>', 15],
+])('reads <%s>', async (name, content, expectedArea) => {
+  const primitives = `<${name} count="1">${VERTEX_INPUT}${content}</${name}>`;
+  expect(
+    (await measureScene('dae', writeDae(NESTED_SQUARES, { primitives })))
+      .surfaceAreaMm2,
+  ).toBe(expectedArea);
+});
+
+it('combines the transforms of an instanced node and of the node that instances it', async () => {
+  const file = writeDae(BOX, {
+    libraries: `<library_nodes><node id="part"><scale>2 1 1</scale>${DAE_INSTANCE}</node></library_nodes>`,
+    nodes: '<node><rotate>0 0 1 90</rotate><instance_node url="#part"/></node>',
+  });
+  expect((await measureScene('dae', file)).dimensionsMm).toEqual([20, 20, 30]);
+});
+
+it('keeps the shear of a matrix', async () => {
+  const nodes = `<node><matrix>1 1 0 0 0 1 0 0 0 0 1 0 0 0 0 1</matrix>${DAE_INSTANCE}</node>`;
+  expect(
+    (await measureScene('dae', writeDae(BOX, { nodes }))).dimensionsMm,
+  ).toEqual([30, 20, 30]);
+});
+
+it('reads a material’s color', async () => {
+  expect(
+    (await readScene('dae', writeBoundBox('<color>0 0 1 1</color>'))).meshes[0]
+      .color,
+  ).toBe(0x0000ff);
+});
+
+it('leaves the gray of an exporter’s default material to the renderer', async () => {
+  expect(
+    (await readScene('dae', writeBoundBox('<color>0.8 0.8 0.8 1</color>')))
+      .meshes[0].color,
+  ).toBeUndefined();
+});
+
+it('reads a model whose texture is absent', async () => {
+  expect(
+    (
+      await measureScene(
+        'dae',
+        writeBoundBox('<texture texture="photo" texcoord="uv"/>'),
+      )
+    ).volumeCm3,
+  ).toBe(6);
+});
+
+it('refuses a node that contains itself', async () => {
+  const nodes = `<node id="loop">${DAE_INSTANCE}<instance_node url="#loop"/></node>`;
+  expect(await getErrorCode('dae', writeDae(BOX, { nodes }))).toBe(
+    'componentCycle',
+  );
+});
+
+it('refuses a geometry that lies in another file', async () => {
+  const nodes = `<node>${DAE_INSTANCE}<instance_geometry url="other.dae#shape"/></node>`;
+  expect(await getErrorCode('dae', writeDae(BOX, { nodes }))).toBe(
+    'damagedFile',
+  );
+});
+
+it('refuses nodes that double each other 40 times', async () => {
+  const levels = Array.from(
+    { length: 40 },
+    (_, level) =>
+      `<node id="n${level}">${`<instance_node url="#n${level + 1}"/>`.repeat(2)}</node>`,
+  );
+  const libraries = `<library_nodes>${levels.join('')}<node id="n40">${DAE_INSTANCE}</node></library_nodes>`;
+  const file = writeDae(BOX, {
+    libraries,
+    nodes: '<node><instance_node url="#n0"/></node>',
+  });
+  expect(await getErrorCode('dae', file)).toBe('tooManyTriangles');
+});

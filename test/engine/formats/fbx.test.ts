@@ -1,0 +1,132 @@
+import {
+  createFbxScene,
+  createProperties,
+  writeBinaryFbx,
+  writeTextFbx,
+  type FbxTestRecord,
+} from '../fixtures/fbxFiles';
+import { BOX } from '../fixtures/polygons';
+import { getErrorCode, measureScene, readScene } from '../fixtures/readScene';
+
+const RED_MATERIAL: FbxTestRecord = [
+  'Material',
+  [200n, 'Red', ''],
+  [
+    ['ShadingModel', ['lambert']],
+    createProperties({ DiffuseColor: [1, 0, 0] }),
+  ],
+];
+
+beforeAll(() => {
+  // FBXLoader warns about each texture that it does not get to see.
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+});
+
+describe.each([
+  ['text', writeTextFbx],
+  ['binary', writeBinaryFbx],
+])('%s FBX', (_encoding, write) => {
+  const writeBox = options => write(createFbxScene(BOX, options));
+
+  it('reads UnitScaleFactor as centimeters per unit', async () => {
+    const file = writeBox({ settings: { UnitScaleFactor: 2.54, UpAxis: 2 } });
+    expect((await measureScene('fbx', file)).dimensionsMm).toEqual([
+      254, 508, 762,
+    ]);
+  });
+
+  it('reports the Y extent of a Y-up file as Z', async () => {
+    const file = writeBox({ settings: { UnitScaleFactor: 0.1, UpAxis: 1 } });
+    expect((await measureScene('fbx', file)).dimensionsMm).toEqual([
+      10, 30, 20,
+    ]);
+  });
+
+  it('applies each instance’s own geometric transform', async () => {
+    const file = writeBox({
+      models: [
+        { GeometricScaling: [2, 1, 1] },
+        { GeometricTranslation: [50, 0, 0] },
+      ],
+    });
+    expect(await measureScene('fbx', file)).toMatchObject({
+      dimensionsMm: [60, 20, 30],
+      volumeCm3: 18,
+      partCount: 2,
+    });
+  });
+
+  it('adds the volume of a mirrored instance', async () => {
+    const file = writeBox({ models: [{}, { 'Lcl Scaling': [-1, 1, 1] }] });
+    expect((await measureScene('fbx', file)).volumeCm3).toBe(12);
+  });
+
+  it('reads a scene with a camera, which needs no window', async () => {
+    const file = writeBox({
+      objects: [
+        ['Model', [300n, 'View', 'Camera'], [createProperties({})]],
+        ['NodeAttribute', [301n, 'View', 'Camera'], [createProperties({})]],
+      ],
+      connections: [
+        ['OO', 300n, 0n],
+        ['OO', 301n, 300n],
+      ],
+    });
+    expect((await measureScene('fbx', file)).partCount).toBe(1);
+  });
+
+  it('reads a scene with a brace in a string', async () => {
+    const file = writeBox({
+      objects: [['Script', [300n, 'Code', ''], [['Source', ['if (x) {']]]]],
+    });
+    expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
+  });
+
+  it('reads a material’s color', async () => {
+    const file = writeBox({
+      objects: [RED_MATERIAL],
+      connections: [['OO', 200n, 1n]],
+    });
+    expect((await readScene('fbx', file)).meshes[0].color).toBe(0xff0000);
+  });
+
+  it('reads an embedded texture', async () => {
+    const uvs: FbxTestRecord[] = [
+      ['MappingInformationType', ['ByVertice']],
+      ['ReferenceInformationType', ['Direct']],
+      ['UV', [new Float64Array(16)]],
+    ];
+    const file = writeBox({
+      layers: [['LayerElementUV', [0], uvs]],
+      objects: [
+        RED_MATERIAL,
+        ['Texture', [201n, 'Wood', ''], [['FileName', ['wood.png']]]],
+        [
+          'Video',
+          [202n, 'Wood', 'Clip'],
+          [
+            ['RelativeFilename', ['wood.png']],
+            ['Content', [Buffer.of(1, 2, 3)]],
+          ],
+        ],
+      ],
+      connections: [
+        ['OO', 200n, 1n],
+        ['OP', 201n, 200n, 'DiffuseColor'],
+        ['OO', 202n, 201n],
+      ],
+    });
+    expect([
+      ...(await readScene('fbx', file)).meshes[0].texture.imageBytes,
+    ]).toEqual([1, 2, 3]);
+  });
+
+  it('refuses version 6', async () => {
+    const scene = createFbxScene(BOX, { version: 6100 });
+    const file =
+      write === writeTextFbx
+        ? writeTextFbx(scene)
+        : writeBinaryFbx(scene, 6100);
+    expect(await getErrorCode('fbx', file)).toBe('unsupportedVariant');
+  });
+});
