@@ -11,12 +11,16 @@ export function getScopeRow(app: AppDriver, name: string): Locator {
   return app.getButton(matchLabelStart(name));
 }
 
+/** Returns the cards or results of the current screen; an inactive tab stays in the page. */
+export function getCards(app: AppDriver): Locator {
+  return app.page
+    .locator('[data-testid="entry"]:not([aria-hidden="true"] *)')
+    .filter({ visible: true });
+}
+
 /** Returns the card or search result of an item or a stack, also in select mode. */
 export function getCard(app: AppDriver, name: string): Locator {
-  return app.page
-    .getByTestId('entry')
-    .and(app.page.getByLabel(matchLabelStart(name)))
-    .filter({ visible: true });
+  return getCards(app).and(app.page.getByLabel(matchLabelStart(name)));
 }
 
 export function getOption(app: AppDriver, name: string | RegExp): Locator {
@@ -28,21 +32,18 @@ export function getOption(app: AppDriver, name: string | RegExp): Locator {
 
 /** Returns the names on the rendered cards or results, in reading order. */
 export function listCardNames(app: AppDriver): Promise<string[]> {
-  return app.page
-    .getByTestId('entry')
-    .filter({ visible: true })
-    .evaluateAll(cards =>
-      cards
-        .map(card => ({
-          name: card.ariaLabel!.split(', ')[0],
-          box: card.getBoundingClientRect(),
-        }))
-        .sort(
-          (left, right) =>
-            Math.round(left.box.y - right.box.y) || left.box.x - right.box.x,
-        )
-        .map(card => card.name),
-    );
+  return getCards(app).evaluateAll(cards =>
+    cards
+      .map(card => ({
+        name: card.ariaLabel!.split(', ')[0],
+        box: card.getBoundingClientRect(),
+      }))
+      .sort(
+        (left, right) =>
+          Math.round(left.box.y - right.box.y) || left.box.x - right.box.x,
+      )
+      .map(card => card.name),
+  );
 }
 
 export async function openTab(

@@ -9,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DuplicatesScreen } from '@/screens/DuplicatesScreen';
 import { EditLibrariesScreen } from '@/screens/EditLibrariesScreen';
 import { HandbookChapterScreen } from '@/screens/HandbookChapterScreen';
@@ -31,11 +32,14 @@ import { navigationRef } from './useAppNavigation';
 const Stack = createNativeStackNavigator<AppStackParams>();
 
 /** Not `presentation: 'modal'`: on iOS a native modal covers the app's sheets and toasts. */
-export const MODAL_OPTIONS: NativeStackNavigationOptions = {
+const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 280,
   gestureEnabled: false,
 };
+
+/** For a screen that applies the side insets itself. */
+const EDGE_TO_EDGE_OPTIONS = { ...MODAL_OPTIONS, contentStyle: undefined };
 
 function createNavigationTheme(palette: Palette): Theme {
   return {
@@ -54,6 +58,7 @@ function createNavigationTheme(palette: Palette): Theme {
 
 export function AppNavigator() {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const [isReady, setIsReady] = useState(false);
 
@@ -64,7 +69,15 @@ export function AppNavigator() {
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{
+            headerShown: false,
+            contentStyle: {
+              paddingLeft: insets.left,
+              paddingRight: insets.right,
+            },
+          }}
+        >
           <Stack.Screen name="Home" component={Home} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
           <Stack.Screen
@@ -75,7 +88,7 @@ export function AppNavigator() {
           <Stack.Screen
             name="Viewer"
             component={ViewerScreen}
-            options={MODAL_OPTIONS}
+            options={EDGE_TO_EDGE_OPTIONS}
           />
           <Stack.Screen name="Resolver" component={ResolverScreen} />
           <Stack.Screen name="Duplicates" component={DuplicatesScreen} />

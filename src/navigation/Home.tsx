@@ -1,7 +1,11 @@
 import { CommonActions } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useLayout } from '@/hooks/useLayout';
-import { useBrowseState } from '@/store/browseState';
+import {
+  closeDetail,
+  setSearchText,
+  useBrowseState,
+} from '@/store/browseState';
 import { createTabState } from './createTabState';
 import { PhoneTabs } from './PhoneTabs';
 import type { AppScreenProps, AppStackParams } from './routes';
@@ -15,7 +19,7 @@ function adaptToColumns(navigation: HomeNavigation): void {
   const [home, ...coveringRoutes] = state.routes;
   const activeTab = home.state?.routes[home.state.index ?? 0].name;
   if (activeTab !== 'SearchTab') {
-    useBrowseState.setState({ searchText: '' });
+    setSearchText('');
   }
   if (coveringRoutes[0]?.name === 'ItemDetail') {
     const { itemId } = coveringRoutes[0].params as AppStackParams['ItemDetail'];
@@ -42,7 +46,7 @@ function adaptToTabs(navigation: HomeNavigation): void {
       : [{ name: 'ItemDetail', params: { itemId: detailItemId } }]),
     ...coveringRoutes.map(({ key, name, params }) => ({ key, name, params })),
   ];
-  useBrowseState.setState({ detailItemId: null });
+  closeDetail();
   navigation.dispatch(
     CommonActions.reset({ routes, index: routes.length - 1 }),
   );

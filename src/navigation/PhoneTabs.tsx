@@ -35,6 +35,7 @@ export function PhoneTabs() {
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
+      safeAreaInsets={{ left: 0, right: 0 }}
       tabBar={props => (
         <>
           <BackgroundProgress />

@@ -9,6 +9,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { useLayout } from '@/hooks/useLayout';
 import { useLibraryOverview } from '@/hooks/useLibraryOverview';
 import {
+  closeDetail,
   getListKey,
   SEARCH_LIST_KEY,
   setLocation,
@@ -20,10 +21,6 @@ import { createThemedStyles } from '@/theme';
 const DEFAULT_LOCATION: GridLocation = { scope: { kind: 'all' } };
 const SIDEBAR_WIDTH = 256;
 const NARROW_BROWSE_WIDTH = 520;
-
-function closeDetail(): void {
-  useBrowseState.setState({ detailItemId: null });
-}
 
 /** Libraries, grid and detail. With room for only two, an open detail takes the sidebar's place. */
 export function TabletColumns() {

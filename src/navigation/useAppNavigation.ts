@@ -6,11 +6,13 @@ import { Dimensions } from 'react-native';
 import type { ItemScope } from '@/catalog/types';
 import { getLayout } from '@/hooks/useLayout';
 import {
+  closeDetail,
   setLocation,
   setSearchText,
   useBrowseState,
   type GridLocation,
 } from '@/store/browseState';
+import { clearViewports } from '@/store/viewports';
 import type { AppStackParams, TabParams } from './routes';
 
 export const navigationRef = createNavigationContainerRef<AppStackParams>();
@@ -24,8 +26,10 @@ function popToHome(params?: NavigatorScreenParams<TabParams>): void {
 }
 
 function openScope(scope: ItemScope): void {
+  clearViewports();
   if (hasColumns()) {
     setLocation({ scope });
+    closeDetail();
     setSearchText('');
     popToHome();
   } else {

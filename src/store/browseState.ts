@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { ItemQuery, ItemScope } from '@/catalog/types';
-import { endSelection, useSelection } from './selection';
+import { endSelection, startSelection, useSelection } from './selection';
 
 export interface GridLocation {
   scope: ItemScope;
@@ -48,7 +48,14 @@ export function setLocation(location: GridLocation | null): void {
   useBrowseState.setState({ location });
 }
 
+export function closeDetail(): void {
+  useBrowseState.setState({ detailItemId: null });
+}
+
 export function setSearchText(searchText: string): void {
+  if (useSelection.getState().listKey === SEARCH_LIST_KEY) {
+    endSelection();
+  }
   useBrowseState.setState({ searchText });
 }
 
@@ -58,19 +65,25 @@ export function useFilters(listKey: string): ItemFilters {
   return useBrowseState(state => state.filtersByListKey[listKey] ?? NO_FILTERS);
 }
 
-export function updateFilters(listKey: string, changes: ItemFilters): void {
+/** Also empties the list's selection, so that no action reaches an item that the filters hide. */
+function setFilters(listKey: string, filters: ItemFilters): void {
+  if (useSelection.getState().listKey === listKey) {
+    startSelection(listKey);
+  }
   useBrowseState.setState(({ filtersByListKey }) => ({
-    filtersByListKey: {
-      ...filtersByListKey,
-      [listKey]: { ...filtersByListKey[listKey], ...changes },
-    },
+    filtersByListKey: { ...filtersByListKey, [listKey]: filters },
   }));
 }
 
+export function updateFilters(listKey: string, changes: ItemFilters): void {
+  setFilters(listKey, {
+    ...useBrowseState.getState().filtersByListKey[listKey],
+    ...changes,
+  });
+}
+
 export function clearFilters(listKey: string): void {
-  useBrowseState.setState(({ filtersByListKey }) => ({
-    filtersByListKey: { ...filtersByListKey, [listKey]: NO_FILTERS },
-  }));
+  setFilters(listKey, NO_FILTERS);
 }
 
 /** Counts the filters of the filter sheet, which does not include tags. */

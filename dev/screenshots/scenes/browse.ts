@@ -2,6 +2,7 @@ import type { AppDriver } from '../../driver/appDriver';
 import {
   chooseGridOption,
   getCard,
+  getCards,
   getOption,
   getScopeRow,
   liftCard,
@@ -26,8 +27,8 @@ async function searchFor(
 async function selectTwoCards(app: AppDriver): Promise<void> {
   await openScope(app, 'Printer parts');
   await chooseGridOption(app, 'Select');
-  await app.page.getByTestId('entry').filter({ visible: true }).nth(0).click();
-  await app.page.getByTestId('entry').filter({ visible: true }).nth(1).click();
+  await getCards(app).nth(0).click();
+  await getCards(app).nth(1).click();
 }
 
 export const scenes: Scene[] = [

@@ -37,7 +37,7 @@ export function SwipeToDelete({
         onDelete();
       }}
       renderRightActions={() => (
-        <View aria-hidden style={styles.action}>
+        <View aria-hidden style={[styles.action, !isSwiping && styles.hidden]}>
           <Trash2 size={18} color={palette.onDanger} />
           <AppText variant="label" color="onDanger">
             Delete
@@ -52,6 +52,7 @@ export function SwipeToDelete({
 
 const useStyles = createThemedStyles(palette => ({
   row: { backgroundColor: palette.surface },
+  hidden: { opacity: 0 },
   inert: { pointerEvents: 'none' },
   action: {
     flexDirection: 'row',

@@ -4,6 +4,7 @@ import {
   Animated,
   Keyboard,
   StyleSheet,
+  type ViewProps,
 } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,6 +37,20 @@ function getDurationMs({ action, tone }: ToastProps): number {
     : SHORT_DURATION_MS;
 }
 
+function runAction(toast: ToastProps): void {
+  clearToast(toast);
+  toast.action?.onPress();
+}
+
+/** The notifier makes the toast one accessibility element, so activating it runs the action. */
+function getAccessibilityProps(toast: ToastProps): ViewProps {
+  return {
+    accessible: true,
+    accessibilityActions: [{ name: 'activate', label: toast.action?.label }],
+    onAccessibilityAction: () => runAction(toast),
+  };
+}
+
 /** The notifier keeps its component mounted off screen, so the content comes from the store. */
 function CurrentToast() {
   const toast = useCurrentToast(state => state.toast);
@@ -45,10 +60,7 @@ function CurrentToast() {
   const { action } = toast;
   const dismissingAction = action && {
     label: action.label,
-    onPress() {
-      clearToast(toast);
-      action.onPress();
-    },
+    onPress: () => runAction(toast),
   };
   return <Toast {...toast} action={dismissingAction} />;
 }
@@ -82,6 +94,7 @@ export function ToastHost() {
           transform: [{ translateY: Animated.multiply(translateY, -1) }],
         },
       ],
+      containerProps: getAccessibilityProps(toast),
       onHidden: () => clearToast(toast),
     });
   }, [toast, bottomInset]);

@@ -1,8 +1,9 @@
 import { formatCount } from '@contracts/formatting';
 import type { Tag } from '@contracts/records';
 import {
-  createContext,
   useCallback,
+  useId,
+  useMemo,
   useState,
   type PropsWithChildren,
 } from 'react';
@@ -10,22 +11,21 @@ import { StyleSheet, View } from 'react-native';
 import { useBulkEdit } from '@/components/items/useBulkEdit';
 import { TagEditorSheet } from '@/components/tags/TagEditorSheet';
 import { useServices } from '@/hooks/useAppRuntime';
-import { useDragState, type Drag, type DropTarget } from './dragState';
+import {
+  DragAreaContext,
+  useDragState,
+  type Drag,
+  type DragArea,
+} from './dragState';
 import { LiftedCard } from './LiftedCard';
 
-export const DropHandlerContext = createContext<
-  ((drag: Drag, target: DropTarget) => void) | null
->(null);
-
 /** Wraps a grid and its chips: draws the lifted card, and tags the items that are dropped. */
-export function DragToTagArea({
-  listKey,
-  children,
-}: PropsWithChildren<{ listKey: string }>) {
+export function DragToTagArea({ children }: PropsWithChildren) {
+  const areaId = useId();
   const { haptics } = useServices();
   const editItems = useBulkEdit();
   const activeDrag = useDragState(state =>
-    state.drag?.listKey === listKey ? state.drag : null,
+    state.drag?.areaId === areaId ? state.drag : null,
   );
   const [dragAwaitingTag, setDragAwaitingTag] = useState<Drag | null>(null);
 
@@ -42,15 +42,18 @@ export function DragToTagArea({
     },
     [editItems, haptics],
   );
-  const handleDrop = useCallback(
-    (drag: Drag, target: DropTarget) =>
-      target === 'newTag' ? setDragAwaitingTag(drag) : addTag(drag, target),
-    [addTag],
+  const area = useMemo<DragArea>(
+    () => ({
+      id: areaId,
+      onDrop: (drag, target) =>
+        target === 'newTag' ? setDragAwaitingTag(drag) : addTag(drag, target),
+    }),
+    [areaId, addTag],
   );
 
   return (
     <View style={styles.area}>
-      <DropHandlerContext value={handleDrop}>{children}</DropHandlerContext>
+      <DragAreaContext value={area}>{children}</DragAreaContext>
       {activeDrag && <LiftedCard drag={activeDrag} />}
       {dragAwaitingTag && (
         <TagEditorSheet

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { makeMutable } from 'react-native-reanimated';
 import { create } from 'zustand';
 import type { CatalogItem, TagSummary } from '@/catalog/types';
@@ -6,12 +7,20 @@ import type { Point } from './dropGeometry';
 export type DropTarget = TagSummary | 'newTag';
 
 export interface Drag {
-  listKey: string;
+  /** Identifies the DragToTagArea where the drag began; a covered grid has its own. */
+  areaId: string;
   /** The card under the finger. */
   item: CatalogItem;
   /** The item alone, or the whole selection that it belongs to. */
   itemIds: string[];
 }
+
+export interface DragArea {
+  id: string;
+  onDrop(drag: Drag, target: DropTarget): void;
+}
+
+export const DragAreaContext = createContext<DragArea | null>(null);
 
 export const useDragState = create<{
   drag: Drag | null;

@@ -1,4 +1,4 @@
-import { useContext, useMemo } from 'react';
+import { useContext, useEffect, useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import type { CatalogItem } from '@/catalog/types';
 import {
@@ -6,44 +6,52 @@ import {
   toggleSelected,
   useSelection,
 } from '@/store/selection';
-import { dragPoint, useDragState, type Drag } from './dragState';
-import { DropHandlerContext } from './DragToTagArea';
+import { DragAreaContext, dragPoint, useDragState } from './dragState';
 
 export const LIFT_DELAY_MS = 350;
 /** A card released within this distance was held, not dragged. */
 const HOLD_TOLERANCE = 12;
 
-function createDrag(item: CatalogItem, listKey: string): Drag {
+function listDraggedIds(itemId: string, listKey: string): string[] {
   const selection = useSelection.getState();
   const isSelected =
-    selection.listKey === listKey && selection.itemIds.has(item.id);
-  return {
-    listKey,
-    item,
-    itemIds: isSelected ? [...selection.itemIds] : [item.id],
-  };
+    selection.listKey === listKey && selection.itemIds.has(itemId);
+  return isSelected ? [...selection.itemIds] : [itemId];
 }
 
-function selectHeldItem({ item, listKey }: Drag): void {
+function selectHeldItem(itemId: string, listKey: string): void {
   if (useSelection.getState().listKey === listKey) {
-    toggleSelected([item.id]);
+    toggleSelected([itemId]);
   } else {
-    startSelection(listKey, [item.id]);
+    startSelection(listKey, [itemId]);
   }
 }
 
-/** A long press lifts the card. Dropping it on a chip tags it; releasing it in place selects it. */
+function endDragOf(itemId: string): void {
+  if (useDragState.getState().drag?.item.id === itemId) {
+    useDragState.setState({ drag: null, target: null });
+  }
+}
+
+/** A long press lifts the card. Dropping it on a chip tags it; releasing it unmoved selects it. */
 export function useCardDrag(item: CatalogItem, listKey: string): PanGesture {
-  const onDrop = useContext(DropHandlerContext);
+  const area = useContext(DragAreaContext);
+  if (!area) {
+    throw new Error('useCardDrag must be called inside a DragToTagArea');
+  }
+  // A card that is unmounted or recycled during its drag receives no end event.
+  useEffect(() => () => endDragOf(item.id), [item.id]);
+
   return useMemo(
     () =>
       Gesture.Pan()
         .runOnJS(true)
         .activateAfterLongPress(LIFT_DELAY_MS)
         .onStart(event => {
+          const itemIds = listDraggedIds(item.id, listKey);
           dragPoint.set({ x: event.absoluteX, y: event.absoluteY });
           useDragState.setState({
-            drag: createDrag(item, listKey),
+            drag: { areaId: area.id, item, itemIds },
             target: null,
           });
         })
@@ -52,18 +60,18 @@ export function useCardDrag(item: CatalogItem, listKey: string): PanGesture {
         )
         .onEnd((event, isCompleted) => {
           const { drag, target } = useDragState.getState();
-          useDragState.setState({ drag: null, target: null });
+          endDragOf(item.id);
           if (!drag || !isCompleted) {
             return;
           }
           if (
             Math.hypot(event.translationX, event.translationY) < HOLD_TOLERANCE
           ) {
-            selectHeldItem(drag);
+            selectHeldItem(item.id, listKey);
           } else if (target) {
-            onDrop?.(drag, target);
+            area.onDrop(drag, target);
           }
         }),
-    [item, listKey, onDrop],
+    [item, listKey, area],
   );
 }

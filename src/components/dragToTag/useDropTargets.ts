@@ -1,7 +1,12 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useContext, useEffect, useRef, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { useServices } from '@/hooks/useAppRuntime';
-import { dragPoint, useDragState, type DropTarget } from './dragState';
+import {
+  DragAreaContext,
+  dragPoint,
+  useDragState,
+  type DropTarget,
+} from './dragState';
 import { getAutoScrollStep, isOver, type Rect } from './dropGeometry';
 
 interface DropTargets {
@@ -22,10 +27,13 @@ function measureView(view: View): Promise<Rect> {
   );
 }
 
-/** While a card of `listKey` is dragged, tracks the chip under it and scrolls the row near its ends. */
-export function useDropTargets(listKey: string): DropTargets {
+/** While a card of the enclosing area is dragged, tracks the chip under it and scrolls the row near its ends. */
+export function useDropTargets(): DropTargets {
+  const areaId = useContext(DragAreaContext)?.id;
   const { haptics } = useServices();
-  const isDragging = useDragState(state => state.drag?.listKey === listKey);
+  const isDragging = useDragState(
+    state => state.drag !== null && state.drag.areaId === areaId,
+  );
   const rowRef = useRef<View>(null);
   const scrollRef = useRef<ScrollView>(null);
   const scrollX = useRef(0);

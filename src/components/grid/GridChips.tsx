@@ -19,7 +19,7 @@ import { SortChip } from './SortChip';
 export function GridChips({ query }: { query: ItemQuery }) {
   const listKey = getListKey(query.scope);
   const { data: tags = [] } = useTags();
-  const { rowRef, scrollProps, registerTarget } = useDropTargets(listKey);
+  const { rowRef, scrollProps, registerTarget } = useDropTargets();
   const [isCreatingTag, setIsCreatingTag] = useState(false);
 
   return (

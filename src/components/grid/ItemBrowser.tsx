@@ -36,7 +36,7 @@ export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
     return <LoadFailure title="These models didn’t load" onRetry={refetch} />;
   }
   return (
-    <DragToTagArea listKey={listKey}>
+    <DragToTagArea>
       <CatalogBanners />
       {query.scope.kind === 'missing' && entries.length > 0 && (
         <FindInDirectoryBanner />

@@ -69,8 +69,14 @@ export const StackCard = memo(function StackCard({
         isHighlighted={isSelecting && isChecked}
         picture={
           <View style={styles.mosaic}>
-            {shownItems.map(item => (
-              <View key={item.id} style={styles.slot}>
+            {shownItems.map((item, index) => (
+              <View
+                key={item.id}
+                style={[
+                  styles.slot,
+                  index === 0 && itemCount < TILE_COUNT && styles.wideSlot,
+                ]}
+              >
                 <ItemThumbnail item={item} style={styles.tile} />
               </View>
             ))}
@@ -116,7 +122,8 @@ const useStyles = createThemedStyles(palette => ({
     justifyContent: 'center',
     padding: SPACE.xs,
   },
-  slot: { width: '50%', height: '50%', padding: 2 },
+  slot: { flexGrow: 1, width: '50%', height: '50%', padding: 2 },
+  wideSlot: { width: '100%' },
   tile: { flex: 1, borderRadius: RADIUS.md - 2 },
   remainder: {
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { GridEntry, ItemQuery } from '@/catalog/types';
 import { useAnalysisQueue } from '@/hooks/useAnalysis';
 import { useBrowseState } from '@/store/browseState';
+import { getVisibleKeys, saveVisibleKeys } from '@/store/viewports';
 
 interface EntryListProps<Entry> extends Omit<FlashListProps<Entry>, 'data'> {
   query: ItemQuery;
@@ -18,27 +19,26 @@ const VIEWABILITY_CONFIG = {
   itemVisiblePercentThreshold: 50,
   minimumViewTime: 50,
 };
+/** This many entries fit on screen at any size, so showing one needs no scrolling. */
+const TOP_ENTRY_COUNT = 4;
 const NO_POSITION_CORRECTION = { disabled: true };
 
-/** Outlives each list, so that a list remounted at another size shows the same entries. */
-const lastViewport = { queryKey: '', entryKeys: [] as string[] };
-
+/** Returns the index to open at: the detail column's item if it was visible, or the first visible entry. */
 function findAnchorIndex(
-  queryKey: string,
+  query: ItemQuery,
   entries: GridEntry[],
 ): number | undefined {
-  if (lastViewport.queryKey !== queryKey) {
-    return undefined;
-  }
   const { detailItemId } = useBrowseState.getState();
+  const visibleKeys = getVisibleKeys(query);
   const visibleEntries = entries.filter(entry =>
-    lastViewport.entryKeys.includes(entry.key),
+    visibleKeys.includes(entry.key),
   );
   const detailEntry = visibleEntries.find(
     entry => entry.kind === 'item' && entry.item.id === detailItemId,
   );
+  const isScrolled = entries.indexOf(visibleEntries[0]) > 0;
   const index = entries.indexOf(detailEntry ?? visibleEntries[0]);
-  return index > 0 ? index : undefined;
+  return isScrolled || index >= TOP_ENTRY_COUNT ? index : undefined;
 }
 
 /** A virtualized list of catalog entries. It keeps its scroll position and has its visible items analyzed first. */
@@ -51,9 +51,7 @@ export function EntryList<Entry extends GridEntry>({
   const listRef = useRef<FlashListRef<Entry>>(null);
   const queryKey = JSON.stringify(query);
   const shownQueryKey = useRef(queryKey);
-  const [initialScrollIndex] = useState(() =>
-    findAnchorIndex(queryKey, entries),
-  );
+  const [initialScrollIndex] = useState(() => findAnchorIndex(query, entries));
 
   useEffect(() => {
     if (shownQueryKey.current !== queryKey) {
@@ -68,8 +66,7 @@ export function EntryList<Entry extends GridEntry>({
     viewableItems: ViewToken<Entry>[];
   }) {
     const visibleEntries: GridEntry[] = viewableItems.map(token => token.item);
-    lastViewport.queryKey = queryKey;
-    lastViewport.entryKeys = visibleEntries.map(entry => entry.key);
+    saveVisibleKeys(query, visibleEntries.map(getEntryKey));
     prioritizeItems(
       visibleEntries
         .flatMap(entry =>

@@ -29,24 +29,29 @@ export function ReorderableLibraries({
   const orderedLibraries =
     draft?.source === libraries ? draft.libraries : libraries;
 
-  function moveToOffset(library: LibrarySummary, offsetY: number) {
-    const fromIndex = orderedLibraries.indexOf(library);
-    const toIndex = Math.min(
-      libraries.length - 1,
-      Math.max(0, Math.round(offsetY / rowPitch)),
+  function getOrderAt(
+    library: LibrarySummary,
+    offsetY: number,
+  ): LibrarySummary[] {
+    const toIndex = Math.max(0, Math.round(offsetY / rowPitch));
+    return moveElement(
+      orderedLibraries,
+      orderedLibraries.indexOf(library),
+      toIndex,
     );
-    if (toIndex !== fromIndex) {
+  }
+
+  function showOrder(order: LibrarySummary[]) {
+    if (order.some((library, index) => library !== orderedLibraries[index])) {
       haptics.triggerFeedback('selection');
-      setDraft({
-        source: libraries,
-        libraries: moveElement(orderedLibraries, fromIndex, toIndex),
-      });
+      setDraft({ source: libraries, libraries: order });
     }
   }
 
-  function saveOrder() {
+  function saveOrder(order: LibrarySummary[]) {
+    showOrder(order);
     reorderLibraries(
-      orderedLibraries.map(({ id }) => id),
+      order.map(({ id }) => id),
       { onError: () => setDraft(null) },
     );
   }
@@ -59,8 +64,8 @@ export function ReorderableLibraries({
           library={library}
           height={rowHeight}
           offsetY={orderedLibraries.indexOf(library) * rowPitch}
-          onDrag={offsetY => moveToOffset(library, offsetY)}
-          onDrop={saveOrder}
+          onDrag={offsetY => showOrder(getOrderAt(library, offsetY))}
+          onDrop={offsetY => saveOrder(getOrderAt(library, offsetY))}
         />
       ))}
     </View>

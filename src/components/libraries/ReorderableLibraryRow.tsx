@@ -20,7 +20,7 @@ interface ReorderableLibraryRowProps {
   /** The row's resting position in the list. */
   offsetY: number;
   onDrag(offsetY: number): void;
-  onDrop(): void;
+  onDrop(offsetY: number): void;
 }
 
 export function ReorderableLibraryRow({
@@ -56,9 +56,9 @@ export function ReorderableLibraryRow({
       translateY.set(dragStartY.current + translationY);
       onDrag(dragStartY.current + translationY);
     })
-    .onEnd(() => {
+    .onEnd(({ translationY }) => {
       setIsDragging(false);
-      onDrop();
+      onDrop(dragStartY.current + translationY);
     });
 
   return (

@@ -71,7 +71,7 @@ export function BrowseColumn({
       {isSearching ? (
         <SearchPane query={searchQuery} />
       ) : (
-        <ItemBrowser key={listKey} query={gridQuery} />
+        <ItemBrowser key={JSON.stringify(location)} query={gridQuery} />
       )}
       <BackgroundProgress />
     </View>

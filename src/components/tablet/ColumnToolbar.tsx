@@ -7,8 +7,8 @@ import { ActionButton, AppText, IconButton } from '@/components/common';
 import { GridMenuButton } from '@/components/grid/GridMenuButton';
 import { importIntoScope } from '@/components/grid/importIntoScope';
 import { CatalogSearchField } from '@/components/search/CatalogSearchField';
-import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { GridLocation } from '@/store/browseState';
+
+import { setLocation, type GridLocation } from '@/store/browseState';
 import { RADIUS, SIZE, SPACE } from '@/theme';
 
 interface ColumnToolbarProps {
@@ -28,7 +28,6 @@ export function ColumnToolbar({
   isNarrow,
   onShowSidebar,
 }: ColumnToolbarProps) {
-  const { openScope } = useAppNavigation();
   return (
     <SafeAreaView edges={['top']}>
       <View style={styles.bar}>
@@ -46,7 +45,7 @@ export function ColumnToolbar({
               icon={ChevronLeft}
               label="Close stack"
               style={styles.leadingButton}
-              onPress={() => openScope(location.scope)}
+              onPress={() => setLocation({ scope: location.scope })}
             />
           )}
           <AppText
