@@ -32,7 +32,7 @@ const PAGE_HTML = /* html */ `
   main { position: relative; flex: 1; display: grid; place-items: center; touch-action: none; }
   img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: contain; }
   progress { accent-color: var(--accent); }
-  p { max-width: 20em; margin: 24px; text-align: center; line-height: 1.4; color: var(--secondary-text); }
+  p { z-index: 1; max-width: 20em; margin: 24px; text-align: center; line-height: 1.4; color: var(--secondary-text); }
   dl {
     box-sizing: border-box; width: min(100% - 32px, 480px); margin: 0 auto 16px; padding: 4px 16px;
     border: 1px solid var(--border); border-radius: 16px; background: var(--surface); font-size: 0.9em;

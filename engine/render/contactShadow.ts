@@ -6,8 +6,8 @@ export const CONTACT_SHADOW_EXTENT = 1.5;
 
 /** A tight, dark shadow under what touches the ground, and a wide, faint one under the rest. */
 const SHADOW_LAYERS = [
-  { fadeHeight: 0.06, blurRadius: 1, opacity: 0.5 },
-  { fadeHeight: 0.9, blurRadius: 5, opacity: 0.42 },
+  { fadeHeight: 0.035, blurRadius: 1, opacity: 0.5 },
+  { fadeHeight: 0.7, blurRadius: 5, opacity: 0.42 },
 ];
 /** Three box blurs approximate a Gaussian blur. */
 const BLUR_PASS_COUNT = 3;
@@ -93,7 +93,7 @@ export function computeContactShadow(layout: Layout): Uint8Array {
   const opacities = new Uint8Array(heights.length);
   for (const { fadeHeight, blurRadius, opacity } of SHADOW_LAYERS) {
     let layer: Float32Array = heights.map(height =>
-      Math.max(0, 1 - height / fadeHeight),
+      Math.exp(-height / fadeHeight),
     );
     for (let pass = 0; pass < BLUR_PASS_COUNT * 2; pass++) {
       layer = blurRows(layer, blurRadius);

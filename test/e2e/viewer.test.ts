@@ -1,5 +1,5 @@
 import { getOption } from '../../dev/driver/browseFlows';
-import { importFiles, openItem } from '../../dev/driver/flows';
+import { goBack, importDirectory, openItem } from '../../dev/driver/flows';
 import {
   getLiveModel,
   getViewerIframe,
@@ -11,25 +11,40 @@ import {
   createBoxStl,
   createRepeatedObjectThreeMf,
   createSlicerProjectThreeMf,
+  createTruncatedStl,
 } from '../support/modelFiles';
 import { openApp } from './support/app';
 import { countPixels, findRegions, isClay, isGreen } from './support/pixels';
 import { captureModelArea, findModelRegions } from './support/viewerPixels';
 
-async function openAppOnItem(fileName, content) {
-  const app = await openApp({ colorScheme: 'dark' });
-  await app.writeFiles({ [`/Downloads/${fileName}`]: content });
-  await importFiles(app, [`/Downloads/${fileName}`]);
-  await openItem(app, fileName.split('.')[0]);
-  return app;
-}
+const FILES = {
+  '/Models/Cube.stl': createBoxStl(),
+  '/Models/Bar.stl': createBoxStl(80, 20, 10),
+  '/Models/Moved.stl': createBoxStl(10),
+  '/Models/Replaced.stl': createBoxStl(30),
+  '/Models/Pair.3mf': createRepeatedObjectThreeMf(),
+  '/Models/Box.3mf': createSlicerProjectThreeMf(),
+  '/Models/Wedge.obj':
+    'v 0 0 0\nv 9 0 0\nv 0 9 0\nv 0 0 9\nf 1 3 2\nf 1 2 4\nf 2 3 4\nf 3 1 4\n',
+};
 
-async function openAppOnCube() {
-  return openAppOnItem('Cube.stl', createBoxStl());
-}
+let app;
+
+beforeAll(async () => {
+  app = await openApp({ colorScheme: 'dark', isShared: true });
+  await app.writeFiles(FILES);
+  await importDirectory(app, '/Models');
+});
+
+afterEach(async () => {
+  if (await app.getButton('Close preview').isVisible()) {
+    await app.getButton('Close preview').click();
+  }
+  await goBack(app);
+});
 
 it('acceptance check 4: the viewer shows both scaled copies of a repeated object', async () => {
-  const app = await openAppOnItem('Pair.3mf', createRepeatedObjectThreeMf());
+  await openItem(app, 'Pair');
   await openLivePreview(app);
   await app.getButton('Front view').click();
 
@@ -42,7 +57,7 @@ it('acceptance check 4: the viewer shows both scaled copies of a repeated object
 });
 
 it('acceptance check 5: in full screen, wireframe shows edges and toggling again restores shading', async () => {
-  const app = await openAppOnCube();
+  await openItem(app, 'Cube');
   await openLivePreview(app);
   await app.getButton('Full screen').click();
   const shadedPng = await captureModelArea(app);
@@ -63,7 +78,7 @@ it('acceptance check 5: in full screen, wireframe shows edges and toggling again
 });
 
 it('shows one plate of a project, or all of them', async () => {
-  const app = await openAppOnItem('Box.3mf', createSlicerProjectThreeMf());
+  await openItem(app, 'Box');
   await app.getButton(/^Plate 2 · Lid/).click();
   await expect(app.getText('60 × 40 × 2 mm · 2 parts in all')).toBeVisible();
   expect(await findModelRegions(app)).toHaveLength(1);
@@ -76,7 +91,7 @@ it('shows one plate of a project, or all of them', async () => {
 });
 
 it('replaces the thumbnail with the live model in the same position', async () => {
-  const app = await openAppOnCube();
+  await openItem(app, 'Cube');
   const releaseReads = await holdFileReads(app);
   await app.getButton('Open preview').click();
   await expect(app.getButton('Cancel')).toBeVisible();
@@ -92,7 +107,7 @@ it('replaces the thumbnail with the live model in the same position', async () =
 });
 
 it('loads the model on request after loading was cancelled', async () => {
-  const app = await openAppOnCube();
+  await openItem(app, 'Cube');
   const releaseReads = await holdFileReads(app);
   await app.getButton('Open preview').click();
   await app.getButton('Cancel').click();
@@ -104,7 +119,7 @@ it('loads the model on request after loading was cancelled', async () => {
 });
 
 it('uses the current view as the thumbnail', async () => {
-  const app = await openAppOnItem('Bar.stl', createBoxStl(80, 20, 10));
+  await openItem(app, 'Bar');
   await openLivePreview(app);
   await app.getButton('Top view').click();
   await app.getButton('Preview options').click();
@@ -120,7 +135,7 @@ it('uses the current view as the thumbnail', async () => {
 });
 
 it('recovers from a lost WebGL context and from a terminated WebView', async () => {
-  const app = await openAppOnCube();
+  await openItem(app, 'Cube');
   await openLivePreview(app);
   await loseViewerContext(app);
   await expect(app.getText('The 3D view was interrupted')).toBeVisible();
@@ -135,17 +150,25 @@ it('recovers from a lost WebGL context and from a terminated WebView', async () 
 });
 
 it('leads to the resolver when the file is gone', async () => {
-  const app = await openAppOnCube();
-  await app.deletePath('/Downloads/Cube.stl');
+  await openItem(app, 'Moved');
+  await app.deletePath('/Models/Moved.stl');
   await app.getButton('Open preview').click();
   await app.getButton('Find the file').click();
-  await expect(app.getButton(/^Locate/).last()).toBeVisible();
+  await expect(app.getButton('Close preview')).toBeHidden();
+  await expect(app.getButton(/^Locate/)).toBeVisible();
+  await goBack(app);
+});
+
+it('names the cause when the file can no longer be read', async () => {
+  await openItem(app, 'Replaced');
+  await app.writeFiles({ '/Models/Replaced.stl': createTruncatedStl() });
+  await app.getButton('Open preview').click();
+  await expect(app.getText('This file can’t be shown')).toBeVisible();
+  await expect(app.getText(/^This file ends too early/).last()).toBeVisible();
 });
 
 it('shows the thumbnail and offers Convert for a format without a live preview', async () => {
-  const tetrahedron =
-    'v 0 0 0\nv 9 0 0\nv 0 9 0\nv 0 0 9\nf 1 3 2\nf 1 2 4\nf 2 3 4\nf 3 1 4\n';
-  const app = await openAppOnItem('Wedge.obj', tetrahedron);
+  await openItem(app, 'Wedge');
   await app.getButton('Open preview').click();
 
   await expect(

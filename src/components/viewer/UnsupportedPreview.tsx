@@ -1,6 +1,7 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionButton } from '@/components/common';
+import { findConversionObstacle } from '@/conversion/conversionRules';
 import { openConvertSheet } from '@/store/convertSheet';
 import { Stage } from './Stage';
 import { StageCard } from './StageCard';
@@ -16,7 +17,7 @@ export function UnsupportedPreview({
   item,
   thumbnailUri,
 }: UnsupportedPreviewProps) {
-  const canConvert = item.triangleCount > 0;
+  const canConvert = findConversionObstacle(item) === null;
   return (
     <Stage>
       <StagePoster uri={thumbnailUri} />

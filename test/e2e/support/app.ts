@@ -3,6 +3,7 @@ import { AppDriver, VIEWPORTS } from '../../../dev/driver/appDriver';
 
 let browser;
 const openApps: AppDriver[] = [];
+const sharedApps: AppDriver[] = [];
 
 beforeAll(async () => {
   browser = await launchChromium();
@@ -12,8 +13,8 @@ afterEach(async () => {
   const apps = openApps.splice(0);
   await Promise.all(apps.map(app => app.page.context().close()));
   expect(
-    apps
-      .flatMap(app => app.problems)
+    [...apps, ...sharedApps]
+      .flatMap(app => app.problems.splice(0))
       .filter(({ level }) => level === 'exception'),
   ).toEqual([]);
 });
@@ -34,7 +35,7 @@ export async function openApp({
     ...contextOptions,
   });
   const app = new AppDriver(await context.newPage());
-  if (!isShared) openApps.push(app);
+  (isShared ? sharedApps : openApps).push(app);
   await app.openUrl(`${process.env.PREVIEW_URL}?${new URLSearchParams(query)}`);
   return app;
 }

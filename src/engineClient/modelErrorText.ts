@@ -1,1 +1,0 @@
-export { getModelErrorText } from '@contracts/modelErrorText';
