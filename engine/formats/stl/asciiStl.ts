@@ -5,6 +5,9 @@ import { createSingleMeshModel, type Model } from '../../model';
 import { TriangleCollector } from './triangleCollector';
 
 const TYPICAL_FACET_SIZE = 200;
+const LINE_FEED = 0x0a;
+const CARRIAGE_RETURN = 0x0d;
+const NUMBER_SIGN = 0x23;
 
 // A keyword is recognized by its first four letters, in either case.
 const LOWERCASE_BITS = 0x20202020;
@@ -29,6 +32,22 @@ function findWordStart({ bytes, end }: ByteScanner, from: number): number {
   return offset;
 }
 
+/** A comment, from # to the end of its line, counts as one word. */
+function findWordEnd({ bytes, end }: ByteScanner, start: number): number {
+  let offset = start;
+  if (bytes[start] === NUMBER_SIGN) {
+    while (
+      offset < end &&
+      bytes[offset] !== LINE_FEED &&
+      bytes[offset] !== CARRIAGE_RETURN
+    )
+      offset++;
+  } else {
+    while (isWordByte(bytes[offset])) offset++;
+  }
+  return offset;
+}
+
 /** Reads the vertices of each facet, and ignores names, normals and other words. */
 class AsciiStlParser {
   /** True when `endsolid` or `end solid` follows the last vertex. */
@@ -45,11 +64,11 @@ class AsciiStlParser {
 
   parseWindow(): void {
     const { scanner } = this;
-    const { bytes, view, end, isLastWindow } = scanner;
+    const { view, end, isLastWindow } = scanner;
     let { offset } = scanner;
     while (offset < end) {
       const start = findWordStart(scanner, offset);
-      for (offset = start; isWordByte(bytes[offset]);) offset++;
+      offset = findWordEnd(scanner, start);
       if (offset >= end && !isLastWindow) {
         scanner.offset = start;
         return;

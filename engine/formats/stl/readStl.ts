@@ -46,7 +46,7 @@ export const readStl: ModelReader = async (source, { isFullDetail }) => {
   // The high byte of a binary file's triangle count is 0 or 1.
   const isText = head.every(byte => byte >= TAB);
   const hasFacet = /\bouter\s+loop\s+vertex\s/i.test(text);
-  if (hasFacet || (isText && /^\W*solid/i.test(text)))
+  if (hasFacet || (isText && /^(\xef\xbb\xbf)?[ \t]*solid/im.test(text)))
     return readAsciiStl(source, maxKeptCount);
   if (isText) {
     throw new ModelFormatError(

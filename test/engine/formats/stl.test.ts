@@ -149,6 +149,10 @@ describe('ASCII STL', () => {
       asciiCube.replace(/normal .*/g, 'normal -1.#IND00 nan inf'),
     ],
     ['keywords split in two', asciiCube.replace(/end(?=\w)/g, 'end ')],
+    [
+      'comments',
+      `# exported\n${asciiCube.replaceAll('\n', ' # vertex 9 9 9\n')}`,
+    ],
     ['no loop lines', asciiCube.replace(/outer loop|endloop/g, '')],
     ['no solid line', asciiCube.replace('solid part\n', '')],
     ['no endsolid line', asciiCube.replace('endsolid part\n', '')],
