@@ -26,7 +26,8 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       return { icon: CloudAlert, title, action };
     }
     if (status === 'offline') {
-      return { icon: CloudOff, title, color: 'secondaryText' };
+      const message = 'Changes will sync when you’re back online.';
+      return { icon: CloudOff, title, message, color: 'secondaryText' };
     }
     if (status === 'failed' && hasPendingChanges) {
       const label = syncNow.isPending ? 'Trying…' : 'Try again';

@@ -55,12 +55,13 @@ export function SyncStatusRow() {
   const { clock } = useServices();
   const state = useSyncState(current => current);
   const status = getSyncStatus(state);
-  const { progress } = state;
+  const { progress, rejectedEntries } = state;
+  const hasRejections = status === 'upToDate' && rejectedEntries.length > 0;
 
   return (
     <ProgressRow
       {...STATUS_ICONS[status]}
-      title={STATUS_TITLES[status]}
+      title={hasRejections ? 'Mostly up to date' : STATUS_TITLES[status]}
       subtitle={describeDetails(state, clock.getNowMs())}
       fraction={
         progress && progress.phase !== 'download' && progress.totalCount > 1
