@@ -21,11 +21,25 @@ const fileBookmarkSchema = z.object({
 });
 export type FileBookmark = z.infer<typeof fileBookmarkSchema>;
 
+/** Some JSON tools rewrite timestamps with an offset; records hold them in UTC. */
+export const backupTimestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform(text =>
+    text.endsWith('Z') ? text : new Date(text).toISOString(),
+  );
+const updatedAt = backupTimestampSchema;
+const createdAt = backupTimestampSchema;
+
 export const BACKUP_RECORD_SCHEMAS = {
-  libraries: librarySchema,
-  items: itemSchema.extend({ fileBookmark: z.string().default('') }),
-  tags: tagSchema,
-  prints: printSchema,
+  libraries: librarySchema.extend({ updatedAt, createdAt }),
+  items: itemSchema.extend({
+    updatedAt,
+    createdAt,
+    fileModifiedAt: backupTimestampSchema,
+    fileBookmark: z.string().default(''),
+  }),
+  tags: tagSchema.extend({ updatedAt }),
+  prints: printSchema.extend({ updatedAt }),
 };
 
 export interface BackupItem extends Item {

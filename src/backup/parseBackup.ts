@@ -3,6 +3,7 @@ import { splitIntoBatches } from '@/catalog/bulkSql';
 import {
   BACKUP_RECORD_SCHEMAS,
   BACKUP_VERSION,
+  backupTimestampSchema,
   type Backup,
 } from './backupFormat';
 import { BackupError } from './errors';
@@ -11,7 +12,7 @@ import type { ProgressListener } from './progress';
 const listSchema = z.custom<unknown[]>(Array.isArray);
 const identitySchema = z.object({
   version: z.int().positive(),
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: z.string(),
 });
 const listsSchema = z.object({
   libraries: listSchema,
@@ -83,9 +84,15 @@ export async function parseBackup(
       'the root object lacks the keys of a backup',
     );
   }
+  const { data: exportedAt } = backupTimestampSchema.safeParse(
+    identity.exportedAt,
+  );
+  if (!exportedAt) {
+    throw new BackupError('invalidRecord', '“exportedAt”');
+  }
   const schemas = BACKUP_RECORD_SCHEMAS;
   return {
-    exportedAt: identity.exportedAt,
+    exportedAt,
     libraries: await parseRecords(
       'libraries',
       schemas.libraries,

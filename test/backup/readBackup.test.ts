@@ -22,6 +22,10 @@ it.each([
     JSON.stringify(backup, null, 2).replaceAll('\n', '\r\n'),
   ],
   ['escaped accents', cleanText.replace('è', '\\u00e8')],
+  [
+    'timestamps with an offset',
+    cleanText.replaceAll('T00:00:00.000Z', 'T05:30:00+05:30'),
+  ],
   ['unknown keys', JSON.stringify({ comment: 'mine', ...backup })],
 ])('reads a file with %s like a clean one', async (_variant, text) => {
   expect(await parseText(text)).toEqual(await parseText(cleanText));

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   getCard,
   listCardNames,
@@ -16,13 +17,14 @@ import {
   pickBackupFile,
   restoreBackup,
 } from '../../dev/driver/settingsFlows';
+import { enableSync, syncNow } from '../../dev/driver/syncFlows';
 import { createBoxStl } from '../support/modelFiles';
 import { openApp } from './support/app';
 
 const DAY_MS = 86_400_000;
 
-async function openSettingsWithItems(names) {
-  const app = await openApp();
+async function openSettingsWithItems(names, query = {}) {
+  const app = await openApp({ query });
   await app.writeFiles(
     Object.fromEntries(
       names.map((name, index) => [
@@ -36,23 +38,53 @@ async function openSettingsWithItems(names) {
   return app;
 }
 
-it('acceptance check 10: a restored export brings back deleted items without duplicates', async () => {
-  const names = ['a', 'b', 'c', 'd', 'e'];
-  const app = await openSettingsWithItems(names);
-  const path = await exportCatalog(app, 'JSON');
+/** Starts and ends on Settings. */
+async function deleteItems(app, names) {
   await openTab(app, 'Libraries');
-  for (const name of ['a', 'b']) {
+  for (const name of names) {
     await openItem(app, name);
     await chooseItemAction(app, 'Delete from catalog');
     await expect(getCard(app, name)).toBeHidden();
   }
-
   await openSettings(app);
+}
+
+it('acceptance check 10: a restored export brings back deleted items without duplicates', async () => {
+  const names = ['a', 'b', 'c', 'd', 'e'];
+  const app = await openSettingsWithItems(names);
+  const path = await exportCatalog(app, 'JSON');
+  await deleteItems(app, ['a', 'b']);
+
   await restoreBackup(app, path);
 
   await openTab(app, 'Libraries');
   await expect(getCard(app, 'a')).toBeVisible();
   expect(await listCardNames(app)).toEqual(names);
+});
+
+it('restores deleted items on both devices when sync is on', async () => {
+  const names = ['a', 'b', 'c', 'd', 'e'];
+  const query = { account: randomUUID() };
+  const first = await openSettingsWithItems(names, query);
+  await enableSync(first);
+  const path = await exportCatalog(first, 'JSON');
+  await deleteItems(first, ['a', 'b']);
+  await syncNow(first);
+  const second = await openApp({ query });
+  await openSettings(second);
+  await enableSync(second);
+
+  await restoreBackup(first, path);
+
+  for (const app of [first, second]) {
+    await syncNow(app);
+    await openTab(app, 'Libraries');
+  }
+  await openScope(second, 'All items');
+  for (const app of [first, second]) {
+    await expect(getCard(app, 'a')).toBeVisible();
+    expect(await listCardNames(app)).toEqual(names);
+  }
 });
 
 it('draws the thumbnail of an item that is restored into an empty catalog', async () => {
