@@ -46,10 +46,10 @@ export function ConvertedFileActions({
 
   function addToCatalog(document: PickedDocument) {
     closeConvertSheet();
-    startImport(
-      { kind: 'files', documents: [document] },
-      { kind: 'existing', libraryId: item.libraryId },
-    );
+    startImport({
+      source: { kind: 'files', documents: [document] },
+      destination: { kind: 'existing', libraryId: item.libraryId },
+    });
   }
 
   return (
