@@ -1,6 +1,7 @@
 import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 const LONG_PRESS_MS = 350;
+const TAP_TOLERANCE = 16;
 
 /** Makes the Escape key act as Android's back action. */
 function emulateBackHandler(): void {
@@ -54,6 +55,27 @@ function preventScrollAfterLongPress(): void {
   );
 }
 
+/** A browser ends a mouse drag with a click; on a phone, a swipe cancels the press. */
+function preventClickAfterDrag(): void {
+  let start = { x: 0, y: 0 };
+  addEventListener('pointerdown', ({ x, y }) => (start = { x, y }), {
+    capture: true,
+  });
+  addEventListener(
+    'click',
+    event => {
+      const isFromPointer = event.detail > 0;
+      if (
+        isFromPointer &&
+        Math.hypot(event.x - start.x, event.y - start.y) > TAP_TOLERANCE
+      ) {
+        event.stopPropagation();
+      }
+    },
+    { capture: true },
+  );
+}
+
 /** Fills the gaps of react-native-web that the app's libraries meet in a browser. */
 export function adaptRenderer(fontScale: number): void {
   // BottomSheetTextInput calls this on blur.
@@ -64,4 +86,5 @@ export function adaptRenderer(fontScale: number): void {
   emulateBackHandler();
   pinClippedViews();
   preventScrollAfterLongPress();
+  preventClickAfterDrag();
 }

@@ -66,7 +66,7 @@ body > div[style*='safe-area-inset'] {
 }
 
 /* The closest match to a phone's system font that the computer has. */
-#root * {
+body * {
   font-family:
     -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
 }

@@ -7,15 +7,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/common';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
-import { TEXT_STYLES, usePalette } from '@/theme';
+import { MAXIMUM_FONT_SCALE, TEXT_STYLES, usePalette } from '@/theme';
 import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_ICON_AREA_HEIGHT = 42;
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -26,6 +28,15 @@ function createTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
+    tabBarLabel: ({ focused }) => (
+      <AppText
+        variant="micro"
+        color={focused ? 'accent' : 'secondaryText'}
+        numberOfLines={1}
+      >
+        {title}
+      </AppText>
+    ),
     tabBarIcon: ({ color }) => <Icon size={23} color={color} />,
   };
 }
@@ -33,6 +44,9 @@ function createTabOptions(
 export function PhoneTabs() {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const labelHeight =
+    TEXT_STYLES.micro.lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
   return (
     <Tabs.Navigator
       safeAreaInsets={{ left: 0, right: 0 }}
@@ -45,9 +59,11 @@ export function PhoneTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarLabelStyle: TEXT_STYLES.micro,
-        tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: {
+          height: TAB_ICON_AREA_HEIGHT + labelHeight + insets.bottom,
+          paddingTop: 2,
+        },
       }}
     >
       <Tabs.Screen

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  MAXIMUM_FONT_SCALE,
   TEXT_STYLES,
   usePalette,
   type ColorName,
@@ -25,6 +26,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

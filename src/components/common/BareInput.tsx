@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { TEXT_STYLES, usePalette } from '@/theme';
+import { MAXIMUM_FONT_SCALE, TEXT_STYLES, usePalette } from '@/theme';
 import { IsInSheetContext } from './Sheet';
 
 export interface BareInputProps extends TextInputProps {
@@ -17,6 +17,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <Input
+      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       placeholderTextColor={palette.secondaryText}
       selectionColor={palette.accent}
       keyboardAppearance={palette.scheme}

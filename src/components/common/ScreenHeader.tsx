@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
@@ -25,10 +25,14 @@ export function ScreenHeader({
   isTransparent,
 }: ScreenHeaderProps) {
   const styles = useStyles();
+  // Equal sides center the title. Large text needs that room instead.
+  const minWidth =
+    useWindowDimensions().fontScale > 1.3 ? 0 : 2 * SIZE.touchTarget;
+
   return (
     <SafeAreaView edges={['top']} style={!isTransparent && styles.surface}>
       <View style={styles.bar}>
-        <View style={styles.side}>
+        <View style={[styles.side, { minWidth }]}>
           {onBack && (
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
           )}
@@ -44,7 +48,9 @@ export function ScreenHeader({
             {title}
           </AppText>
         )}
-        <View style={[styles.side, styles.trailing]}>{trailing}</View>
+        <View style={[styles.side, styles.trailing, { minWidth }]}>
+          {trailing}
+        </View>
       </View>
     </SafeAreaView>
   );
@@ -54,13 +60,12 @@ const useStyles = createThemedStyles(palette => ({
   surface: { backgroundColor: palette.surface },
   bar: {
     minHeight: SIZE.header,
+    justifyContent: 'space-between',
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.xs,
   },
   side: {
-    flex: 1,
-    minWidth: 2 * SIZE.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
   },

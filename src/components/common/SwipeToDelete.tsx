@@ -45,7 +45,7 @@ export function SwipeToDelete({
         </View>
       )}
     >
-      <View style={isSwiping && styles.inert}>{children}</View>
+      {children}
     </Swipeable>
   );
 }
@@ -53,7 +53,7 @@ export function SwipeToDelete({
 const useStyles = createThemedStyles(palette => ({
   row: { backgroundColor: palette.surface },
   hidden: { opacity: 0 },
-  inert: { pointerEvents: 'none' },
+
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,7 +14,8 @@ import { Toast, type ToastProps } from './Toast';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
-const TAB_BAR_CLEARANCE = 68;
+/** Clears the tab bar and the floating button or selection bar above it. */
+const BOTTOM_CLEARANCE = 136;
 
 const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({
   toast: null,
@@ -78,7 +79,7 @@ export function ToastHost() {
       : 0;
     const bottom = Math.max(
       keyboardHeight + SPACE.lg,
-      bottomInset + TAB_BAR_CLEARANCE,
+      bottomInset + BOTTOM_CLEARANCE,
     );
     AccessibilityInfo.announceForAccessibility(toast.message);
     Notifier.showNotification({

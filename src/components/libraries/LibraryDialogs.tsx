@@ -43,7 +43,7 @@ export function LibraryDialogs() {
     return (
       <ConfirmationDialog
         title={title}
-        message={`It holds ${formatCount(library.itemCount, 'model')}. Whichever you choose, your files stay where they are.`}
+        message={`It holds ${formatCount(library.itemCount, 'model')}. Either way, no file is deleted.`}
         actions={[
           {
             label: 'Keep items in Unfiled',
