@@ -25,6 +25,7 @@ function createGesture({
   let hadSecondFinger = false;
 
   const drag = Gesture.Pan()
+    .withTestId('camera-drag')
     .runOnJS(true)
     .minDistance(MINIMUM_DRAG_POINTS)
     .averageTouches(true)

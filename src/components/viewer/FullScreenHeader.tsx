@@ -3,7 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { StatusBar, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, IconButton } from '@/components/common';
-import { SPACE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
+import { FloatingBar } from './FloatingBar';
 
 interface FullScreenHeaderProps {
   title: string;
@@ -21,14 +22,11 @@ export function FullScreenHeader({
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
       <StatusBar hidden animated />
       <IconButton icon={X} label="Close preview" isFloating onPress={onClose} />
-      <AppText
-        role="heading"
-        variant="headline"
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <FloatingBar style={styles.title}>
+        <AppText role="heading" variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </AppText>
+      </FloatingBar>
       <IconButton
         icon={Minimize2}
         label="Exit full screen"
@@ -52,5 +50,11 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     pointerEvents: 'box-none',
   },
-  title: { flexShrink: 1 },
+  title: {
+    flexShrink: 1,
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    paddingHorizontal: SPACE.lg,
+  },
 });
