@@ -1,8 +1,9 @@
 import type { InlineConfig, ProxyOptions } from 'vite';
 import { parseConfig } from '../../server/config';
 import { startServer } from '../../server/server';
+import { PostgresUnavailableError } from './postgres';
 import { SYNC_SERVER_PATH, TEST_ISSUER_PATH } from './proxyPaths';
-import type { ServerEnvironment } from './serverEnvironment';
+import { openEnvironment, type ServerEnvironment } from './serverEnvironment';
 
 export interface PreviewBackend {
   serverUrl: string;
@@ -38,4 +39,21 @@ export async function startPreviewBackend(
       await environment.close();
     },
   };
+}
+
+/** Keeps its data between runs. Without PostgreSQL, says so and returns null. */
+export async function startDevelopmentBackend(): Promise<PreviewBackend | null> {
+  try {
+    const environment = await openEnvironment('meshfolio_dev', '.cache/media');
+    const backend = await startPreviewBackend(environment);
+    console.log(`Sync server: ${backend.serverUrl}`);
+    console.log(`Test issuer: ${environment.issuer.url}`);
+    return backend;
+  } catch (error) {
+    if (!(error instanceof PostgresUnavailableError)) {
+      throw error;
+    }
+    console.log(`${error.message}. The preview uses the in-memory SyncApi.`);
+    return null;
+  }
 }
