@@ -20,8 +20,8 @@ import {
   type QueryDependencies,
 } from './queryDependencies';
 
-/** Every keystroke of a search leaves a list behind, so unused ones expire soon. */
-const LIST_RETENTION_MS = 30_000;
+/** Each search keystroke and each imported item leaves a query behind, so unused ones expire soon. */
+const RETENTION_MS = 30_000;
 
 function getListDependencies(query: ItemQuery): QueryDependencies<unknown> {
   const dependsOnTags = query.searchText || query.tagIds?.length;
@@ -61,7 +61,7 @@ export function createItemListOptions(catalog: Catalog, query: ItemQuery) {
     queryFn: ({ pageParam }) => listItems(catalog, query, pageParam),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
-    gcTime: LIST_RETENTION_MS,
+    gcTime: RETENTION_MS,
     meta: createQueryMeta({
       ...getListDependencies(query),
       mapItems: mapPageItems,
@@ -74,7 +74,7 @@ export function createItemCountOptions(catalog: Catalog, query: ItemQuery) {
   return queryOptions({
     queryKey: ['items', 'count', unsortedQuery],
     queryFn: () => countItems(catalog, unsortedQuery),
-    gcTime: LIST_RETENTION_MS,
+    gcTime: RETENTION_MS,
     meta: createQueryMeta(getListDependencies(unsortedQuery)),
   });
 }
@@ -83,6 +83,7 @@ export function createItemOptions(catalog: Catalog, itemId: string) {
   return queryOptions({
     queryKey: ['items', 'detail', itemId],
     queryFn: () => getItem(catalog, itemId),
+    gcTime: RETENTION_MS,
     meta: createQueryMeta({ itemId }),
   });
 }
