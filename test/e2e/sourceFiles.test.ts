@@ -26,7 +26,7 @@ import {
 } from '../support/modelFiles';
 import { openApp } from './support/app';
 
-// Every write is aimed at this directory, under names that these files already have.
+// The copy and the conversion are saved here, under names that source files already have.
 const DIRECTORY = '/Parts';
 const SOURCE_FILES = {
   '/Parts/pair.3mf': createRepeatedObjectThreeMf(),
@@ -77,12 +77,13 @@ async function rescanAndMerge(app) {
   await app.getButton('Done').click();
 }
 
-async function backUpAndRestore(app) {
+async function backUpAndExport(app) {
   await openSettings(app);
   await chooseBackupDirectory(app, DIRECTORY);
   await app.getText('Backup saved').waitFor();
-  await restoreBackup(app, await exportCatalog(app, 'JSON'));
+  const exportPath = await exportCatalog(app, 'JSON');
   await openTab(app, 'Libraries');
+  return exportPath;
 }
 
 async function deleteLibraryWithItems(app) {
@@ -103,8 +104,10 @@ it('leaves every source file byte-identical after all of the app’s actions', a
   await editItem(app);
   await chooseItemAction(app, 'Delete from catalog');
   await rescanAndMerge(app);
-  await backUpAndRestore(app);
+  const exportPath = await backUpAndExport(app);
   await deleteLibraryWithItems(app);
+  await openSettings(app);
+  await restoreBackup(app, exportPath);
 
   for (const [path, content] of Object.entries(SOURCE_FILES)) {
     expect(await app.readFile(path)).toEqual(content);
