@@ -36,7 +36,7 @@ const FILE_SIZE_UNITS: UnitScale = [
   { symbol: 'B', size: 1, minimumValue: 0 },
 ];
 
-const SMALLEST_SHOWN_VALUE = 0.01;
+const SMALLEST_TWO_DIGIT_VALUE = 0.01;
 const SCIENTIFIC_NOTATION_THRESHOLD = 1e9;
 
 function selectUnit(value: number, scale: UnitScale): Unit {
@@ -68,8 +68,8 @@ function getFractionDigitCount(value: number): number {
 function formatQuantity(baseValue: number, scale: UnitScale): string {
   const { symbol, size } = selectUnit(baseValue, scale);
   const value = baseValue / size;
-  if (value > 0 && value < SMALLEST_SHOWN_VALUE) {
-    return `< ${SMALLEST_SHOWN_VALUE} ${symbol}`;
+  if (value > 0 && value < SMALLEST_TWO_DIGIT_VALUE) {
+    return `${value.toPrecision(2)} ${symbol}`;
   }
   const digitCount = value === 0 ? 0 : getFractionDigitCount(value);
   return `${formatDecimal(value, digitCount, digitCount)} ${symbol}`;

@@ -18,6 +18,8 @@ interface MeasurementsTableProps extends Pick<
 > {
   dimensionsMm: readonly number[];
   densityGcm3: number;
+  /** A sentence for the footnote. */
+  remark?: string;
   onDensityChange(densityGcm3: number): void;
 }
 
@@ -32,9 +34,18 @@ export function MeasurementsTable({
   surfaceAreaMm2,
   isVolumeApproximate,
   densityGcm3,
+  remark,
   onDensityChange,
 }: MeasurementsTableProps) {
   const prefix = isVolumeApproximate ? '≈ ' : '';
+  const footnote =
+    [
+      remark,
+      volumeCm3 === null && POINT_CLOUD_FOOTNOTE,
+      isVolumeApproximate && APPROXIMATE_FOOTNOTE,
+    ]
+      .filter(Boolean)
+      .join(' ') || undefined;
   const sizeRow = (
     <View accessible style={[styles.row, styles.sizeRow]}>
       <AppText variant="caption" color="secondaryText">
@@ -47,10 +58,10 @@ export function MeasurementsTable({
   );
 
   if (volumeCm3 === null || surfaceAreaMm2 === null) {
-    return <RowGroup footnote={POINT_CLOUD_FOOTNOTE}>{sizeRow}</RowGroup>;
+    return <RowGroup footnote={footnote}>{sizeRow}</RowGroup>;
   }
   return (
-    <RowGroup footnote={isVolumeApproximate ? APPROXIMATE_FOOTNOTE : undefined}>
+    <RowGroup footnote={footnote}>
       {sizeRow}
       <View style={styles.row}>
         <MeasurementCell

@@ -31,7 +31,12 @@ export function PlateList({ item }: { item: CatalogItem }) {
   const { navigate } = useAppNavigation();
   const plates = item.metadata?.plates ?? [];
 
-  if (plates.length === 0) {
+  // A single plate that was not sliced would only repeat the model's size.
+  if (
+    plates.length < 2 &&
+    !plates[0]?.printTimeSeconds &&
+    !plates[0]?.slicedWeightGrams
+  ) {
     return null;
   }
   return (

@@ -101,7 +101,7 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
               subtitle={
                 state.sourceName === null
                   ? undefined
-                  : `From ${state.sourceName}`
+                  : `From “${state.sourceName}”`
               }
               onPress={openDestination}
             />
