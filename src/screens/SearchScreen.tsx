@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { ScreenHeader } from '@/components/common';
 import { CatalogSearchField } from '@/components/search/CatalogSearchField';
 import { SearchPane } from '@/components/search/SearchPane';
@@ -12,7 +12,7 @@ export function SearchScreen() {
   const query = useSearchQuery();
   const isSelecting = useIsSelecting(SEARCH_LIST_KEY);
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isSelecting ? (
         <SelectionHeader listKey={SEARCH_LIST_KEY} query={query} />
       ) : (
@@ -23,10 +23,11 @@ export function SearchScreen() {
         style={styles.field}
       />
       <SearchPane query={query} />
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   field: { marginHorizontal: SPACE.lg, marginTop: SPACE.lg },
 });

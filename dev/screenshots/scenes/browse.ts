@@ -31,6 +31,20 @@ async function selectTwoCards(app: AppDriver): Promise<void> {
   await getCards(app).nth(1).click();
 }
 
+/** Makes every later SQL statement hang or fail. */
+async function breakDatabase(
+  app: AppDriver,
+  failure: 'hang' | 'reject',
+): Promise<void> {
+  await getScopeRow(app, 'Workshop').waitFor();
+  await app.page.evaluate(mode => {
+    window.device.services.sqlDriver.executeSql = () =>
+      mode === 'hang'
+        ? new Promise(() => undefined)
+        : Promise.reject(new Error('disk I/O error'));
+  }, failure);
+}
+
 export const scenes: Scene[] = [
   {
     name: 'libraries-empty',
@@ -90,6 +104,23 @@ export const scenes: Scene[] = [
         app,
         'Replacement parts for the workshop printer and its enclosure',
       );
+    },
+  },
+  {
+    name: 'grid-loading',
+    catalog: 'sample',
+    async show(app) {
+      await breakDatabase(app, 'hang');
+      await openScope(app, 'Workshop');
+    },
+  },
+  {
+    name: 'grid-failure',
+    catalog: 'sample',
+    async show(app) {
+      await breakDatabase(app, 'reject');
+      await openScope(app, 'Workshop');
+      await app.getButton('Try again').waitFor();
     },
   },
   {

@@ -95,7 +95,7 @@ export function SearchResults({
           />
         )}
         onEndReached={loadMore}
-        automaticallyAdjustKeyboardInsets
+
         contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
       />
       {isSelecting && <SelectionBar loadedItems={items} />}

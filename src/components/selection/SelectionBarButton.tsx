@@ -31,7 +31,9 @@ export function SelectionBarButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 64,
     alignItems: 'center',
     gap: 3,
     paddingVertical: SPACE.sm + 2,
