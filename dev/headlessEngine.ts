@@ -5,8 +5,17 @@ import { MODEL_FORMATS } from '@contracts/records';
 import type { EngineConnection } from '@/platform/engineConnection';
 import type { FileAccess } from '@/platform/fileAccess';
 import type { ModelSource } from '@/platform/modelEngine';
+import { launchChromium } from './chromium';
 
 const PAGE_URL = 'https://engine.invalid/';
+
+/**
+ * Starts Chromium for large files. DevTools delivers each message as a script, which V8 would keep
+ * in its compilation cache, at 2.7 times the file's size in all.
+ */
+export function launchEngineChromium(): Promise<Browser> {
+  return launchChromium(['--js-flags=--no-compilation-cache']);
+}
 
 /** Reads the computer's own files; a reference's bookmark is the file's path. */
 export const diskFileAccess: Pick<FileAccess, 'readChunk'> = {

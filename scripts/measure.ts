@@ -5,10 +5,10 @@ import { ModelFormatError } from '@contracts/analysis';
 import { MEASURE_FILE } from '@contracts/engineMessages';
 import { createEngineConnection } from '@/engineClient/engineConnection';
 import { FileServer } from '@/engineClient/fileServer';
-import { launchChromium } from '../dev/chromium';
 import {
   createDiskSource,
   diskFileAccess,
+  launchEngineChromium,
   mountHeadlessEngine,
 } from '../dev/headlessEngine';
 import { buildPageHtml } from './buildEngine';
@@ -36,7 +36,7 @@ function describeFailure(file: string, error: Error): object {
 async function printMeasurements(files: string[]): Promise<void> {
   const [html, browser] = await Promise.all([
     buildPageHtml(),
-    launchChromium(),
+    launchEngineChromium(),
   ]);
   try {
     let page = await mountHeadlessEngine(browser, html, connection);

@@ -7,7 +7,7 @@ import { StreamingHash } from './streamingHash';
 export const CHUNK_SIZE = 2 ** 20;
 const PREFETCH_CHUNK_COUNT = 3;
 /** A ZIP archive of up to this many chunks is transferred once, although it is read out of order. */
-const CACHED_CHUNK_COUNT = 32;
+const MAX_CACHED_CHUNK_COUNT = 32;
 
 const xxh3Hasher = createXXHash128();
 
@@ -19,6 +19,7 @@ export type RangeFetcher = (
 /** A file that is fetched in pipelined chunks, and hashed as they pass in order. */
 export class ChunkedFile implements ByteSource {
   private readonly chunkCount: number;
+  private readonly cacheCapacity: number;
   private readonly cachedChunks = new Map<number, Promise<Uint8Array>>();
   private readonly consumedChunkIndices = new Set<number>();
   private readonly hash = xxh3Hasher.then(hasher => new StreamingHash(hasher));
@@ -30,6 +31,10 @@ export class ChunkedFile implements ByteSource {
     private readonly options: CallOptions = {},
   ) {
     this.chunkCount = Math.ceil(fileSize / CHUNK_SIZE);
+    this.cacheCapacity =
+      this.chunkCount <= MAX_CACHED_CHUNK_COUNT
+        ? this.chunkCount
+        : 2 * PREFETCH_CHUNK_COUNT;
   }
 
   async *readChunks(start: number, end: number): AsyncIterable<Uint8Array> {
@@ -85,7 +90,7 @@ export class ChunkedFile implements ByteSource {
   private requestChunk(index: number): Promise<Uint8Array> {
     const chunk = this.cachedChunks.get(index) ?? this.fetchChunk(index);
     this.cachedChunks.set(index, chunk);
-    if (this.cachedChunks.size > CACHED_CHUNK_COUNT) {
+    if (this.cachedChunks.size > this.cacheCapacity) {
       const [oldestIndex] = this.cachedChunks.keys();
       this.cachedChunks.delete(oldestIndex);
     }
