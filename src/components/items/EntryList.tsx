@@ -67,8 +67,14 @@ export function EntryList<Entry extends GridEntry>({
   }) {
     const visibleEntries: GridEntry[] = viewableItems.map(token => token.item);
     saveVisibleKeys(query, visibleEntries.map(getEntryKey));
+    // The partly visible row and the next screenful are analyzed ahead of the scroll.
+    const firstIndex = viewableItems[0]?.index ?? 0;
+    const nearbyEntries: GridEntry[] = entries.slice(
+      firstIndex,
+      firstIndex + 2 * visibleEntries.length,
+    );
     prioritizeItems(
-      visibleEntries
+      nearbyEntries
         .flatMap(entry =>
           entry.kind === 'item' ? [entry.item] : entry.previewItems,
         )
