@@ -7,25 +7,35 @@ import {
 import { ArrayBuilder } from '../../io/arrayBuilder';
 import { checkTriangleCount } from '../../limits';
 
-/** A surface of area A that is clustered with cells of size s keeps about 3A/s² triangles. */
-const TRIANGLES_PER_CELL_AREA = 3;
+/** A surface of area A that is clustered with cells of size s keeps up to about 3.5A/s² triangles. */
+const TRIANGLES_PER_CELL_AREA = 3.5;
 
-/** Measures every triangle of a stream, and keeps them, decimated once there are more than maxKeptCount. */
+/**
+ * Measures every triangle of a stream and keeps them. Of more than maxKeptCount triangles, it keeps
+ * a decimated mesh of at most a quarter of that.
+ */
 export class TriangleCollector {
   /** The parser writes nine coordinates per triangle here, then calls flushBatch. */
   readonly batch = new Float32Array(BATCH_TRIANGLE_COUNT * 9);
   private readonly meter = new SurfaceMeter();
   private readonly kept: ArrayBuilder<Float32Array>;
+  /** The most triangles that kept holds at any time. */
+  private readonly capacity: number;
+  private readonly decimatedCount: number;
   private triangleCount = 0;
   private grid: ClusterGrid | null = null;
 
+  /** expectedCount may be off by a factor of two. */
   constructor(
-    expectedCount: number,
-    private readonly maxKeptCount: number,
+    private readonly expectedCount: number,
+    maxKeptCount: number,
   ) {
+    this.capacity =
+      expectedCount > 2 * maxKeptCount ? maxKeptCount / 2 : maxKeptCount;
+    this.decimatedCount = maxKeptCount / 4;
     this.kept = new ArrayBuilder(
       Float32Array,
-      Math.min(expectedCount, maxKeptCount) * 9,
+      Math.min(expectedCount, this.capacity) * 9,
     );
   }
 
@@ -41,8 +51,7 @@ export class TriangleCollector {
     checkTriangleCount(this.triangleCount);
     this.meter.addTriangles(corners);
 
-    if (kept.length + coordinateCount > this.maxKeptCount * 9)
-      this.decimateKept();
+    if (kept.length + coordinateCount > this.capacity * 9) this.decimateKept();
     kept.reserve(coordinateCount);
     if (this.grid) {
       kept.length = this.grid.appendTriangles(
@@ -58,35 +67,36 @@ export class TriangleCollector {
 
   finish(): { positions: Float32Array; measurements: Measurements } {
     const measurements = this.meter.getMeasurements(1, false);
-    if (this.grid && this.kept.length > (this.maxKeptCount * 9) / 2)
-      this.decimateKept();
+    if (this.isDecimated) this.decimateKept();
     return { positions: this.kept.finish(), measurements };
   }
 
-  /** Coarsens the grid until the kept triangles fill at most half of maxKeptCount. */
   private decimateKept(): void {
-    const { kept, maxKeptCount } = this;
-    this.grid ??= this.createGrid();
-    do {
-      this.grid.coarsen();
+    const { kept } = this;
+    while (kept.length > this.decimatedCount * 9) {
+      if (this.grid) this.grid.coarsen();
+      else this.grid = this.createGrid();
       kept.length = this.grid.appendTriangles(
         kept.values.subarray(0, kept.length),
         kept.values,
         0,
       );
-    } while (kept.length > (maxKeptCount * 9) / 2);
+    }
   }
 
-  /** Returns a grid whose cells are as fine as the triangles so far. */
+  /** Sizes the cells for the whole surface, extrapolating its area from the triangles so far. */
   private createGrid(): ClusterGrid {
-    const areaMm2 = this.meter.getMeasurements(1, false).surfaceAreaMm2 ?? 0;
+    const { surfaceAreaMm2 } = this.meter.getMeasurements(1, false);
+    const expectedAreaMm2 =
+      (surfaceAreaMm2 ?? 0) *
+      Math.max(this.expectedCount / this.triangleCount, 1);
     const cellSizeMm = Math.sqrt(
-      (TRIANGLES_PER_CELL_AREA * areaMm2) / this.maxKeptCount,
+      (TRIANGLES_PER_CELL_AREA * expectedAreaMm2) / this.decimatedCount,
     );
     return new ClusterGrid(
       cellSizeMm,
       this.kept.values.subarray(0, 3),
-      this.maxKeptCount,
+      this.capacity,
     );
   }
 }
