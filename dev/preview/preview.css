@@ -70,3 +70,8 @@ body * {
   font-family:
     -apple-system, BlinkMacSystemFont, Inter, Roboto, sans-serif !important;
 }
+
+/* react-native-web ignores a switch's thumbColor while the switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
