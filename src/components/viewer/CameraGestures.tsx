@@ -22,7 +22,8 @@ function createGesture({
   onReset,
 }: CameraGesturesProps) {
   // Fingers never lift together, so the last one of a pinch must not rotate the model.
-  let hadSecondFinger = false;
+  // An object, because the worklets plugin gives each callback its own copy of a variable.
+  const touch = { hadSecondFinger: false };
 
   const drag = Gesture.Pan()
     .withTestId('camera-drag')
@@ -30,26 +31,26 @@ function createGesture({
     .minDistance(MINIMUM_DRAG_POINTS)
     .averageTouches(true)
     .onBegin(() => {
-      hadSecondFinger = false;
+      touch.hadSecondFinger = false;
       camera.stopAnimation();
     })
     .onChange(({ changeX: x, changeY: y, numberOfPointers }) => {
-      hadSecondFinger ||= numberOfPointers > 1;
+      touch.hadSecondFinger ||= numberOfPointers > 1;
       if (numberOfPointers > 1) {
         camera.panBy({ x, y }, viewport);
-      } else if (!hadSecondFinger) {
+      } else if (!touch.hadSecondFinger) {
         camera.rotateBy({ x, y });
       }
     })
     .onEnd(({ velocityX: x, velocityY: y }, isCompleted) => {
-      if (isCompleted && hasInertia && !hadSecondFinger)
+      if (isCompleted && hasInertia && !touch.hadSecondFinger)
         camera.startInertia({ x, y });
     });
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX: x, focalY: y }) => {
-      hadSecondFinger = true;
+      touch.hadSecondFinger = true;
       camera.zoomBy(scaleChange, { x, y }, viewport);
     });
 
