@@ -10,6 +10,8 @@ import {
   type Model,
 } from '../model';
 import { gatherValues, reindexVertices } from './reindexVertices';
+import { BATCH_TRIANGLE_COUNT } from './surfaceMeter';
+import { TriangleCollector } from './triangleCollector';
 
 /** Simplifying below this would erase small parts. */
 const MIN_MESH_TRIANGLE_COUNT = 100;
@@ -33,6 +35,24 @@ function compactMesh(mesh: Mesh, keptIndices: Uint32Array): Mesh {
   };
 }
 
+/** Decimates unindexed triangles without the several copies of their vertices that meshoptimizer would make. */
+function clusterTriangles(
+  positions: Float32Array,
+  targetCount: number,
+): Float32Array {
+  const triangleCount = positions.length / 9;
+  const maxKeptCount =
+    4 * Math.min(targetCount, Math.ceil(triangleCount / 4) - 1);
+  const collector = new TriangleCollector(triangleCount, maxKeptCount);
+  const { batch } = collector;
+  for (let offset = 0; offset < positions.length; offset += batch.length) {
+    const corners = positions.subarray(offset, offset + batch.length);
+    batch.set(corners);
+    collector.flushBatch(corners.length);
+  }
+  return collector.finish().positions;
+}
+
 function decimateMesh(mesh: Mesh, ratio: number): Mesh {
   const triangleCount = getTriangleCount(mesh);
   const targetCount = Math.max(
@@ -40,6 +60,18 @@ function decimateMesh(mesh: Mesh, ratio: number): Mesh {
     MIN_MESH_TRIANGLE_COUNT,
   );
   if (targetCount >= triangleCount) return mesh;
+
+  const hasOnlyPositions = !mesh.indices && !mesh.vertexColors && !mesh.texture;
+  if (
+    hasOnlyPositions &&
+    triangleCount > 2 * targetCount &&
+    targetCount > 2 * BATCH_TRIANGLE_COUNT
+  ) {
+    return {
+      ...mesh,
+      positions: clusterTriangles(mesh.positions, targetCount),
+    };
+  }
 
   const indices =
     mesh.indices ?? new Uint32Array(triangleCount * 3).map((_, index) => index);

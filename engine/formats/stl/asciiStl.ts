@@ -2,7 +2,7 @@ import { ModelFormatError } from '../../../contracts/analysis';
 import { ByteScanner, packAscii } from '../../io/byteScanner';
 import type { ByteSource } from '../../io/byteSource';
 import { createSingleMeshModel, type Model } from '../../model';
-import { TriangleCollector } from './triangleCollector';
+import { TriangleCollector } from '../../geometry/triangleCollector';
 
 const TYPICAL_FACET_SIZE = 200;
 const LINE_FEED = 0x0a;

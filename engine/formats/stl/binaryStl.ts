@@ -4,7 +4,7 @@ import { readBytes, type ByteSource } from '../../io/byteSource';
 import { checkTriangleCount } from '../../limits';
 import { createSingleMeshModel, type Model } from '../../model';
 import { getFacetColors } from './facetColors';
-import { TriangleCollector } from './triangleCollector';
+import { TriangleCollector } from '../../geometry/triangleCollector';
 
 const COUNT_OFFSET = 80;
 const HEADER_SIZE = 84;

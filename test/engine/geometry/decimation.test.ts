@@ -3,9 +3,10 @@ import { decimateModel } from '../../../engine/geometry/decimateModel';
 import { measureModel } from '../../../engine/geometry/measureModel';
 import { createMemorySource } from '../../../engine/io/byteSource';
 import { getInstancedTriangleCount } from '../../../engine/model';
-import { analyzeStl } from '../fixtures/analyzeBytes';
+import { analyzeStl, analyzeThreeMf } from '../fixtures/analyzeBytes';
 import { createTorus } from '../fixtures/meshes';
 import { writeBinaryStl } from '../fixtures/stlFiles';
+import { writeThreeMf } from '../fixtures/threeMfFiles';
 
 const MAX_TRIANGLE_COUNT = 20_000;
 const torus = createTorus(250, 100);
@@ -39,9 +40,18 @@ describe('decimateModel', () => {
     );
   });
 
-  it('keeps the shape', async () => {
+  it('keeps the shape of an unindexed mesh', async () => {
     await expectTorusShape(
       await decimateModel(await analyzeStl(torusBytes), MAX_TRIANGLE_COUNT),
+    );
+  });
+
+  it('keeps the shape of an indexed mesh', async () => {
+    await expectTorusShape(
+      await decimateModel(
+        await analyzeThreeMf(writeThreeMf(torus)),
+        MAX_TRIANGLE_COUNT,
+      ),
     );
   });
 

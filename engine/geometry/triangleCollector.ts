@@ -1,21 +1,20 @@
-import type { Measurements } from '../../../contracts/analysis';
-import { ClusterGrid } from '../../geometry/clusterGrid';
-import {
-  BATCH_TRIANGLE_COUNT,
-  SurfaceMeter,
-} from '../../geometry/surfaceMeter';
-import { ArrayBuilder } from '../../io/arrayBuilder';
-import { checkTriangleCount } from '../../limits';
+import type { Measurements } from '../../contracts/analysis';
+import { ClusterGrid } from './clusterGrid';
+import { BATCH_TRIANGLE_COUNT, SurfaceMeter } from './surfaceMeter';
+import { ArrayBuilder } from '../io/arrayBuilder';
+import { checkTriangleCount } from '../limits';
 
 /** A surface of area A that is clustered with cells of size s keeps up to about 3.5A/s² triangles. */
 const TRIANGLES_PER_CELL_AREA = 3.5;
+/** Large flat triangles need fewer cells than their area suggests, so the grid starts this much finer. */
+const INITIAL_REFINEMENT = 4;
 
 /**
  * Measures every triangle of a stream and keeps them. Of more than maxKeptCount triangles, it keeps
  * a decimated mesh of at most a quarter of that.
  */
 export class TriangleCollector {
-  /** The parser writes nine coordinates per triangle here, then calls flushBatch. */
+  /** The caller writes nine coordinates per triangle here, then calls flushBatch. */
   readonly batch = new Float32Array(BATCH_TRIANGLE_COUNT * 9);
   private readonly meter = new SurfaceMeter();
   private readonly kept: ArrayBuilder<Float32Array>;
@@ -94,7 +93,7 @@ export class TriangleCollector {
       (TRIANGLES_PER_CELL_AREA * expectedAreaMm2) / this.decimatedCount,
     );
     return new ClusterGrid(
-      cellSizeMm,
+      cellSizeMm / INITIAL_REFINEMENT,
       this.kept.values.subarray(0, 3),
       this.capacity,
     );
