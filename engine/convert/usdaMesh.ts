@@ -7,7 +7,8 @@ import { forEachWorldBatch } from '../geometry/worldBatches';
 import { getTriangleCount, type Mesh } from '../model';
 import { computeCreasedNormals } from '../render/creasedNormals';
 
-const METERS_PER_MILLIMETER = 0.001;
+const MILLIMETERS_PER_METER = 1000;
+const STEPS_PER_MILLIMETER = 1e10;
 const MAX_NORMAL_COMPONENT = 32767;
 const ELEMENTS_PER_LINE = 2000;
 /** Nine significant digits identify a float32. */
@@ -20,6 +21,15 @@ const LINEAR_COLORS = Float32Array.from(
   (_, byte) => new Color(byte).b,
 );
 
+/** Rounding joins vertices that differ only by an exporter's error near 0, such as 1e-15. */
+function toMeters(millimeters: number): number {
+  return (
+    Math.round(millimeters * STEPS_PER_MILLIMETER) /
+    STEPS_PER_MILLIMETER /
+    MILLIMETERS_PER_METER
+  );
+}
+
 /** Returns three coordinates per corner in meters, Y up, relative to originMm. */
 function collectCorners(
   mesh: Mesh,
@@ -30,9 +40,9 @@ function collectCorners(
   let length = 0;
   forEachWorldBatch(mesh, transform, batch => {
     for (let offset = 0; offset < batch.length; offset += 3) {
-      corners[length++] = (batch[offset] - originX) * METERS_PER_MILLIMETER;
-      corners[length++] = (batch[offset + 2] - originZ) * METERS_PER_MILLIMETER;
-      corners[length++] = (originY - batch[offset + 1]) * METERS_PER_MILLIMETER;
+      corners[length++] = toMeters(batch[offset] - originX);
+      corners[length++] = toMeters(batch[offset + 2] - originZ);
+      corners[length++] = toMeters(originY - batch[offset + 1]);
     }
   });
   return corners;

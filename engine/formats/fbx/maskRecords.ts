@@ -56,9 +56,7 @@ function listMaskOffsets(
   if (object.name !== 'Model') return [object.nameOffset];
 
   const offsets = listProperties(object)
-    .filter(({ values }) =>
-      /^(Geometric|LookAtProperty)/.test(String(values[0])),
-    )
+    .filter(({ values }) => String(values[0]).startsWith('Geometric'))
     .map(({ valueOffsets }) => valueOffsets[0]);
   // A model of an unknown type becomes a plain group.
   const hasOtherType =
@@ -85,6 +83,11 @@ export function maskRecords(
   for (const object of document.objects) {
     for (const offset of listMaskOffsets(object, document, meshModels))
       masked[offset] = MASK_BYTE;
+  }
+  // The loader would take a link to a property, such as a light's target, for a parent.
+  for (const { values, nameOffset } of findChild(document.root, 'Connections')!
+    .children) {
+    if (values[0] !== 'OO') masked[nameOffset] = MASK_BYTE;
   }
   return masked.buffer;
 }

@@ -17,11 +17,6 @@ const RED_MATERIAL: FbxTestRecord = [
   ],
 ];
 
-beforeAll(() => {
-  // FBXLoader warns about each texture that it does not get to see.
-  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-});
-
 describe.each([
   ['text', writeTextFbx],
   ['binary', writeBinaryFbx],
@@ -73,6 +68,25 @@ describe.each([
       ],
     });
     expect((await measureScene('fbx', file)).partCount).toBe(1);
+  });
+
+  it('does not parent a mesh to the light that points at it', async () => {
+    const file = writeBox({
+      objects: [
+        [
+          'Model',
+          [300n, 'Lamp', 'Light'],
+          [createProperties({ 'Lcl Rotation': [0, 0, 45] })],
+        ],
+      ],
+      connections: [
+        ['OO', 300n, 0n],
+        ['OP', 1n, 300n, 'LookAtProperty'],
+      ],
+    });
+    expect((await measureScene('fbx', file)).dimensionsMm).toEqual([
+      10, 20, 30,
+    ]);
   });
 
   it('reads a scene with a brace in a string', async () => {
