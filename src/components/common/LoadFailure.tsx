@@ -1,8 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { PropsWithChildren } from 'react';
 import { StatusMessage } from './StatusMessage';
 
-interface LoadFailureProps {
+interface LoadFailureProps extends PropsWithChildren {
   title: string;
   message?: string;
   onRetry(): void;
@@ -12,6 +13,7 @@ export function LoadFailure({
   title,
   message = 'Your catalog and your files are unchanged.',
   onRetry,
+  children,
 }: LoadFailureProps) {
   return (
     <StatusMessage
@@ -20,6 +22,8 @@ export function LoadFailure({
       title={title}
       message={message}
       action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
-    />
+    >
+      {children}
+    </StatusMessage>
   );
 }

@@ -3,6 +3,7 @@ export * from './ActionMenu';
 export * from './AppText';
 export * from './BareInput';
 export * from './ButtonRow';
+export * from './CaptionBar';
 export * from './ChipGroup';
 export * from './ChoiceChip';
 export * from './ConfirmationDialog';

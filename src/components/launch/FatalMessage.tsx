@@ -1,8 +1,6 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { ActionButton, AppText, StatusMessage } from '@/components/common';
+import { ActionButton, AppText, LoadFailure } from '@/components/common';
 import { createThemedStyles, SPACE } from '@/theme';
 
 interface FatalMessageProps {
@@ -24,13 +22,7 @@ export function FatalMessage({
 
   return (
     <SafeAreaView style={styles.screen}>
-      <StatusMessage
-        icon={CircleAlert}
-        iconColor="danger"
-        title={title}
-        message={message}
-        action={{ label: 'Try again', icon: RotateCw, onPress: onRetry }}
-      >
+      <LoadFailure title={title} message={message} onRetry={onRetry}>
         {isCauseVisible ? (
           <AppText
             selectable
@@ -48,7 +40,7 @@ export function FatalMessage({
             onPress={() => setIsCauseVisible(true)}
           />
         )}
-      </StatusMessage>
+      </LoadFailure>
     </SafeAreaView>
   );
 }

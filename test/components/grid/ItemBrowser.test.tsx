@@ -1,4 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { editItem } from '@/catalog/items';
 import { saveEdits } from '@/catalog/writeRecords';
@@ -12,8 +18,10 @@ import { createTestServices } from '../../fakes/services';
 
 const QUERY = { scope: { kind: 'all' }, sort: 'name' };
 
+let runtime;
+
 async function renderGrid() {
-  const runtime = await createAppRuntime(await createTestServices(), {
+  runtime = await createAppRuntime(await createTestServices(), {
     onError: message => {
       throw new Error(message);
     },
@@ -31,7 +39,7 @@ async function renderGrid() {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
   await screen.findByText('hook');
-  return { runtime, items };
+  return items;
 }
 
 /** Every render of a card labels its item once, so the calls count the renders. */
@@ -42,11 +50,13 @@ function recordCardRenders() {
 
 afterEach(() => {
   jest.restoreAllMocks();
-  act(endSelection);
+  cleanup();
+  runtime.queryClient.clear();
+  endSelection();
 });
 
 it('re-renders only the edited card', async () => {
-  const { runtime, items } = await renderGrid();
+  const items = await renderGrid();
   const listRenderedNames = recordCardRenders();
 
   await act(() => editItem(runtime.catalog, items[1].id, { rating: 4 }));
