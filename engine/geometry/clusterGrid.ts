@@ -12,7 +12,6 @@ export class ClusterGrid {
   private readonly slots: Int32Array;
   private readonly hashShift: number;
   private readonly origin: Float32Array;
-  private readonly cells = new Int32Array(9);
   private cellsPerMm: number;
   private originCell = INITIAL_ORIGIN_CELL;
 
@@ -47,73 +46,75 @@ export class ClusterGrid {
     output: Float32Array,
     outputLength: number,
   ): number {
-    const { cells } = this;
     let target = outputLength;
     for (let source = 0; source < corners.length; source += 9) {
-      for (let index = 0; index < 9; index++) {
-        cells[index] = this.getCell(corners[source + index], index % 3);
-      }
-      if (
-        this.isSameCell(0, 3) ||
-        this.isSameCell(3, 6) ||
-        this.isSameCell(0, 6)
-      )
-        continue;
+      const cellA = this.hashCell(corners, source);
+      const cellB = this.hashCell(corners, source + 3);
+      const cellC = this.hashCell(corners, source + 6);
+      if (cellA === cellB || cellB === cellC || cellA === cellC) continue;
 
-      for (let corner = 0; corner < 9; corner += 3, target += 3) {
-        const slot = this.findSlot(corner, output);
-        const isNewCell = this.slots[slot] === EMPTY_SLOT;
-        if (isNewCell) this.slots[slot] = target;
-        for (let axis = 0; axis < 3; axis++) {
-          output[target + axis] = isNewCell
-            ? corners[source + corner + axis]
-            : output[this.slots[slot] + axis];
-        }
-      }
+      this.writeVertex(cellA, corners, source, output, target);
+      this.writeVertex(cellB, corners, source + 3, output, target + 3);
+      this.writeVertex(cellC, corners, source + 6, output, target + 6);
+      target += 9;
     }
     return target;
   }
 
   private getCell(coordinate: number, axis: number): number {
     return (
-      Math.floor(
-        (coordinate - this.origin[axis]) * this.cellsPerMm + this.originCell,
-      ) | 0
+      ((coordinate - this.origin[axis]) * this.cellsPerMm + this.originCell) | 0
     );
   }
 
-  private isSameCell(first: number, second: number): boolean {
-    const { cells } = this;
+  /** Cells that are near each other never share a hash; distant ones can. */
+  private hashCell(points: Float32Array, offset: number): number {
     return (
-      cells[first] === cells[second] &&
-      cells[first + 1] === cells[second + 1] &&
-      cells[first + 2] === cells[second + 2]
+      (Math.imul(this.getCell(points[offset], 0), 0x9e3779b1) +
+        Math.imul(this.getCell(points[offset + 1], 1), 0x85ebca6b) +
+        Math.imul(this.getCell(points[offset + 2], 2), 0xc2b2ae35)) |
+      0
     );
   }
 
-  /** Returns the slot that holds the corner's cell, or the empty slot where it belongs. */
-  private findSlot(corner: number, output: Float32Array): number {
-    const x = this.cells[corner];
-    const y = this.cells[corner + 1];
-    const z = this.cells[corner + 2];
-    const hash =
-      Math.imul(x, 0x9e3779b1) +
-      Math.imul(y, 0x85ebca6b) +
-      Math.imul(z, 0xc2b2ae35);
-    for (
-      let slot = hash >>> this.hashShift;
-      ;
-      slot = (slot + 1) & (this.slots.length - 1)
-    ) {
-      const offset = this.slots[slot];
+  private isSameCell(
+    first: Float32Array,
+    firstOffset: number,
+    second: Float32Array,
+    secondOffset: number,
+  ): boolean {
+    for (let axis = 0; axis < 3; axis++) {
       if (
-        offset === EMPTY_SLOT ||
-        (this.getCell(output[offset], 0) === x &&
-          this.getCell(output[offset + 1], 1) === y &&
-          this.getCell(output[offset + 2], 2) === z)
-      ) {
-        return slot;
-      }
+        this.getCell(first[firstOffset + axis], axis) !==
+        this.getCell(second[secondOffset + axis], axis)
+      )
+        return false;
     }
+    return true;
+  }
+
+  /** Writes to output the first vertex of the cell that holds the corner at source. */
+  private writeVertex(
+    cellHash: number,
+    corners: Float32Array,
+    source: number,
+    output: Float32Array,
+    target: number,
+  ): void {
+    const { slots } = this;
+    let slot = cellHash >>> this.hashShift;
+    while (
+      slots[slot] !== EMPTY_SLOT &&
+      !this.isSameCell(output, slots[slot], corners, source)
+    ) {
+      slot = (slot + 1) & (slots.length - 1);
+    }
+    const isNewCell = slots[slot] === EMPTY_SLOT;
+    const vertices = isNewCell ? corners : output;
+    const offset = isNewCell ? source : slots[slot];
+    output[target] = vertices[offset];
+    output[target + 1] = vertices[offset + 1];
+    output[target + 2] = vertices[offset + 2];
+    if (isNewCell) slots[slot] = target;
   }
 }
