@@ -23,7 +23,7 @@ import { LiftedCard } from './LiftedCard';
 export function DragToTagArea({ children }: PropsWithChildren) {
   const areaId = useId();
   const { haptics } = useServices();
-  const editItems = useBulkEdit();
+  const { editItems } = useBulkEdit();
   const activeDrag = useDragState(state =>
     state.drag?.areaId === areaId ? state.drag : null,
   );

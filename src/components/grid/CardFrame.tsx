@@ -14,6 +14,11 @@ interface CardFrameProps extends Omit<TouchableProps, 'children'> {
   isHighlighted: boolean;
 }
 
+/** File names join words with underscores, where text does not wrap without a zero-width space. */
+function addLineBreakPoints(name: string): string {
+  return name.replace(/_/g, '_\u200b');
+}
+
 /** The layout that item cards and stack cards share. */
 export function CardFrame({
   picture,
@@ -36,7 +41,7 @@ export function CardFrame({
       <View style={styles.picture}>{picture}</View>
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
-          {name}
+          {addLineBreakPoints(name)}
         </AppText>
         <View style={styles.facts}>
           <AppText

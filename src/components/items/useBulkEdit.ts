@@ -4,16 +4,17 @@ import { useEditItems } from '@/hooks/useItems';
 import { endSelection } from '@/store/selection';
 import { useUndoToast } from './useUndoToast';
 
-/** Returns a function that edits items in one transaction, leaves select mode and offers Undo. */
-export function useBulkEdit(): (
-  itemIds: string[],
-  edit: BulkEdit,
-  message: string,
-) => void {
-  const { mutate } = useEditItems();
+interface BulkEditor {
+  /** Edits the items in one transaction, leaves select mode and shows `message` with Undo. */
+  editItems(itemIds: string[], edit: BulkEdit, message: string): void;
+  isPending: boolean;
+}
+
+export function useBulkEdit(): BulkEditor {
+  const { mutate, isPending } = useEditItems();
   const showUndoToast = useUndoToast();
 
-  return useCallback(
+  const editItems = useCallback<BulkEditor['editItems']>(
     (itemIds, edit, message) =>
       mutate(
         { itemIds, edit },
@@ -26,4 +27,5 @@ export function useBulkEdit(): (
       ),
     [mutate, showUndoToast],
   );
+  return { editItems, isPending };
 }

@@ -21,11 +21,12 @@ export function SelectionBar({ loadedItems }: { loadedItems: CatalogItem[] }) {
   const styles = useStyles();
   const bottom = useBottomInset() + SPACE.md;
   const selectedIds = useSelection(selection => selection.itemIds);
-  const editItems = useBulkEdit();
+  const { editItems, isPending } = useBulkEdit();
   const [openPicker, setOpenPicker] = useState<'tag' | 'library' | null>(null);
 
   const itemIds = [...selectedIds];
-  const isDisabled = itemIds.length === 0;
+  // A repeated edit would replace the first one's Undo with one that reverts nothing.
+  const isDisabled = itemIds.length === 0 || isPending;
   const models = formatCount(itemIds.length, 'model');
   const { areAllFavorites, sharedTagIds } = summarizeSelection(
     selectedIds,
@@ -74,7 +75,7 @@ export function SelectionBar({ loadedItems }: { loadedItems: CatalogItem[] }) {
           )
         }
       />
-      {openPicker === 'tag' && (
+      {openPicker === 'tag' && !isPending && (
         <TagPickerSheet
           title={`Tag ${models}`}
           selectedTagIds={sharedTagIds}
