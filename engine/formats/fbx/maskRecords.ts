@@ -8,6 +8,9 @@ import { findChild, isBinaryFbx, type FbxRecord } from './fbxOutline';
 
 const MASK_BYTE = '_'.charCodeAt(0);
 const QUOTE = '"'.charCodeAt(0);
+const LINE_FEED = '\n'.charCodeAt(0);
+/** The loader rejects a text file that has certain letters among its first 200, so blank lines precede it. */
+const TEXT_PADDING_SIZE = 256;
 const LAYER_INDEX_NAMES = new Map([
   ['LayerElementColor', 'ColorIndex'],
   ['LayerElementUV', 'UVIndex'],
@@ -76,8 +79,13 @@ export function maskRecords(
   document: FbxDocument,
   meshModels: Set<FbxRecord>,
 ): ArrayBuffer {
-  const masked = new Uint8Array(bytes);
-  if (!isBinaryFbx(bytes)) maskAmbiguousStrings(masked, document.root);
+  const isText = !isBinaryFbx(bytes);
+  const paddingSize = isText ? TEXT_PADDING_SIZE : 0;
+  const masked = new Uint8Array(paddingSize + bytes.length)
+    .fill(LINE_FEED, 0, paddingSize)
+    .subarray(paddingSize);
+  masked.set(bytes);
+  if (isText) maskAmbiguousStrings(masked, document.root);
   if (document.globalSettings)
     masked[document.globalSettings.nameOffset] = MASK_BYTE;
   for (const object of document.objects) {

@@ -1,4 +1,5 @@
 import { BufferAttribute } from 'three';
+import { reindexVertices } from '../../geometry/reindexVertices';
 import type { Mesh } from '../../model';
 import { toColorByte } from './colors';
 import { getOrCreate } from './getOrCreate';
@@ -7,12 +8,12 @@ import { triangulateFaces, type Triangulation } from './triangulateFaces';
 
 /** The face, vertex and corner that each output vertex comes from. */
 interface VertexSources {
-  vertex: Uint32Array;
+  vertex: Int32Array | Uint32Array;
   face?: Uint32Array;
   corner?: Uint32Array;
 }
 
-function gatherValues(
+function gatherAttribute(
   { scope, values, stride, indices }: MeshAttribute,
   sources: VertexSources,
   componentCount: number,
@@ -36,20 +37,11 @@ function shareVertices(
   mesh: PolygonMesh,
   { corners }: Triangulation,
 ): [VertexSources, Uint32Array] {
-  const outputIndices = new Int32Array(mesh.positions.length / 3).fill(-1);
-  const vertex = new Uint32Array(
-    Math.min(outputIndices.length, corners.length),
+  const { indices, sourceVertices } = reindexVertices(
+    corners.map(corner => mesh.vertexIndices[corner]),
+    mesh.positions.length / 3,
   );
-  let vertexCount = 0;
-  const indices = corners.map(corner => {
-    const vertexIndex = mesh.vertexIndices[corner];
-    if (outputIndices[vertexIndex] < 0) {
-      vertex[vertexCount] = vertexIndex;
-      outputIndices[vertexIndex] = vertexCount++;
-    }
-    return outputIndices[vertexIndex];
-  });
-  return [{ vertex: vertex.subarray(0, vertexCount) }, indices];
+  return [{ vertex: sourceVertices }, indices];
 }
 
 /** Returns one output vertex per corner, for attributes that differ between a vertex's faces. */
@@ -67,7 +59,7 @@ function gatherPositions(
   sources: VertexSources,
   origin: number[],
 ): Float32Array {
-  return gatherValues(
+  return gatherAttribute(
     { scope: 'vertex', values: mesh.positions, stride: 3 },
     sources,
     3,
@@ -79,7 +71,7 @@ function gatherColors(
   colors: MeshAttribute,
   sources: VertexSources,
 ): Uint8Array {
-  return new Uint8Array(gatherValues(colors, sources, 3).map(toColorByte));
+  return new Uint8Array(gatherAttribute(colors, sources, 3).map(toColorByte));
 }
 
 function buildTriangleMesh(
@@ -101,7 +93,7 @@ function buildTriangleMesh(
     indices,
   };
   if (imageBytes && mesh.uvs) {
-    const uvs = gatherValues(mesh.uvs, sources, 2);
+    const uvs = gatherAttribute(mesh.uvs, sources, 2);
     if (uvTransform) new BufferAttribute(uvs, 2).applyMatrix3(uvTransform);
     return { ...result, texture: { imageBytes, uvs } };
   }

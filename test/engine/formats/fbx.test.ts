@@ -17,6 +17,11 @@ const RED_MATERIAL: FbxTestRecord = [
   ],
 ];
 
+it('reads a text file whatever its first comment says', async () => {
+  const file = `; ${'a'.repeat(200)}\n${writeTextFbx(createFbxScene(BOX))}`;
+  expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
+});
+
 describe.each([
   ['text', writeTextFbx],
   ['binary', writeBinaryFbx],
