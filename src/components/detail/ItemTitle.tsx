@@ -57,12 +57,14 @@ export function ItemTitle({ item }: { item: CatalogItem }) {
         <AppText variant="caption" color="secondaryText" isTabular>
           {describeFile(item)}
         </AppText>
-        <StarRatingInput
-          label="Rating"
-          rating={item.rating}
-          isClearable
-          onChange={setRating}
-        />
+        <View style={styles.rating}>
+          <StarRatingInput
+            label="Rating"
+            rating={item.rating}
+            isClearable
+            onChange={setRating}
+          />
+        </View>
       </View>
     </View>
   );
@@ -76,6 +78,8 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   name: { flexShrink: 1 },
+  // Aligns the outer stars, not their touch targets, with the column's edges.
+  rating: { marginHorizontal: -SPACE.sm },
   factsRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
