@@ -140,5 +140,10 @@ export function formatPlateTitle(
   plateNumber: number,
   name?: string | null,
 ): string {
-  return name ? `Plate ${plateNumber} · ${name}` : `Plate ${plateNumber}`;
+  const title = `Plate ${plateNumber}`;
+  if (!name) {
+    return title;
+  }
+  const isNumbered = name.toLowerCase().startsWith(title.toLowerCase());
+  return isNumbered ? name : `${title} · ${name}`;
 }

@@ -4,6 +4,7 @@ import {
   formatDimensions,
   formatDuration,
   formatFileSize,
+  formatPlateTitle,
   formatVolume,
   formatWeight,
 } from '../../contracts/formatting';
@@ -76,4 +77,12 @@ it.each([
   [5000, '5,000 parts'],
 ])('formats count %d as %s', (count, expected) => {
   expect(formatCount(count, 'part')).toBe(expected);
+});
+
+it.each([
+  [null, 'Plate 2'],
+  ['Lid', 'Plate 2 · Lid'],
+  ['plate 2 - lid', 'plate 2 - lid'],
+])('formats plate 2 named %s as %s', (name, expected) => {
+  expect(formatPlateTitle(2, name)).toBe(expected);
 });

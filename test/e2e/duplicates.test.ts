@@ -36,7 +36,7 @@ it('merges into the chosen copy, which gets the prints of the other', async () =
   await goBack(app);
   await openDuplicates(app);
 
-  await getOption(app, /^Parts › cube\.stl/).click();
+  await getOption(app, /^cube\.stl/).click();
   await app.getButton('Merge cube').click();
   await goBack(app);
   await openScope(app, 'Parts');

@@ -3,12 +3,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
 import { formatCount, formatFileSize } from '@contracts/formatting';
 import type { DuplicateGroup } from '@/catalog/duplicates';
+import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionButton, ListRow, RowGroup } from '@/components/common';
-import { ItemThumbnail } from '@/components/items/ItemThumbnail';
+import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
 import { useLibraries } from '@/hooks/useLibraries';
-import { SPACE, usePalette } from '@/theme';
-import { formatPath } from '@/utils/displayPath';
+import { SIZE, SPACE, usePalette } from '@/theme';
+import { formatParentPath } from '@/utils/displayPath';
 
 interface DuplicateCardProps {
   group: DuplicateGroup;
@@ -29,7 +30,7 @@ export function DuplicateCard({
 
   function describeCopy(item: CatalogItem): string {
     return [
-      item === keptItem && 'Stays',
+      item === keptItem && 'Keep this one',
       libraries?.find(library => library.id === item.libraryId)?.name ??
         'Unfiled',
       item.status === 'missing' && 'File missing',
@@ -41,20 +42,7 @@ export function DuplicateCard({
 
   return (
     <RowGroup style={styles.card}>
-      <ListRow
-        leading={<ItemThumbnail item={keptItem} size={56} />}
-        title={keptItem.name}
-        isTitleStrong
-        subtitle={`${formatCount(items.length, 'copy', 'copies')} · ${formatFileSize(keptItem.fileSize)}`}
-        trailing={
-          <ActionButton
-            variant="secondary"
-            label="Merge"
-            accessibilityLabel={`Merge ${keptItem.name}`}
-            onPress={onMerge}
-          />
-        }
-      />
+      <ItemSummaryRow item={keptItem} subtitle={`${keptItem.format.toUpperCase()} · ${formatFileSize(keptItem.fileSize)}`} />
       {items.map(item => (
         <ListRow
           key={item.id}
@@ -67,14 +55,15 @@ export function DuplicateCard({
               <Circle size={22} color={palette.secondaryText} />
             )
           }
-          title={formatPath(item.file.displayPath)}
-          subtitle={describeCopy(item)}
+          title={getFileName(item.file.displayPath)}
+          subtitle={`${formatParentPath(item.file.displayPath)}\n${describeCopy(item)}`}
           hasChevron={false}
           onPress={() => onChoose(item.id)}
         />
       ))}
+<ActionButton variant="plain" label={`Merge ${formatCount(items.length, 'copy', 'copies')}`} accessibilityLabel={`Merge ${keptItem.name}`} onPress={onMerge} style={styles.button} />
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: SPACE.md } });
+const styles = StyleSheet.create({ card: { marginTop: SPACE.md }, button: { minHeight: SIZE.button } });

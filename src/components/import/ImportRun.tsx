@@ -17,6 +17,7 @@ import { useLibraries } from '@/hooks/useLibraries';
 import type { ImportState } from '@/importer/importState';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { openImportSheet } from '@/store/importSheet';
+import { SPACE } from '@/theme';
 import { FileList } from './FileList';
 import { listFileReports, previewFileNames } from './fileReports';
 import { getFraction, getRunProgress, isRunning } from './importStatus';
@@ -126,7 +127,7 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
             label="Stop"
             onPress={importer.stopImport}
           />
-          <ActionButton label="Keep browsing" onPress={onClose} />
+          <ActionButton label="Keep browsing" style={styles.longButton} onPress={onClose} />
         </ButtonRow>
       ) : (
         <ButtonRow>
@@ -146,5 +147,6 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
 }
 
 const styles = StyleSheet.create({
+  longButton: { paddingHorizontal: SPACE.sm },
   backButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });
