@@ -42,7 +42,10 @@ export function DuplicateCard({
 
   return (
     <RowGroup style={styles.card}>
-      <ItemSummaryRow item={keptItem} subtitle={`${keptItem.format.toUpperCase()} · ${formatFileSize(keptItem.fileSize)}`} />
+      <ItemSummaryRow
+        item={keptItem}
+        subtitle={`${keptItem.format.toUpperCase()} · ${formatFileSize(keptItem.fileSize)}`}
+      />
       {items.map(item => (
         <ListRow
           key={item.id}
@@ -61,9 +64,18 @@ export function DuplicateCard({
           onPress={() => onChoose(item.id)}
         />
       ))}
-<ActionButton variant="plain" label={`Merge ${formatCount(items.length, 'copy', 'copies')}`} accessibilityLabel={`Merge ${keptItem.name}`} onPress={onMerge} style={styles.button} />
+      <ActionButton
+        variant="plain"
+        label={`Merge ${formatCount(items.length, 'copy', 'copies')}`}
+        accessibilityLabel={`Merge ${keptItem.name}`}
+        onPress={onMerge}
+        style={styles.button}
+      />
     </RowGroup>
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: SPACE.md }, button: { minHeight: SIZE.button } });
+const styles = StyleSheet.create({
+  card: { marginTop: SPACE.md },
+  button: { minHeight: SIZE.button },
+});

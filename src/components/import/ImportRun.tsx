@@ -127,7 +127,11 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
             label="Stop"
             onPress={importer.stopImport}
           />
-          <ActionButton label="Keep browsing" style={styles.longButton} onPress={onClose} />
+          <ActionButton
+            label="Keep browsing"
+            style={styles.longButton}
+            onPress={onClose}
+          />
         </ButtonRow>
       ) : (
         <ButtonRow>
