@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   // Aligns the outer stars, not their touch targets, with the column's edges.
   rating: { marginHorizontal: -SPACE.sm },
   factsRow: {
