@@ -27,9 +27,12 @@ export const RELEASE_MODEL = defineMethod<{ modelId: string }, void>(
   'releaseModel',
 );
 
-/** Transfers the whole file first, so that durationMs covers only reading and measuring it. */
+/**
+ * Transfers the whole file first, so that durationMs covers only reading and measuring it. With
+ * runCount, it does so that many times, and durationMs is the median.
+ */
 export const MEASURE_FILE = defineMethod<
-  ServedFile & { format: ModelFormat },
+  ServedFile & { format: ModelFormat; runCount?: number },
   { measurements: Measurements; durationMs: number }
 >('measureFile');
 

@@ -56,18 +56,23 @@ export function registerModelHandlers(
   });
 
   page.handle(MEASURE_FILE, async (params, context) => {
-    const { fileSize, format } = params;
+    const { fileSize, format, runCount = 1 } = params;
     checkFileSize(fileSize, format);
     const source = createMemorySource(
       await readBytes(openFile(page, params, context)),
     );
-    const startMs = performance.now();
-    const { measurements } = await analyzeModel(
-      source,
-      format,
-      getReader(page, format),
-    );
-    return { measurements, durationMs: performance.now() - startMs };
+    const runs = [];
+    while (runs.length < runCount) {
+      const startMs = performance.now();
+      const { measurements } = await analyzeModel(
+        source,
+        format,
+        getReader(page, format),
+      );
+      runs.push({ measurements, durationMs: performance.now() - startMs });
+    }
+    runs.sort((first, second) => first.durationMs - second.durationMs);
+    return runs[Math.floor(runCount / 2)];
   });
 
   page.handle(HASH_FILE, (file, context) =>

@@ -21,6 +21,9 @@ const UNSUPPORTED_SHAPES = [
   'levelset',
 ];
 
+/** A shorter tag takes as long to parse, so it counts this many bytes toward the limit. */
+const MIN_CHARGED_TAG_SIZE = 32;
+
 /** What the parts of one package have used of the limits, which apply to their sum. */
 export class PackageUsage {
   vertexCount = 0;
@@ -109,7 +112,7 @@ class ModelPartParser {
     const size = remainder.indexOf(GREATER_THAN) + 1;
     if (size === 0) return false;
     scanner.offset += size;
-    this.usage.markupSize += size;
+    this.usage.markupSize += Math.max(size, MIN_CHARGED_TAG_SIZE);
     this.xml.write(this.decoder.decode(remainder.subarray(0, size)));
     return true;
   }
