@@ -30,12 +30,12 @@ export function extrudeOutline(
 ): Solid {
   const shape = new Shape(outline);
   // The triangulation leaves T-junctions between holes with collinear edges, so each moves slightly.
-  shape.holes = holes.map((hole, index) => {
+  holes.forEach((hole, index) => {
     const offset = new Vector2(
       Math.sin(index ** 2),
       Math.cos(index ** 2),
     ).multiplyScalar(HOLE_OFFSET_MM);
-    return new Path(hole.map(point => point.clone().add(offset)));
+    shape.holes.push(new Path(hole.map(point => point.clone().add(offset))));
   });
   return new ExtrudeGeometry(shape, {
     depth: height - 2 * chamfer,
