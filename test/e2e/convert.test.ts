@@ -42,9 +42,9 @@ it('saves an STL file beside one of the same name, and adds it to the catalog', 
     'An older export',
   );
   expect(
-    await measureScene('stl', await app.readFile('/Downloads/clip (2).stl')),
+    await measureScene('stl', await app.readFile('/Downloads/clip 2.stl')),
   ).toMatchObject(EXPECTED_MEASUREMENTS);
-  await openItem(app, 'clip (2)');
+  await openItem(app, 'clip 2');
 });
 
 it('shares a USDZ file after a canceled attempt', async () => {
