@@ -67,6 +67,20 @@ export class VirtualPrivateStorage implements PrivateStorage {
     );
   }
 
+  async getFileSize(privatePath: string): Promise<number> {
+    return this.getBlob(privatePath).size;
+  }
+
+  async readChunk(
+    privatePath: string,
+    offset: number,
+    byteCount: number,
+  ): Promise<string> {
+    return encodeBase64(
+      this.getBlob(privatePath).slice(offset, offset + byteCount),
+    );
+  }
+
   async deletePath(privatePath: string): Promise<void> {
     for (const path of [...this.blobs.keys()]) {
       if (path === privatePath || path.startsWith(`${privatePath}/`)) {

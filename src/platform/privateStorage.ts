@@ -17,6 +17,13 @@ export interface PrivateStorage {
     encoding: TextEncoding,
   ): Promise<void>;
   readFile(privatePath: string, encoding: TextEncoding): Promise<string>;
+  getFileSize(privatePath: string): Promise<number>;
+  /** Returns up to byteCount bytes as base64. offset must be less than the file's size. */
+  readChunk(
+    privatePath: string,
+    offset: number,
+    byteCount: number,
+  ): Promise<string>;
   /** Deletes a file or a directory tree; an absent path is not an error. */
   deletePath(privatePath: string): Promise<void>;
   /** Returns a URI that an Image can load. */

@@ -74,3 +74,48 @@ it('refuses a file past the size limit', async () => {
     code: 'fileTooLarge',
   });
 });
+
+it('refuses an oversized cloud file that reported no size', async () => {
+  const device = await createBackupDevice();
+  device.privateStorage.getFileSize = async () => MAX_BACKUP_SIZE + 1;
+
+  await expect(device.prepareText(cleanText)).rejects.toMatchObject({
+    code: 'fileTooLarge',
+  });
+});
+
+it.each([
+  ['Windows-1252', Buffer.from(cleanText, 'latin1')],
+  ['UTF-16', Buffer.from(`\uFEFF${cleanText}`, 'utf16le')],
+])(
+  'refuses a file in %s instead of damaging its accents',
+  async (_encoding, bytes) => {
+    const device = await createBackupDevice();
+
+    await expect(device.prepareText(bytes)).rejects.toMatchObject({
+      code: 'notJson',
+    });
+  },
+);
+
+it('reports truncatedFile for a file that is cut inside a character', async () => {
+  const device = await createBackupDevice();
+  const bytes = Buffer.from(cleanText);
+
+  await expect(
+    device.prepareText(bytes.subarray(0, bytes.indexOf('è') + 1)),
+  ).rejects.toMatchObject({ code: 'truncatedFile' });
+});
+
+it('reads a file of several chunks', async () => {
+  const device = await createBackupDevice();
+  const items = Array.from({ length: 80 }, () =>
+    buildItem({ notes: '齿'.repeat(10_000) }),
+  );
+
+  const prepared = await device.prepareText(
+    JSON.stringify({ ...backup, items }),
+  );
+
+  expect(prepared.backup.items).toMatchObject(items);
+});

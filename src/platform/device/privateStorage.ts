@@ -1,11 +1,14 @@
 import {
   appendFile,
   exists,
+  read,
   readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import type { PrivateStorage } from '../privateStorage';
+import { encodeUtf8Base64 } from '@/utils/utf8';
+import type { PrivateStorage, TextEncoding } from '../privateStorage';
 import { runFileOperation } from './fileErrors';
 import {
   getPrivateUri,
@@ -13,19 +16,42 @@ import {
   resolvePrivatePath,
 } from './privatePaths';
 
+/** The library's own UTF-8 encoder is a JavaScript loop, which blocks the UI on an export. */
+function toBase64(content: string, encoding: TextEncoding): string {
+  return encoding === 'utf8' ? encodeUtf8Base64(content) : content;
+}
+
 export const privateStorage: PrivateStorage = {
   writeFile: (privatePath, content, encoding) =>
     runFileOperation(async () =>
-      writeFile(await preparePrivatePath(privatePath), content, encoding),
+      writeFile(
+        await preparePrivatePath(privatePath),
+        toBase64(content, encoding),
+        'base64',
+      ),
     ),
 
   appendFile: (privatePath, content, encoding) =>
     runFileOperation(async () =>
-      appendFile(await preparePrivatePath(privatePath), content, encoding),
+      appendFile(
+        await preparePrivatePath(privatePath),
+        toBase64(content, encoding),
+        'base64',
+      ),
     ),
 
   readFile: (privatePath, encoding) =>
     runFileOperation(() => readFile(resolvePrivatePath(privatePath), encoding)),
+
+  getFileSize: privatePath =>
+    runFileOperation(
+      async () => (await stat(resolvePrivatePath(privatePath))).size,
+    ),
+
+  readChunk: (privatePath, offset, byteCount) =>
+    runFileOperation(() =>
+      read(resolvePrivatePath(privatePath), byteCount, offset, 'base64'),
+    ),
 
   deletePath: privatePath =>
     runFileOperation(async () => {

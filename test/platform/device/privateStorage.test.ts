@@ -9,6 +9,19 @@ it('creates the parent directory of a written file', async () => {
   expect(native.mkdir).toHaveBeenCalledWith('/app/files/thumbnails/ab', {});
 });
 
+it('hands text to the native module as base64 of UTF-8', async () => {
+  await privateStorage.appendFile('a.csv', 'Pièce', 'utf8');
+  expect(native.appendFile).toHaveBeenCalledWith(
+    '/app/files/a.csv',
+    Buffer.from('Pièce').toString('base64'),
+  );
+});
+
+it("reads a chunk with the library's order of length and position", async () => {
+  await privateStorage.readChunk('a.json', 100, 20);
+  expect(native.read).toHaveBeenCalledWith('/app/files/a.json', 20, 100);
+});
+
 it('escapes a URI', () => {
   expect(privateStorage.getUri('Gear #1 100%.stl')).toBe(
     'file:///app/files/Gear%20%231%20100%25.stl',
