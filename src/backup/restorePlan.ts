@@ -85,6 +85,29 @@ async function findAbsentRecords<Shape extends { id: string }>(
   return [...recordById.values()].filter(record => !liveIds.has(record.id));
 }
 
+/** Maps each merged item to the kept one, unless that was deleted and is not being restored. */
+async function findMergeTargets(
+  db: Database,
+  absentIds: string[],
+): Promise<Map<string, string>> {
+  const merges = (await getRecords(db, 'item', absentIds)).flatMap(
+    ({ id, mergedIntoId }) =>
+      mergedIntoId ? [[id, mergedIntoId] as const] : [],
+  );
+  const keptItems = await getRecords(
+    db,
+    'item',
+    merges.map(([, keptId]) => keptId),
+  );
+  const availableIds = new Set([
+    ...absentIds,
+    ...keptItems
+      .filter(item => !item.deleted || item.mergedIntoId)
+      .map(item => item.id),
+  ]);
+  return new Map(merges.filter(([, keptId]) => availableIds.has(keptId)));
+}
+
 /** Maps the ID of each item that was merged, or whose file another item holds, to that other item. */
 async function findReplacementIds(
   db: Database,
@@ -114,13 +137,12 @@ async function findReplacementIds(
       .filter(file => liveIds.has(file.itemId))
       .map(file => [file.locationKey, file.itemId]),
   );
-  const tombstoneById = indexById(await getRecords(db, 'item', itemIds));
+  const keptIdByMergedId = await findMergeTargets(db, itemIds);
 
   const replacementIds = new Map<string, string>();
   for (const [id, locationKey] of locationKeyById) {
     const replacementId =
-      tombstoneById.get(id)?.mergedIntoId ??
-      liveIdByLocation.get(locationKey ?? null);
+      keptIdByMergedId.get(id) ?? liveIdByLocation.get(locationKey ?? null);
     if (replacementId) {
       replacementIds.set(id, replacementId);
     }

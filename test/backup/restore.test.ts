@@ -116,6 +116,18 @@ it('does not bring back a merged duplicate', async () => {
   expect(await device.listRecords('item')).toMatchObject([{ id: kept.id }]);
 });
 
+it('brings back a merged duplicate when the kept item is gone', async () => {
+  const kept = buildItem({ deleted: true });
+  await device.addRecords('item', [
+    kept,
+    { ...item, deleted: true, mergedIntoId: kept.id },
+  ]);
+
+  await device.restoreText(backupText);
+
+  expect(await device.listRecords('item')).toMatchObject([{ id: item.id }]);
+});
+
 it('writes nothing for the preview', async () => {
   await deleteItem();
 
