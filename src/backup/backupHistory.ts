@@ -9,6 +9,7 @@ const writtenBackupSchema = z.object({
   date: z.iso.date(),
   bookmark: z.string(),
   relativePath: z.string(),
+  locationKey: z.string().optional(),
 });
 export type WrittenBackup = z.infer<typeof writtenBackupSchema>;
 

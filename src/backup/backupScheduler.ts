@@ -1,6 +1,8 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { PickedDocument } from '@/platform/documentPicker';
 import { updateSettings, useSettings } from '@/store/settings';
+import { releaseUnusedDirectory } from './directoryGrants';
 import { BackupError } from './errors';
 import { getBackupErrorText } from './errorText';
 import { writeBackup, type BackupDependencies } from './writeBackup';
@@ -17,6 +19,8 @@ export interface BackupScheduler {
   runBackup(): Promise<BackupOutcome>;
   /** Runs a backup when the last one, or the last failed attempt, is 24 hours old. */
   runBackupIfDue(): Promise<BackupOutcome>;
+  /** Waits for a running backup, then switches to the directory and runs one into it. */
+  changeDirectory(directory: PickedDocument): Promise<BackupOutcome>;
 }
 
 export function createBackupScheduler(
@@ -38,10 +42,16 @@ export function createBackupScheduler(
     }
     progressStore.setState({ fraction: 0 });
     try {
-      await writeBackup(dependencies, backupDirectoryBookmark, fraction =>
-        progressStore.setState({ fraction }),
+      const currentBookmark = await writeBackup(
+        dependencies,
+        backupDirectoryBookmark,
+        fraction => progressStore.setState({ fraction }),
       );
-      updateSettings({ lastBackupAt: getTimestamp(), backupFailure: null });
+      updateSettings({
+        backupDirectoryBookmark: currentBookmark,
+        lastBackupAt: getTimestamp(),
+        backupFailure: null,
+      });
       return 'written';
     } catch (error) {
       if (error instanceof BackupError && error.code === 'emptyCatalog') {
@@ -59,6 +69,38 @@ export function createBackupScheduler(
     }
   }
 
+  function waitUntilIdle(): Promise<void> {
+    return new Promise(resolve => {
+      const unsubscribe = progressStore.subscribe(({ fraction }) => {
+        if (fraction === null) {
+          unsubscribe();
+          resolve();
+        }
+      });
+    });
+  }
+
+  async function changeDirectory({
+    bookmark,
+    name,
+  }: PickedDocument): Promise<BackupOutcome> {
+    // Closing the picker foregrounds the app, which can start a backup into the previous directory.
+    if (progressStore.getState().fraction !== null) {
+      await waitUntilIdle();
+    }
+    const previousBookmark = useSettings.getState().backupDirectoryBookmark;
+    updateSettings({
+      backupDirectoryBookmark: bookmark,
+      backupDirectoryName: name,
+      backupFailure: null,
+    });
+    const outcome = await runBackup();
+    if (previousBookmark !== null) {
+      await releaseUnusedDirectory(dependencies, previousBookmark);
+    }
+    return outcome;
+  }
+
   function isBackupDue(): boolean {
     const { lastBackupAt, backupFailure } = useSettings.getState();
     const lastAttemptAt = backupFailure?.failedAt ?? lastBackupAt;
@@ -73,6 +115,7 @@ export function createBackupScheduler(
   return {
     progressStore,
     runBackup,
+    changeDirectory,
     runBackupIfDue: async () => (isBackupDue() ? runBackup() : 'notStarted'),
   };
 }

@@ -13,13 +13,12 @@ import {
   loadBackupHistory,
   saveBackupHistory,
   type BackupHistory,
+  type WrittenBackup,
 } from './backupHistory';
 import { BackupError } from './errors';
 import { writeExportFile } from './exportFile';
-import type { ProgressListener } from './progress';
-
-/** A multiple of 3, so that the chunks' base64 concatenates to the whole file's. */
-const VERIFICATION_CHUNK_SIZE = 3 * 2 ** 19;
+import { scaleProgress, type ProgressListener } from './progress';
+import { CHUNK_SIZE, readChunks } from './readChunks';
 
 export interface BackupDependencies {
   catalog: Catalog;
@@ -28,32 +27,45 @@ export interface BackupDependencies {
   keyValueStorage: KeyValueStorage;
 }
 
-async function hasSameContent(
+/** Deletes the copy and rejects with `verificationFailed` when it differs from its source. */
+function verifyCopy(
   { fileAccess, privateStorage }: BackupDependencies,
   privatePath: string,
   copy: FileReference,
-): Promise<boolean> {
-  const expectedBase64 = await privateStorage.readFile(privatePath, 'base64');
-  for (
-    let offset = 0;
-    (offset / 3) * 4 < expectedBase64.length;
-    offset += VERIFICATION_CHUNK_SIZE
-  ) {
-    const expectedChunk = expectedBase64.slice(
-      (offset / 3) * 4,
-      ((offset + VERIFICATION_CHUNK_SIZE) / 3) * 4,
-    );
-    if (
-      (await fileAccess.readChunk(copy, offset, VERIFICATION_CHUNK_SIZE)) !==
-      expectedChunk
-    ) {
-      return false;
+  onProgress: ProgressListener,
+): Promise<void> {
+  async function verifyChunk(expectedChunk: string, offset: number) {
+    const actualChunk = await fileAccess.readChunk(copy, offset, CHUNK_SIZE);
+    if (actualChunk !== expectedChunk) {
+      await fileAccess.deleteBackupFile(copy);
+      throw new BackupError(
+        'verificationFailed',
+        `${copy.relativePath} differs from its source at offset ${offset}`,
+      );
     }
   }
-  return true;
+  return readChunks(privateStorage, privatePath, verifyChunk, onProgress);
 }
 
-/** Backups in a previous directory stay. One that cannot be deleted now is tried again next time. */
+/** On iOS, picking a directory again yields another bookmark, so locations are compared too. */
+async function findBackupsInDirectory(
+  fileAccess: FileAccess,
+  backups: WrittenBackup[],
+  bookmark: string,
+): Promise<WrittenBackup[]> {
+  const stats = await fileAccess.statFiles(
+    backups.map(({ relativePath }) => ({ bookmark, relativePath })),
+  );
+  return backups.filter((backup, index) => {
+    const stat = stats[index];
+    return (
+      backup.bookmark === bookmark ||
+      (stat.isPresent && stat.locationKey === backup.locationKey)
+    );
+  });
+}
+
+/** A backup that cannot be deleted now is tried again next time. */
 async function deleteExpiredBackups(
   { fileAccess, keyValueStorage }: BackupDependencies,
   history: BackupHistory,
@@ -71,17 +83,20 @@ async function deleteExpiredBackups(
   await saveBackupHistory(keyValueStorage, { ...history, backups });
 }
 
-/** Writes a backup into the directory and reads it back; only then deletes the expired ones. */
+/**
+ * Writes a backup into the directory and reads it back; only then deletes the expired ones.
+ * Returns the directory's current bookmark, which replaces a stale one.
+ */
 export async function writeBackup(
   dependencies: BackupDependencies,
   bookmark: string,
   onProgress: ProgressListener,
-): Promise<void> {
+): Promise<string> {
   const { catalog, fileAccess, privateStorage, keyValueStorage } = dependencies;
   const { privatePath, itemCount } = await writeExportFile(
     dependencies,
     'json',
-    onProgress,
+    scaleProgress(onProgress, 0, 0.9),
   );
   try {
     if (itemCount === 0) {
@@ -91,28 +106,40 @@ export async function writeBackup(
     const { installationId, backups } =
       await loadBackupHistory(keyValueStorage);
     const fileName = `Meshfolio backup ${format(nowMs, 'yyyy-MM-dd HHmm')} ${installationId}.json`;
-    const { relativePath } = await fileAccess.copyIntoDirectory(
+    const { relativePath, locationKey } = await fileAccess.copyIntoDirectory(
       privatePath,
       bookmark,
       fileName,
     );
-    const written = { date: toCalendarDate(nowMs), bookmark, relativePath };
-    if (!(await hasSameContent(dependencies, privatePath, written))) {
-      await fileAccess.deleteBackupFile(written);
-      throw new BackupError(
-        'verificationFailed',
-        `${relativePath} differs from its source`,
-      );
+    const copy = { bookmark, relativePath };
+    // An iOS bookmark follows its directory into the trash, where a write still succeeds.
+    const [stat] = await fileAccess.statFiles([copy]);
+    if (!stat.isPresent) {
+      throw new FileAccessError('notFound', `${relativePath} is absent`);
     }
-    // An entry with the new file's name refers to a file that the user deleted.
-    const earlierBackups = backups.filter(
-      backup =>
-        backup.bookmark === bookmark && backup.relativePath !== relativePath,
+    await verifyCopy(
+      dependencies,
+      privatePath,
+      copy,
+      scaleProgress(onProgress, 0.9, 1),
     );
+
+    // An entry with the new file's name refers to a file that the user deleted.
+    const earlierBackups = await findBackupsInDirectory(
+      fileAccess,
+      backups.filter(backup => backup.relativePath !== relativePath),
+      bookmark,
+    );
+    const written = { date: toCalendarDate(nowMs), relativePath, locationKey };
+    const currentBookmark = stat.refreshedBookmark ?? bookmark;
     await deleteExpiredBackups(dependencies, {
       installationId,
-      backups: [...earlierBackups, written],
+      backups: [...earlierBackups, written].map(backup => ({
+        ...backup,
+        bookmark: currentBookmark,
+      })),
     });
+    return currentBookmark;
   } finally {
     await privateStorage.deletePath(privatePath);
   }

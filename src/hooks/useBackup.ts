@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { releaseUnusedDirectory } from '@/backup/directoryGrants';
 import { getBackupErrorText } from '@/backup/errorText';
 import { writeExportFile, type ExportFormat } from '@/backup/exportFile';
 import type { PickedDocument } from '@/platform/documentPicker';
@@ -24,7 +25,7 @@ export function useBackupProgress(): number | null {
 export function useExportCatalog(
   onError: (message: string) => void,
 ): Mutation<ExportRequest> & { fraction: number } {
-  const { catalog, services } = useAppRuntime();
+  const { catalog, services, reportError } = useAppRuntime();
   const [fraction, setFraction] = useState(0);
 
   const mutation = useMutation({
@@ -46,6 +47,12 @@ export function useExportCatalog(
         await services.shareSheet.shareFile(privatePath);
       }
     },
+    onSettled: (_result, _error, { directory }) =>
+      directory &&
+      releaseUnusedDirectory(
+        { ...services, catalog },
+        directory.bookmark,
+      ).catch(reportError),
     onError: error => onError(getBackupErrorText(error, 'write')),
   });
   return { ...mutation, fraction };

@@ -1,4 +1,5 @@
 import { createBackupScheduler } from '@/backup/backupScheduler';
+import { saveImportedDirectory } from '@/catalog/grants';
 import { editItems } from '@/catalog/items';
 import { updateSettings, useSettings } from '@/store/settings';
 import { buildItem, buildLibrary } from '../fakes/records';
@@ -93,6 +94,86 @@ it('keeps the backups in a previous directory', async () => {
   await runDailyBackups(9);
 
   expect(listBackups()).toHaveLength(2);
+});
+
+it('keeps rotating when the same directory is picked under another bookmark', async () => {
+  await runDailyBackups(3);
+  device.fileSystem.grantedPaths.set('second bookmark', '/Backups');
+  await scheduler.changeDirectory({
+    bookmark: 'second bookmark',
+    name: 'Backups',
+  });
+
+  await runDailyBackups(9);
+
+  expect(listBackups()).toHaveLength(7);
+});
+
+it("keeps the user's copy of a backup in a newly picked directory", async () => {
+  await scheduler.runBackup();
+  const copyPath = listBackups()[0].replace('/Backups', '/Other');
+  device.fileSystem.writeFile(copyPath, '{}');
+  device.clock.advanceMs(HOUR_MS);
+  await scheduler.changeDirectory(device.fileSystem.grantAccess('/Other'));
+
+  await runDailyBackups(9);
+
+  expect(device.fileSystem.listPaths('/Other')).toContain(copyPath);
+});
+
+it('replaces a stale bookmark', async () => {
+  const { statFiles } = device.fileAccess;
+  device.fileAccess.statFiles = async references =>
+    (await statFiles(references)).map(stat => ({
+      ...stat,
+      refreshedBookmark: 'refreshed',
+    }));
+
+  await scheduler.runBackup();
+
+  expect(useSettings.getState().backupDirectoryBookmark).toBe('refreshed');
+});
+
+it('fails when the directory is in the trash', async () => {
+  device.fileAccess.statFiles = async () => [{ isPresent: false }];
+
+  expect(await scheduler.runBackup()).toBe('failed');
+});
+
+it('backs up into a directory that is picked during a backup', async () => {
+  const runningBackup = scheduler.runBackup();
+
+  await scheduler.changeDirectory(device.fileSystem.grantAccess('/Other'));
+  await runningBackup;
+
+  expect(device.fileSystem.listPaths('/Other')).toHaveLength(1);
+});
+
+describe("the previous directory's grant", () => {
+  const listGrantedPaths = () => [...device.fileSystem.grantedPaths.values()];
+  const pickDirectory = path =>
+    scheduler.changeDirectory(device.fileSystem.grantAccess(path));
+
+  it('is released', async () => {
+    await pickDirectory('/Other');
+
+    expect(listGrantedPaths()).toEqual(['/Other']);
+  });
+
+  it('is kept when the same directory is picked', async () => {
+    await pickDirectory('/Backups');
+
+    expect(listGrantedPaths()).toEqual(['/Backups']);
+  });
+
+  it('is kept when the directory was also imported', async () => {
+    const { bookmark } = device.fileSystem.grantAccess('/Backups');
+    await device.catalog.write(tx => saveImportedDirectory(tx, bookmark, null));
+
+    await pickDirectory('/Other');
+
+    expect(listGrantedPaths()).toContain('/Backups');
+  });
 });
 
 it('keeps every backup while the catalog has no items', async () => {

@@ -4,6 +4,7 @@ import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Folder from 'lucide-react-native/icons/folder';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { RETAINED_DATE_COUNT } from '@/backup/backupHistory';
+import type { BackupOutcome } from '@/backup/backupScheduler';
 import {
   ListRow,
   readPickResult,
@@ -15,7 +16,7 @@ import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useBackupProgress } from '@/hooks/useBackup';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { updateSettings, useSettings } from '@/store/settings';
+import { useSettings } from '@/store/settings';
 import { formatCalendarDate, toCalendarDate } from '@/utils/calendarDate';
 
 const OUTCOME_TOASTS = {
@@ -26,6 +27,12 @@ const OUTCOME_TOASTS = {
   },
   failed: { tone: 'error', message: 'The backup wasn’t saved.' },
 } as const;
+
+function reportOutcome(outcome: BackupOutcome): void {
+  if (outcome !== 'notStarted') {
+    showToast(OUTCOME_TOASTS[outcome]);
+  }
+}
 
 function describeLastBackup(
   lastBackupAt: string | null,
@@ -39,17 +46,14 @@ function describeLastBackup(
 }
 
 export function BackupSection() {
-  const { services, backupScheduler } = useAppRuntime();
+  const { services, backupScheduler, reportError } = useAppRuntime();
   const { navigate } = useAppNavigation();
   const { backupDirectoryName, lastBackupAt, backupFailure } = useSettings();
   const fraction = useBackupProgress();
   const today = useToday();
 
-  async function runBackup(): Promise<void> {
-    const outcome = await backupScheduler.runBackup();
-    if (outcome !== 'notStarted') {
-      showToast(OUTCOME_TOASTS[outcome]);
-    }
+  function runBackup(): void {
+    backupScheduler.runBackup().then(reportOutcome);
   }
 
   async function pickDirectory(): Promise<void> {
@@ -57,12 +61,9 @@ export function BackupSection() {
       services.documentPicker.pickDirectory(),
     );
     if (directory) {
-      updateSettings({
-        backupDirectoryBookmark: directory.bookmark,
-        backupDirectoryName: directory.name,
-        backupFailure: null,
-      });
-      await runBackup();
+      backupScheduler
+        .changeDirectory(directory)
+        .then(reportOutcome, reportError);
     }
   }
 
