@@ -4,9 +4,9 @@ import { isMirroring } from './transform';
 
 const batchBuffer = new Float64Array(BATCH_TRIANGLE_COUNT * 9);
 
-function transformCorners(
+/** A loop of its own, short enough that the processor overlaps the cache misses of scattered vertices. */
+function gatherCorners(
   { positions, indices }: Mesh,
-  matrix: Float64Array,
   firstCorner: number,
   batch: Float64Array,
 ): void {
@@ -16,13 +16,21 @@ function transformCorners(
     target += 3, corner++
   ) {
     const source = 3 * (indices ? indices[corner] : corner);
-    const x = positions[source];
-    const y = positions[source + 1];
-    const z = positions[source + 2];
-    batch[target] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
-    batch[target + 1] =
+    batch[target] = positions[source];
+    batch[target + 1] = positions[source + 1];
+    batch[target + 2] = positions[source + 2];
+  }
+}
+
+function transformCorners(matrix: Float64Array, batch: Float64Array): void {
+  for (let offset = 0; offset < batch.length; offset += 3) {
+    const x = batch[offset];
+    const y = batch[offset + 1];
+    const z = batch[offset + 2];
+    batch[offset] = matrix[0] * x + matrix[4] * y + matrix[8] * z + matrix[12];
+    batch[offset + 1] =
       matrix[1] * x + matrix[5] * y + matrix[9] * z + matrix[13];
-    batch[target + 2] =
+    batch[offset + 2] =
       matrix[2] * x + matrix[6] * y + matrix[10] * z + matrix[14];
   }
 }
@@ -51,7 +59,8 @@ export function forEachWorldBatch(
   const isReversed = mesh.primitive === 'triangles' && isMirroring(transform);
   for (let corner = 0; corner < cornerCount; corner += batchBuffer.length / 3) {
     const batch = batchBuffer.subarray(0, 3 * (cornerCount - corner));
-    transformCorners(mesh, matrix, corner, batch);
+    gatherCorners(mesh, corner, batch);
+    transformCorners(matrix, batch);
     if (isReversed) reverseWinding(batch);
     visitBatch(batch);
   }
