@@ -27,11 +27,17 @@ const printFieldsSchema = z.object({
 });
 export type PrintFormValues = z.infer<typeof printFieldsSchema>;
 
-/** Returns the rules for a print that the user enters; today is the device's calendar date (yyyy-MM-dd). */
-export function createPrintFormSchema(today: string): typeof printFieldsSchema {
+/**
+ * Returns the rules for a print that the user enters; today is the device's calendar date
+ * (yyyy-MM-dd). savedDate stays valid, since a print from a time zone further east can follow today.
+ */
+export function createPrintFormSchema(
+  today: string,
+  savedDate?: string,
+): typeof printFieldsSchema {
   return printFieldsSchema.extend({
     printedOn: printFieldsSchema.shape.printedOn.refine(
-      printedOn => printedOn <= today,
+      printedOn => printedOn <= today || printedOn === savedDate,
       'The date can’t be in the future.',
     ),
   });

@@ -4,7 +4,7 @@ import type { Catalog, Database } from '@/catalog/catalog';
 import { loadItemsWithTombstones } from '@/catalog/catalogItems';
 import type { CatalogChange } from '@/catalog/changes';
 import { getRecords, listRecords } from '@/catalog/records';
-import { itemIndex, printIndex } from '@/catalog/schema';
+import { itemIndex, itemMerges, printIndex } from '@/catalog/schema';
 import type { CatalogItem } from '@/catalog/types';
 import type { ProgressListener } from './progress';
 
@@ -36,6 +36,21 @@ function storeRecords<Shape extends { id: string; deleted: boolean }>(
       recordById.set(record.id, record);
     }
   }
+}
+
+/** A backup holds no tombstones, so a print of a merged duplicate must name the kept item. */
+async function assignMergedPrints(
+  db: Database,
+  prints: PrintRecord[],
+): Promise<PrintRecord[]> {
+  const merges = await db.select().from(itemMerges);
+  const keptIdByMergedId = new Map(
+    merges.map(merge => [merge.mergedItemId, merge.keptItemId]),
+  );
+  return prints.map(print => ({
+    ...print,
+    itemId: keptIdByMergedId.get(print.itemId) ?? print.itemId,
+  }));
 }
 
 /**
@@ -80,8 +95,8 @@ export async function takeSnapshot(
         libraries: await listRecords(db, 'library'),
         tags: await listRecords(db, 'tag'),
         items: [...itemById.values()],
-        prints: [...printById.values()].filter(print =>
-          itemById.has(print.itemId),
+        prints: (await assignMergedPrints(db, [...printById.values()])).filter(
+          print => itemById.has(print.itemId),
         ),
       };
     });

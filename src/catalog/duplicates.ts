@@ -6,7 +6,7 @@ import { loadItems } from './catalogItems';
 import { adoptMergedFiles } from './mergedFiles';
 import { getFileName } from './paths';
 import { getRecords, indexById, listRecords } from './records';
-import { itemIndex, printIndex } from './schema';
+import { itemIndex, itemMerges, printIndex } from './schema';
 import type { CatalogItem, Undo } from './types';
 import { patchRecords, writeUndoably, type Revert } from './undoableEdits';
 
@@ -87,12 +87,29 @@ async function movePrints(
   keptIdByMergedId: Map<string, string>,
 ): Promise<Revert> {
   const rows = await tx.db
-    .select({ id: printIndex.id })
+    .select({ id: printIndex.id, itemId: printIndex.itemId })
     .from(printIndex)
     .where(isInList(printIndex.itemId, [...keptIdByMergedId.keys()]));
-  const printIds = rows.map(row => row.id);
-  return patchRecords(tx, 'print', printIds, print => ({
-    itemId: keptIdByMergedId.get(print.itemId),
+  const keptIdByPrintId = new Map(
+    rows.map(row => [row.id, keptIdByMergedId.get(row.itemId)]),
+  );
+  return patchRecords(tx, 'print', [...keptIdByPrintId.keys()], print => ({
+    itemId: keptIdByPrintId.get(print.id),
+  }));
+}
+
+/** Points the tombstones of earlier merges at the new kept items, so that merges form no chain. */
+async function moveTombstones(
+  tx: Transaction,
+  keptIdByMergedId: Map<string, string>,
+): Promise<Revert> {
+  const rows = await tx.db
+    .select({ id: itemMerges.mergedItemId })
+    .from(itemMerges)
+    .where(isInList(itemMerges.keptItemId, [...keptIdByMergedId.keys()]));
+  const tombstoneIds = rows.map(row => row.id);
+  return patchRecords(tx, 'item', tombstoneIds, ({ mergedIntoId }) => ({
+    mergedIntoId: mergedIntoId && keptIdByMergedId.get(mergedIntoId),
   }));
 }
 
@@ -134,13 +151,14 @@ export function mergeDuplicates(
     }
 
     const reverts = [
+      await movePrints(tx, keptIdByMergedId),
+      await moveTombstones(tx, keptIdByMergedId),
       await patchRecords(
         tx,
         'item',
         [...patchById.keys()],
         item => patchById.get(item.id) ?? null,
       ),
-      await movePrints(tx, keptIdByMergedId),
     ];
     await adoptMergedFiles(tx);
     return reverts;

@@ -1,4 +1,4 @@
-import { and, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { isInList } from './bulkSql';
 import type { Database } from './catalog';
 import { selectFiles } from './itemFiles';
@@ -50,7 +50,21 @@ export function findLinkedFilesBySize(
   );
 }
 
-/** Returns live items first, so that they are matched before tombstones. */
+/** Returns the missing items and tombstones whose file this device last saw with one of fileSizes. */
+export async function listLostItemIds(
+  db: Database,
+  fileSizes: number[],
+): Promise<string[]> {
+  const files = await selectFiles(
+    db,
+    and(
+      eq(itemFiles.isMissing, true),
+      isInList(itemFiles.observedSize, fileSizes),
+    ),
+  );
+  return files.map(file => file.itemId);
+}
+
 export async function listMissingFiles(db: Database): Promise<MissingFile[]> {
   const rows = await db.values<
     [string, number, string, number, string | null, number]
@@ -60,7 +74,7 @@ export async function listMissingFiles(db: Database): Promise<MissingFile[]> {
       ${itemFiles.locationKey} is not null and ${itemFiles.thumbnailPath} is not null
         and ${itemFiles.errorCode} is null
     from ${itemFiles} cross join ${items} on ${items.id} = ${itemFiles.itemId}
-    where ${itemFiles.isMissing} order by ${items.deleted}`);
+    where ${itemFiles.isMissing}`);
   return rows.map(
     ([itemId, deleted, displayPath, fileSize, contentHash, isAnalyzed]) => ({
       itemId,

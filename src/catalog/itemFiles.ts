@@ -65,6 +65,11 @@ export function findFilesByLocation(
   );
 }
 
+/** False for an item from another device until it is linked on this one. */
+export function wasLocatedHere(file: ItemFile): boolean {
+  return file.reference !== null || file.observedSize !== null;
+}
+
 export type FilePatch = Partial<
   Omit<typeof itemFiles.$inferSelect, 'itemId'>
 > & { itemId: string };

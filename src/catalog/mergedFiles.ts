@@ -1,4 +1,5 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
+import { isInList } from './bulkSql';
 import type { Transaction } from './catalog';
 import { getItemFiles, QUEUED_STATE, updateItemFiles } from './itemFiles';
 import { itemFiles, itemIndex, itemMerges } from './schema';
@@ -11,6 +12,11 @@ export async function adoptMergedFiles(tx: Transaction): Promise<void> {
   if (!tx.change.itemAspects.has('existence')) {
     return;
   }
+  // The files of tombstones are not checked, so an earlier merge must not replace an item's own link.
+  const isAdoptable = or(
+    isInList(itemMerges.mergedItemId, tx.change.recordIds.item),
+    sql`(select own.grantId from ${itemFiles} own where own.itemId = ${itemIndex.id}) is null`,
+  );
   const merges = await tx.db
     .select({
       mergedItemId: itemMerges.mergedItemId,
@@ -25,6 +31,7 @@ export async function adoptMergedFiles(tx: Transaction): Promise<void> {
         eq(itemIndex.isMissing, true),
         eq(itemFiles.itemId, itemMerges.mergedItemId),
         eq(itemFiles.isMissing, false),
+        isAdoptable,
       ),
     );
   const keptIdByMergedId = new Map(

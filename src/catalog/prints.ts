@@ -1,4 +1,4 @@
-import { desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import { desc, eq, type SQL } from 'drizzle-orm';
 import { v4 as createUuid } from 'uuid';
 import {
   createPrintFormSchema,
@@ -8,7 +8,7 @@ import type { PrintRecord } from '@contracts/records';
 import { toCalendarDate } from '@/utils/calendarDate';
 import type { Catalog, Database, Transaction } from './catalog';
 import { getLiveRecord } from './records';
-import { itemMerges, printIndex, prints } from './schema';
+import { printIndex, prints } from './schema';
 import { foldText } from './textKeys';
 import type { Undo } from './types';
 import { deleteRecords, patchRecords, writeUndoably } from './undoableEdits';
@@ -38,27 +38,12 @@ async function selectPrints(
   return rows.map(row => row.record as PrintRecord);
 }
 
-/**
- * Returns an item's prints, newest first. That includes prints that an offline device logged
- * on a duplicate before it learned of the merge.
- */
+/** Returns an item's prints, newest first. */
 export function listPrints(
   catalog: Catalog,
   itemId: string,
 ): Promise<PrintRecord[]> {
-  return catalog.read(db => {
-    const mergedItemIds = db
-      .select({ id: itemMerges.mergedItemId })
-      .from(itemMerges)
-      .where(eq(itemMerges.keptItemId, itemId));
-    return selectPrints(
-      db,
-      or(
-        eq(printIndex.itemId, itemId),
-        inArray(printIndex.itemId, mergedItemIds),
-      ),
-    );
-  });
+  return catalog.read(db => selectPrints(db, eq(printIndex.itemId, itemId)));
 }
 
 function listDistinctNames(names: string[]): string[] {
@@ -83,8 +68,11 @@ export async function getPrintSuggestions(
 function parsePrintInput(
   tx: Transaction,
   input: PrintFormValues,
+  savedDate?: string,
 ): PrintFormValues {
-  return createPrintFormSchema(toCalendarDate(tx.nowMs)).parse(input);
+  return createPrintFormSchema(toCalendarDate(tx.nowMs), savedDate).parse(
+    input,
+  );
 }
 
 export function createPrint(
@@ -107,9 +95,9 @@ export function updatePrint(
   input: PrintFormValues,
 ): Promise<void> {
   return catalog.write(async tx => {
-    await getLiveRecord(tx.db, 'print', printId);
+    const { printedOn } = await getLiveRecord(tx.db, 'print', printId);
     await patchRecords(tx, 'print', [printId], () =>
-      parsePrintInput(tx, input),
+      parsePrintInput(tx, input, printedOn),
     );
   });
 }

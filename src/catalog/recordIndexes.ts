@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Item, PrintRecord } from '@contracts/records';
 import { insertRows, isInList } from './bulkSql';
 import type { Database, Transaction } from './catalog';
@@ -9,6 +9,7 @@ import {
   itemMerges,
   itemTags,
   printIndex,
+  prints,
 } from './schema';
 import { createSortKey, foldText } from './textKeys';
 
@@ -91,31 +92,63 @@ async function indexItemTags(db: Database, items: Item[]): Promise<void> {
   await insertRows(db, itemTags, rows, 'ignore');
 }
 
+/**
+ * Indexes each matching print under its item, or under the item that this one was merged into:
+ * an offline device can log a print on a duplicate before it learns of the merge.
+ */
+async function indexPrintOwners(
+  { db, change }: Transaction,
+  condition: SQL,
+): Promise<void> {
+  const owners = await db.values<[printId: string, itemId: string]>(sql`
+    select ${printIndex.id}, coalesce(${itemMerges.keptItemId}, ${prints.record} ->> 'itemId') as ownerId
+    from ${printIndex} join ${prints} on ${prints.id} = ${printIndex.id}
+    left join ${itemMerges} on ${itemMerges.mergedItemId} = ${prints.record} ->> 'itemId'
+    where ${condition} and ownerId <> ${printIndex.itemId}`);
+  for (const [printId, itemId] of owners) {
+    await db
+      .update(printIndex)
+      .set({ itemId })
+      .where(eq(printIndex.id, printId));
+    change.affectedItemIds.add(itemId);
+    change.itemAspects.add('printed');
+  }
+}
+
 async function indexMerges(
-  db: Database,
+  tx: Transaction,
   revisions: Revision<Item>[],
 ): Promise<void> {
-  const formerlyMergedIds = revisions.flatMap(({ previous }) =>
-    previous?.mergedIntoId ? [previous.id] : [],
+  const listMerges = (item: Item | undefined) =>
+    item?.deleted && item.mergedIntoId
+      ? [{ mergedItemId: item.id, keptItemId: item.mergedIntoId }]
+      : [];
+  const previousRows = revisions.flatMap(({ previous }) =>
+    listMerges(previous),
   );
-  if (formerlyMergedIds.length > 0) {
-    await db
-      .delete(itemMerges)
-      .where(isInList(itemMerges.mergedItemId, formerlyMergedIds));
+  const nextRows = revisions.flatMap(({ next }) => listMerges(next));
+  if (previousRows.length === 0 && nextRows.length === 0) {
+    return;
   }
-  const rows = revisions.flatMap(({ next }) =>
-    next.deleted && next.mergedIntoId
-      ? [{ mergedItemId: next.id, keptItemId: next.mergedIntoId }]
-      : [],
-  );
-  await insertRows(db, itemMerges, rows, 'update');
+  const previousIds = previousRows.map(row => row.mergedItemId);
+  await tx.db
+    .delete(itemMerges)
+    .where(isInList(itemMerges.mergedItemId, previousIds));
+  await insertRows(tx.db, itemMerges, nextRows, 'update');
+
+  const previousOwnerIds = [
+    ...previousRows.map(row => row.keptItemId),
+    ...nextRows.map(row => row.mergedItemId),
+  ];
+  await indexPrintOwners(tx, isInList(printIndex.itemId, previousOwnerIds));
 }
 
 /** Updates the derived tables for written items, and notes what changed. */
 export async function indexItems(
-  { db, change }: Transaction,
+  tx: Transaction,
   revisions: Revision<Item>[],
 ): Promise<void> {
+  const { db, change } = tx;
   const indexedItems: Item[] = [];
   const retaggedItems: Item[] = [];
   const addedItems: Item[] = [];
@@ -143,7 +176,7 @@ export async function indexItems(
   }
   await insertRows(db, itemIndex, indexedItems.map(createIndexRow), 'update');
   await indexItemTags(db, retaggedItems);
-  await indexMerges(db, revisions);
+  await indexMerges(tx, revisions);
   const unlinkedFiles = addedItems.map(item => ({
     itemId: item.id,
     displayPath: item.lastKnownPath,
@@ -157,13 +190,21 @@ export async function indexItems(
 
 /** Updates print_index for written prints, and notes the affected items. */
 export async function indexPrints(
-  { db, change }: Transaction,
+  tx: Transaction,
   revisions: Revision<PrintRecord>[],
 ): Promise<void> {
-  const prints = revisions.map(revision => revision.next);
-  const printIds = prints.map(print => print.id);
-  await db.delete(printIndex).where(isInList(printIndex.id, printIds));
-  const rows = prints
+  const { db, change } = tx;
+  const isWritten = isInList(
+    printIndex.id,
+    revisions.map(({ next }) => next.id),
+  );
+  const previousRows = await db
+    .select({ itemId: printIndex.itemId })
+    .from(printIndex)
+    .where(isWritten);
+  await db.delete(printIndex).where(isWritten);
+  const rows = revisions
+    .map(revision => revision.next)
     .filter(print => !print.deleted)
     .map(({ id, itemId, printedOn, updatedAt }) => ({
       id,
@@ -173,9 +214,10 @@ export async function indexPrints(
     }));
   await insertRows(db, printIndex, rows, 'update');
 
+  await indexPrintOwners(tx, isWritten);
+
   change.itemAspects.add('printed');
-  for (const { previous, next } of revisions) {
-    change.affectedItemIds.add(next.itemId);
-    change.affectedItemIds.add((previous ?? next).itemId);
+  for (const { itemId } of [...previousRows, ...rows]) {
+    change.affectedItemIds.add(itemId);
   }
 }

@@ -95,7 +95,7 @@ export const itemMerges = sqliteTable('item_merges', {
   keptItemId: text().notNull(),
 });
 
-/** Derived: one row per live print. */
+/** Derived: one row per live print. For a print of a merged duplicate, itemId is the kept item. */
 export const printIndex = sqliteTable(
   'print_index',
   {

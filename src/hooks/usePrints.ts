@@ -14,14 +14,12 @@ import { createQueryMeta } from './queryDependencies';
 import { useCatalog } from './useAppRuntime';
 import { useCatalogMutation, type Mutation } from './useCatalogMutation';
 
-const PRINT_META = createQueryMeta({ recordTypes: ['print'] });
-
 export function usePrints(itemId: string): UseQueryResult<PrintRecord[]> {
   const catalog = useCatalog();
   return useQuery({
     queryKey: ['prints', 'list', itemId],
     queryFn: () => listPrints(catalog, itemId),
-    meta: PRINT_META,
+    meta: createQueryMeta({ itemAspects: ['printed'] }),
   });
 }
 
@@ -32,7 +30,7 @@ export function usePrintSuggestions(): UseQueryResult<PrintSuggestions> {
     queryFn: () => getPrintSuggestions(catalog),
     // A form takes its initial values from the first result, which must not be a stale one.
     gcTime: 0,
-    meta: PRINT_META,
+    meta: createQueryMeta({ recordTypes: ['print'] }),
   });
 }
 

@@ -12,6 +12,7 @@ import {
 import type { ItemFile } from '@/catalog/types';
 import type { FileInfo, FileStat } from '@/platform/fileAccess';
 import type { ImporterContext } from './context';
+import { relinkReplacedFiles } from './replacedFiles';
 
 const STAT_BATCH_SIZE = 200;
 
@@ -20,6 +21,7 @@ type CheckContext = Pick<ImporterContext, 'catalog' | 'fileAccess'>;
 interface Finding {
   file: ItemFile;
   patch: FilePatch | null;
+  changedInfo: FileInfo | null;
   refreshedBookmark: string | null;
 }
 
@@ -37,15 +39,21 @@ export function hasSameReference(left: ItemFile, right: ItemFile): boolean {
   );
 }
 
+/** Returns the stat if the file's size or time differs from the last observation. */
+function getChangedInfo(file: ItemFile, stat: FileStat): FileInfo | null {
+  // The size and time of a cloud file that is not downloaded describe its placeholder.
+  return stat.isPresent && stat.isDownloaded && !matchesObservation(file, stat)
+    ? stat
+    : null;
+}
+
 /** Returns null when the stored state is current. */
 function createPatch(file: ItemFile, stat: FileStat): FilePatch | null {
   const { itemId } = file;
   if (!stat.isPresent) {
     return file.isMissing ? null : { itemId, isMissing: true };
   }
-  // The size and time of a cloud file that is not downloaded describe its placeholder.
-  const hasChanged = stat.isDownloaded && !matchesObservation(file, stat);
-  if (hasChanged) {
+  if (getChangedInfo(file, stat)) {
     return { ...createObservation(itemId, stat), ...QUEUED_STATE };
   }
   const { locationKey, displayPath } = stat;
@@ -88,26 +96,44 @@ async function saveFindings(
   }
 }
 
+/** Stats the linked files and returns those that differ from their stored state. */
+async function collectFindings(
+  { fileAccess }: CheckContext,
+  files: ItemFile[],
+): Promise<Finding[]> {
+  const linkedFiles = files.filter(file => file.reference !== null);
+  const stats = await fileAccess.statFiles(
+    linkedFiles.map(file => file.reference!),
+  );
+  return stats
+    .map((stat, index) => {
+      const file = linkedFiles[index];
+      return {
+        file,
+        patch: createPatch(file, stat),
+        changedInfo: getChangedInfo(file, stat),
+        refreshedBookmark: stat.isPresent ? stat.refreshedBookmark : null,
+      };
+    })
+    .filter(finding => finding.patch || finding.refreshedBookmark);
+}
+
+async function commitFindings(
+  { catalog }: CheckContext,
+  findings: Finding[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(findings)) {
+    await catalog.write(tx => saveFindings(tx, batch));
+  }
+}
+
 /** Stats the linked files and records which went missing, came back, moved or changed. */
 export async function checkFiles(
-  { catalog, fileAccess }: CheckContext,
+  context: CheckContext,
   files: ItemFile[],
 ): Promise<void> {
-  const linkedFiles = files.filter(file => file.reference !== null);
-  for (const batch of splitIntoBatches(linkedFiles, STAT_BATCH_SIZE)) {
-    const stats = await fileAccess.statFiles(
-      batch.map(file => file.reference!),
-    );
-    const findings = stats
-      .map((stat, index) => ({
-        file: batch[index],
-        patch: createPatch(batch[index], stat),
-        refreshedBookmark: stat.isPresent ? stat.refreshedBookmark : null,
-      }))
-      .filter(finding => finding.patch || finding.refreshedBookmark);
-    if (findings.length > 0) {
-      await catalog.write(tx => saveFindings(tx, findings));
-    }
+  for (const batch of splitIntoBatches(files, STAT_BATCH_SIZE)) {
+    await commitFindings(context, await collectFindings(context, batch));
   }
 }
 
@@ -119,17 +145,41 @@ export async function checkItemFile(
   await checkFiles(context, files);
 }
 
+/** Rules out a rename first, since the analysis of a changed file replaces the item's hash. */
+async function commitChangedFiles(
+  context: ImporterContext,
+  findings: Finding[],
+): Promise<void> {
+  const infoByItemId = new Map(
+    findings.map(({ file, changedInfo }) => [file.itemId, changedInfo!]),
+  );
+  try {
+    await relinkReplacedFiles(context, infoByItemId);
+  } finally {
+    await commitFindings(context, findings);
+  }
+}
+
 /** Checks every live item, a batch at a time, so that other queries run in between. */
-export async function checkAllFiles(context: CheckContext): Promise<void> {
+export async function checkAllFiles(context: ImporterContext): Promise<void> {
+  const changedFindings: Finding[] = [];
   let afterItemId = '';
   for (;;) {
     const files = await context.catalog.read(db =>
       listLinkedFiles(db, afterItemId, STAT_BATCH_SIZE),
     );
     if (files.length === 0) {
-      return;
+      break;
     }
-    await checkFiles(context, files);
+    const findings = await collectFindings(context, files);
+    changedFindings.push(...findings.filter(finding => finding.changedInfo));
+    await commitFindings(
+      context,
+      findings.filter(finding => !finding.changedInfo),
+    );
     afterItemId = files[files.length - 1].itemId;
+  }
+  if (changedFindings.length > 0) {
+    await commitChangedFiles(context, changedFindings);
   }
 }

@@ -1,4 +1,5 @@
 import type { MissingFile } from '@/catalog/fileQueries';
+import type { FileLink } from '@/catalog/itemFiles';
 import { FileAccessError } from '@/platform/fileAccess';
 import type { ImporterContext, RunOptions } from './context';
 import { getDownloadedInfo, type FoundFile } from './foundFiles';
@@ -22,6 +23,13 @@ interface HashedFile<File> {
   file: File;
   /** Null when the file could not be read, or the run was aborted before it. */
   contentHash: string | null;
+}
+
+export function toFileLink({
+  file: { reference, info },
+  missingFile: { itemId, isAnalyzed },
+}: FileMatch<FoundFile>): FileLink {
+  return { itemId, reference, info, isAnalyzed };
 }
 
 function getPathSuffix(path: string, depth: number): string {
@@ -94,7 +102,7 @@ async function hashCandidates<File extends FoundFile>(
  * Pairs files and missing files that have an equal identity, each at most once. Among identical
  * copies, the longest common path suffix wins; it must span at least minimumDepth segments.
  */
-function pairByIdentity<File extends FoundFile>(
+function pairByPath<File extends FoundFile>(
   files: [identity: string, file: File][],
   missingFiles: [identity: string, missingFile: MissingFile][],
   minimumDepth: number,
@@ -126,6 +134,26 @@ function pairByIdentity<File extends FoundFile>(
     unpairedFiles = [...filesByKey.values()].flat();
   }
   return matches;
+}
+
+/** A live item gets a file before any tombstone does, also one whose path is more similar. */
+function pairByIdentity<File extends FoundFile>(
+  files: [identity: string, file: File][],
+  missingFiles: [identity: string, missingFile: MissingFile][],
+  minimumDepth: number,
+): FileMatch<File>[] {
+  const liveMatches = pairByPath(
+    files,
+    missingFiles.filter(([, { deleted }]) => !deleted),
+    minimumDepth,
+  );
+  const pairedFiles = new Set(liveMatches.map(({ file }) => file));
+  const tombstoneMatches = pairByPath(
+    files.filter(([, file]) => !pairedFiles.has(file)),
+    missingFiles.filter(([, { deleted }]) => deleted),
+    minimumDepth,
+  );
+  return [...liveMatches, ...tombstoneMatches];
 }
 
 /**

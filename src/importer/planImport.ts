@@ -98,7 +98,9 @@ export async function planImport(
       ...toSkippedFiles(omittedFiles, 'deletedFromCatalog'),
       ...toSkippedFiles(unreadFiles, 'readFailed'),
     ],
-    duplicateFiles: result.catalogedFiles.map(toItemPath),
+    duplicateFiles: [...result.catalogedFiles, ...result.mergedFiles].map(
+      toItemPath,
+    ),
     linkedFiles: result.relinkedFiles.map(toItemPath),
   };
 }

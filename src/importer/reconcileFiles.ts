@@ -14,7 +14,7 @@ import type { ItemFile } from '@/catalog/types';
 import type { ImporterContext, RunOptions } from './context';
 import { checkFiles, matchesObservation } from './fileCheck';
 import { removeRepeatedFiles, type FoundFile } from './foundFiles';
-import { matchFiles } from './matchFiles';
+import { matchFiles, toFileLink } from './matchFiles';
 
 export interface ItemAndFile<File> {
   itemId: string;
@@ -23,8 +23,10 @@ export interface ItemAndFile<File> {
 
 /** Each found file is in exactly one list. */
 export interface Reconciliation<File> {
-  /** Already the file of a live item, or of a duplicate that was merged into one. */
+  /** Already the file of a live item. */
   catalogedFiles: ItemAndFile<File>[];
+  /** The file of a duplicate that was merged into the live item that itemId names. */
+  mergedFiles: ItemAndFile<File>[];
   /** Belonged to a missing item, which is linked to it now. */
   relinkedFiles: ItemAndFile<File>[];
   /** At the location where a deleted item's file was. */
@@ -117,12 +119,14 @@ async function reconcileByLocation<File extends FoundFile>(
         const isAnalyzed = matchesObservation(itemFile, file.info);
         links.push({ ...file, itemId, isAnalyzed });
       }
-      if (isDeleted && !keptItemId) {
+      if (keptItemId) {
+        result.mergedFiles.push({ itemId: keptItemId, file });
+      } else if (isDeleted) {
         result.deletedFiles.push({ itemId, file });
-      } else if (!isDeleted && itemFile.isMissing) {
+      } else if (itemFile.isMissing) {
         result.relinkedFiles.push({ itemId, file });
       } else {
-        result.catalogedFiles.push({ itemId: keptItemId ?? itemId, file });
+        result.catalogedFiles.push({ itemId, file });
       }
     }
     await saveLinks(context, links);
@@ -144,14 +148,7 @@ async function reconcileByContent<File extends FoundFile>(
     missingFiles,
     options,
   );
-  await saveLinks(
-    context,
-    matches.map(({ file, missingFile: { itemId, isAnalyzed } }) => ({
-      ...file,
-      itemId,
-      isAnalyzed,
-    })),
-  );
+  await saveLinks(context, matches.map(toFileLink));
   for (const { file, missingFile } of matches) {
     const { itemId, deleted } = missingFile;
     const list = deleted ? result.movedDeletedFiles : result.relinkedFiles;
@@ -159,6 +156,39 @@ async function reconcileByContent<File extends FoundFile>(
   }
   result.unconfirmedFiles = unconfirmedFiles;
   result.newFiles = unmatchedFiles;
+}
+
+/**
+ * Links live, missing items to identical files at the locations of tombstones, as when the user
+ * merged two copies and then deleted the kept one's file.
+ */
+async function reclaimTombstoneFiles<File extends FoundFile>(
+  context: ImporterContext,
+  result: Reconciliation<File>,
+  options: RunOptions,
+): Promise<void> {
+  const files = [...result.mergedFiles, ...result.deletedFiles].map(
+    ({ file }) => file,
+  );
+  if (files.length === 0) {
+    return;
+  }
+  const missingFiles = (await context.catalog.read(listMissingFiles)).filter(
+    ({ deleted }) => !deleted,
+  );
+  const { matches } = await matchFiles(context, files, missingFiles, options);
+  await saveLinks(context, matches.map(toFileLink));
+
+  const reclaimedKeys = new Set(
+    matches.map(({ file }) => file.info.locationKey),
+  );
+  const isUnclaimed = ({ file }: ItemAndFile<File>) =>
+    !reclaimedKeys.has(file.info.locationKey);
+  result.mergedFiles = result.mergedFiles.filter(isUnclaimed);
+  result.deletedFiles = result.deletedFiles.filter(isUnclaimed);
+  for (const { file, missingFile } of matches) {
+    result.relinkedFiles.push({ itemId: missingFile.itemId, file });
+  }
 }
 
 /**
@@ -172,6 +202,7 @@ export async function reconcileFiles<File extends FoundFile>(
 ): Promise<Reconciliation<File>> {
   const result: Reconciliation<File> = {
     catalogedFiles: [],
+    mergedFiles: [],
     relinkedFiles: [],
     deletedFiles: [],
     movedDeletedFiles: [],
@@ -180,20 +211,21 @@ export async function reconcileFiles<File extends FoundFile>(
   };
   let unownedFiles = removeRepeatedFiles(files);
   unownedFiles = await reconcileByLocation(context, unownedFiles, result);
-  if (unownedFiles.length === 0) {
-    return result;
+  if (unownedFiles.length > 0) {
+    // An item whose file moved since the last check is not marked missing yet, and a bookmark that
+    // followed its file still has the old location.
+    const fileSizes = [
+      ...new Set(unownedFiles.map(file => file.info.fileSize)),
+    ];
+    const suspects = await context.catalog.read(db =>
+      findLinkedFilesBySize(db, fileSizes),
+    );
+    if (suspects.length > 0) {
+      await checkFiles(context, suspects);
+      unownedFiles = await reconcileByLocation(context, unownedFiles, result);
+    }
+    await reconcileByContent(context, unownedFiles, result, options);
   }
-
-  // An item whose file moved since the last check is not marked missing yet, and a bookmark that
-  // followed its file still has the old location.
-  const fileSizes = [...new Set(unownedFiles.map(file => file.info.fileSize))];
-  const suspects = await context.catalog.read(db =>
-    findLinkedFilesBySize(db, fileSizes),
-  );
-  if (suspects.length > 0) {
-    await checkFiles(context, suspects);
-    unownedFiles = await reconcileByLocation(context, unownedFiles, result);
-  }
-  await reconcileByContent(context, unownedFiles, result, options);
+  await reclaimTombstoneFiles(context, result, options);
   return result;
 }

@@ -1,10 +1,11 @@
+import { takeSnapshot } from '@/backup/snapshot';
 import {
   countDuplicateGroups,
   listDuplicates,
   mergeDuplicates,
 } from '@/catalog/duplicates';
 import { editItem, getItem, getItems } from '@/catalog/items';
-import { listPrints } from '@/catalog/prints';
+import { deletePrint, listPrints } from '@/catalog/prints';
 import { getRecords } from '@/catalog/records';
 import { applyRemoteRecords, saveRestored } from '@/catalog/writeRecords';
 import { openTestCatalog } from '../fakes/catalog';
@@ -70,11 +71,33 @@ it('moves the prints', async () => {
   ]);
 });
 
-it('shows a print that an offline device logged on the merged item', async () => {
-  await mergeIntoKept();
-  const latePrint = { ...buildPrint({ itemId: copy.id }), type: 'print' };
-  await catalog.write(tx => applyRemoteRecords(tx, [latePrint]));
-  expect(await listPrints(catalog, kept.id)).toHaveLength(2);
+describe('a print that an offline device logged on the merged item', () => {
+  let undoMerge;
+
+  beforeEach(async () => {
+    await deletePrint(catalog, print.id);
+    undoMerge = await mergeIntoKept();
+    const latePrint = { ...buildPrint({ itemId: copy.id }), type: 'print' };
+    await catalog.write(tx => applyRemoteRecords(tx, [latePrint]));
+  });
+
+  it('is listed for the kept item', async () => {
+    expect(await listPrints(catalog, kept.id)).toHaveLength(1);
+  });
+
+  it('marks the kept item printed', async () => {
+    expect((await getItem(catalog, kept.id))?.isPrinted).toBe(true);
+  });
+
+  it('is backed up with the kept item', async () => {
+    const { prints } = await takeSnapshot(catalog, () => undefined);
+    expect(prints).toMatchObject([{ itemId: kept.id }]);
+  });
+
+  it('returns to its own item on Undo', async () => {
+    await undoMerge();
+    expect(await listPrints(catalog, copy.id)).toHaveLength(1);
+  });
 });
 
 it('names the kept item on the tombstone', async () => {

@@ -52,6 +52,17 @@ it('edits a print', async () => {
   expect(await listPrints(catalog, item.id)).toMatchObject([{ quality: 2 }]);
 });
 
+it('edits a print that is dated tomorrow after a trip west', async () => {
+  const { id } = await logPrint({ printedOn: '2026-06-15' });
+  catalog.clock.advanceMs(-24 * 3_600_000);
+  await updatePrint(catalog, id, {
+    ...INPUT,
+    printedOn: '2026-06-15',
+    quality: 2,
+  });
+  expect(await listPrints(catalog, item.id)).toMatchObject([{ quality: 2 }]);
+});
+
 it('clears the printed mark with the last print', async () => {
   await deletePrint(catalog, (await logPrint()).id);
   expect((await getItem(catalog, item.id))?.isPrinted).toBe(false);

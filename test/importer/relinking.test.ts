@@ -2,11 +2,13 @@ import { listDuplicates, mergeDuplicates } from '@/catalog/duplicates';
 import { editItem, editItems } from '@/catalog/items';
 import { createLibrary } from '@/catalog/libraries';
 import { listLocalChanges } from '@/catalog/localChanges';
+import { applyRemoteRecords } from '@/catalog/writeRecords';
 import { checkAllFiles } from '@/importer/fileCheck';
 import { relinkDirectory } from '@/importer/relinkDirectory';
 import { rescanDirectories } from '@/importer/rescan';
 import { FileAccessError } from '@/platform/fileAccess';
 import { launchTestDevice, pullItems, type TestDevice } from '../fakes/device';
+import { buildItem } from '../fakes/records';
 
 let device: TestDevice;
 let library;
@@ -164,6 +166,65 @@ describe('rescanDirectories', () => {
     expect(await listOfferedPaths()).toEqual([]);
   });
 
+  it('gives a missing item the file of the duplicate that was merged into it', async () => {
+    device.writeFiles({ '/Models/gear copy.stl': 'gear' });
+    await device.importDirectory('/Models');
+    await mergeAllDuplicates();
+    device.fileSystem.deletePath('/Models/gear.stl');
+    await rescanDirectories(device);
+    expect(await listLinkedPaths()).toEqual([
+      '/Models/gear copy.stl',
+      '/Models/hook.stl',
+    ]);
+  });
+
+  it('follows a file that took the name of a deleted item', async () => {
+    await deleteItem('gear');
+    device.fileSystem.movePath('/Models/hook.stl', '/Models/gear.stl');
+    await rescanDirectories(device);
+    expect(await listLinkedPaths()).toEqual(['/Models/gear.stl']);
+  });
+
+  it('follows two files whose names were swapped', async () => {
+    device.writeFiles({
+      '/Models/gear.stl': 'hook',
+      '/Models/hook.stl': 'gear',
+    });
+    await rescanDirectories(device);
+    await device.waitUntilIdle();
+    expect(await listLinkedPaths()).toEqual([
+      '/Models/hook.stl',
+      '/Models/gear.stl',
+    ]);
+  });
+
+  it('follows files that each took the next one’s name', async () => {
+    device.writeFiles({
+      '/Models/hook.stl': 'gear',
+      '/Models/last.stl': 'hook',
+    });
+    device.fileSystem.deletePath('/Models/gear.stl');
+    await checkAllFiles(device);
+    await device.waitUntilIdle();
+    await rescanDirectories(device);
+    expect(await listLinkedPaths()).toEqual([
+      '/Models/hook.stl',
+      '/Models/last.stl',
+    ]);
+  });
+
+  it('keeps the links of files that were edited in place', async () => {
+    device.writeFiles({
+      '/Models/gear.stl': 'GEAR',
+      '/Models/hook.stl': 'HOOK',
+    });
+    await rescanDirectories(device);
+    expect(await listLinkedPaths()).toEqual([
+      '/Models/gear.stl',
+      '/Models/hook.stl',
+    ]);
+  });
+
   it('names a directory that it cannot reach', async () => {
     device.fileSystem.movePath('/Models', '/Moved');
     expect((await rescanDirectories(device)).unreachableDirectoryNames).toEqual(
@@ -179,6 +240,41 @@ describe('rescanDirectories', () => {
       newFiles: [{ libraryId: library.id }],
       unreachableDirectoryNames: [],
     });
+  });
+});
+
+describe('a merged duplicate', () => {
+  beforeEach(async () => {
+    device.writeFiles({ '/Models/gear copy.stl': 'gear' });
+    await device.importDirectory('/Models');
+    await mergeAllDuplicates();
+  });
+
+  it('stays merged when the kept item is merged in turn', async () => {
+    device.writeFiles({ '/Models/cog.stl': 'gear' });
+    await device.importDirectory('/Models');
+    const [
+      {
+        items: [gear, cog],
+      },
+    ] = await listDuplicates(device.catalog);
+    await mergeDuplicates(device.catalog, [
+      { keptItemId: cog.id, mergedItemIds: [gear.id] },
+    ]);
+    expect((await device.importDirectory('/Models')).addedCount).toBe(0);
+  });
+
+  it('does not lend its unchecked link to the kept item at a later pull', async () => {
+    device.fileSystem.movePath('/Models', '/Unplugged');
+    await checkAllFiles(device);
+    await device.catalog.write(tx =>
+      applyRemoteRecords(tx, [
+        { ...buildItem({ name: 'vase' }), type: 'item' },
+      ]),
+    );
+    expect((await device.getItemByName('gear')).file.displayPath).toBe(
+      '/Models/gear.stl',
+    );
   });
 });
 
@@ -243,6 +339,21 @@ describe('a second device', () => {
       expect(await listDuplicates(second.catalog)).toMatchObject([
         { isSameFile: true },
         { isSameFile: true },
+      ]);
+    });
+
+    it('links the kept items on a third device that has the merged items’ paths', async () => {
+      await mergeAllDuplicates(device);
+      const third = await launchTestDevice();
+      third.writeFiles({
+        '/Cloud/gear.stl': 'gear',
+        '/Cloud/hook.stl': 'hook',
+      });
+      await pullItems(third.catalog, device.catalog);
+      await third.importDirectory('/Cloud');
+      expect(await listLinkedPaths(third)).toEqual([
+        '/Cloud/gear.stl',
+        '/Cloud/hook.stl',
       ]);
     });
 

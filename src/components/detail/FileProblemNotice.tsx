@@ -1,5 +1,6 @@
 import FileWarning from 'lucide-react-native/icons/file-exclamation-point';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { wasLocatedHere } from '@/catalog/itemFiles';
 import type { CatalogItem } from '@/catalog/types';
 import { NoticeBanner } from '@/components/common';
 import { useRetryAnalysis } from '@/hooks/useAnalysis';
@@ -9,7 +10,7 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 export function FileProblemNotice({ item }: { item: CatalogItem }) {
   const { navigate } = useAppNavigation();
   const retryAnalysis = useRetryAnalysis();
-  const { errorCode, reference } = item.file;
+  const { errorCode } = item.file;
 
   if (item.status === 'missing') {
     return (
@@ -17,7 +18,7 @@ export function FileProblemNotice({ item }: { item: CatalogItem }) {
         icon={TriangleAlert}
         title="File missing"
         message={
-          reference
+          wasLocatedHere(item.file)
             ? 'It was moved, renamed or deleted.'
             : 'It hasn’t been located on this device yet.'
         }

@@ -57,6 +57,7 @@ export function PrintForm({
     onClose,
   );
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const savedDate = printId === undefined ? undefined : initialValues.printedOn;
   const {
     control,
     handleSubmit,
@@ -65,9 +66,9 @@ export function PrintForm({
     defaultValues: initialValues,
     // The form can stay open past midnight, so each validation reads the clock.
     resolver: (...args) =>
-      zodResolver(createPrintFormSchema(toCalendarDate(clock.getNowMs())))(
-        ...args,
-      ),
+      zodResolver(
+        createPrintFormSchema(toCalendarDate(clock.getNowMs()), savedDate),
+      )(...args),
     mode: 'onChange',
     shouldFocusError: false,
   });

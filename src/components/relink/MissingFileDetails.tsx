@@ -3,6 +3,7 @@ import FileSearch from 'lucide-react-native/icons/file-search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { formatFileSize } from '@contracts/formatting';
+import { wasLocatedHere } from '@/catalog/itemFiles';
 import type { CatalogItem } from '@/catalog/types';
 import {
   ActionButton,
@@ -60,7 +61,7 @@ export function MissingFileDetails({
         />
       </RowGroup>
       <AppText color="secondaryText">
-        {item.file.reference
+        {wasLocatedHere(item.file)
           ? 'The file was moved, renamed or deleted, or its drive isn’t connected. Your tags, notes and prints are safe.'
           : 'This model was added on another device. Show Meshfolio where its file is on this one.'}
       </AppText>
@@ -75,7 +76,7 @@ export function MissingFileDetails({
         <NoticeBanner
           icon={TriangleAlert}
           title="That file is already in your catalog"
-          message="It belongs to another model. Choose a different file, or remove this model."
+          message="It belongs to another model. Choose a different file or, if the two are identical, merge them under Duplicates."
         />
       )}
       <ActionButton
