@@ -18,7 +18,7 @@ it('restores many deleted items with Undo', async () => {
   await app.getButton('Delete').click();
   await app.getText('No models yet').waitFor();
 
-  await app.getButton('Undo').click();
+  await app.getText('Undo').click();
 
   await expect(getCard(app, 'hook')).toBeVisible();
   expect(await listCardNames(app)).toHaveLength(4);

@@ -44,7 +44,7 @@ it('brings a deleted item back on Undo', async () => {
   await chooseItemAction(app, 'Delete from catalog');
   await getCard(app, 'cube').waitFor({ state: 'hidden' });
 
-  await app.getButton('Undo').click();
+  await app.getText('Undo').click();
 
   await expect(getCard(app, 'cube')).toBeVisible();
 });

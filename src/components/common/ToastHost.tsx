@@ -4,6 +4,7 @@ import {
   Animated,
   Keyboard,
   StyleSheet,
+  View,
   type ViewProps,
 } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
@@ -15,11 +16,18 @@ import { Toast, type ToastProps } from './Toast';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and the floating button or selection bar above it. */
-const BOTTOM_CLEARANCE = 136;
+const BOTTOM_CLEARANCE = 144;
 
 const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({
   toast: null,
 }));
+
+const useToastOffset = create<number>(() => 0);
+
+/** Raises toasts by `offset` points while a bar of that height sits above the tab bar. */
+export function setToastOffset(offset: number): void {
+  useToastOffset.setState(offset, true);
+}
 
 /** Shows a brief message in place of the current one. Callable outside React. */
 export function showToast(toast: ToastProps): void {
@@ -69,6 +77,7 @@ function CurrentToast() {
 export function ToastHost() {
   const toast = useCurrentToast(state => state.toast);
   const bottomInset = useSafeAreaInsets().bottom;
+  const offset = useToastOffset();
 
   useEffect(() => {
     if (!toast) {
@@ -100,10 +109,21 @@ export function ToastHost() {
     });
   }, [toast, bottomInset]);
 
-  return <NotifierRoot />;
+  return (
+    <View style={[styles.host, { bottom: offset }]}>
+      <NotifierRoot />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
   container: {
     top: 'auto',
     left: 'auto',

@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   IconTile,
   LinearProgress,
+  setToastOffset,
   Touchable,
 } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
@@ -35,6 +36,8 @@ export function ProgressStrip({
   const { bottom } = useSafeAreaInsets();
   // On a phone the tab bar is below the strip, and covers the inset.
   const paddingBottom = useLayout() === 'tabs' ? 0 : bottom;
+  useEffect(() => () => setToastOffset(0), []);
+
   const content = (
     <>
       <IconTile icon={icon} color={iconColor} size={32} />
@@ -55,7 +58,10 @@ export function ProgressStrip({
   );
 
   return (
-    <View style={[styles.strip, { paddingBottom }]}>
+    <View
+      onLayout={event => setToastOffset(event.nativeEvent.layout.height)}
+      style={[styles.strip, { paddingBottom }]}
+    >
       {onPress ? (
         <Touchable onPress={() => onPress()} style={styles.content}>
           {content}
