@@ -9,7 +9,7 @@ import { InputDatePicker } from './preview/InputDatePicker';
 import { openPreviewDevice } from './preview/previewDevice';
 
 const query = new URLSearchParams(location.search);
-adaptRenderer(Number(query.get('fontScale') ?? 1));
+adaptRenderer();
 
 const device = await openPreviewDevice(
   query.get('device') ?? 'default',

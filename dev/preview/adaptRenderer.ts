@@ -76,13 +76,20 @@ function preventClickAfterDrag(): void {
   );
 }
 
+/** react-native-web reports a fontScale of 1; this takes it from `data-font-scale` on every resize. */
+function emulateFontScale(): void {
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = Number(document.body.dataset.fontScale ?? 1);
+  });
+}
+
 /** Fills the gaps of react-native-web that the app's libraries meet in a browser. */
-export function adaptRenderer(fontScale: number): void {
+export function adaptRenderer(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => document.activeElement,
   });
-  Dimensions.get('window').fontScale = fontScale;
+  emulateFontScale();
   emulateBackHandler();
   pinClippedViews();
   preventScrollAfterLongPress();

@@ -3,10 +3,23 @@ import { readdirSync } from 'node:fs';
 import { launchChromium } from '../chromium.ts';
 import { AppDriver } from '../driver/appDriver.ts';
 import { startPreviewServer } from '../driver/previewServer.mts';
+import { isPreviewOnlyProblem } from './previewOnlyProblems.ts';
 import type { Scene } from './scene.ts';
-import { scaleText, VARIANTS, type Variant } from './variants.ts';
+import {
+  applyDisplay,
+  applyVariant,
+  isTabletVariant,
+  VARIANTS,
+  type Variant,
+} from './variants.ts';
 
-const ANIMATION_DURATION_MS = 700;
+/** Variants that are captured from one page, after one navigation to the scene. */
+interface Capture {
+  scene: Scene;
+  namedVariants: [name: string, variant: Variant][];
+}
+
+const CONCURRENT_PAGE_COUNT = 2;
 const [scenePattern = '', variantPattern = ''] = process.argv.slice(2);
 
 async function loadScenes(): Promise<Scene[]> {
@@ -40,45 +53,60 @@ async function importSampleCatalog(): Promise<void> {
   await app.page.close();
 }
 
-async function captureScene(
-  scene: Scene,
-  pictureName: string,
-  variant: Variant,
-): Promise<void> {
-  const app = new AppDriver(await context.newPage());
-  await app.page.setViewportSize(variant.viewport);
-  await app.page.emulateMedia({ colorScheme: variant.colorScheme });
-  const copyQuery = scene.catalog === 'sample' ? '&copyOf=sample' : '';
-  try {
-    await app.openUrl(
-      `${server.url}?device=${pictureName}&fontScale=${variant.fontScale}${copyQuery}`,
-    );
-    await scene.show(app, { isTablet: variant.viewport.width > 700 });
-  } catch (error) {
-    app.problems.push({ level: 'failure', text: String(error) });
+function listCaptures(scene: Scene): Capture[] {
+  const groups = scene.isTransient
+    ? variants.map(namedVariant => [namedVariant])
+    : [false, true].map(isTablet =>
+        variants.filter(([, variant]) => isTabletVariant(variant) === isTablet),
+      );
+  return groups
+    .filter(group => group.length > 0)
+    .map(namedVariants => ({ scene, namedVariants }));
+}
+
+function reportProblems(app: AppDriver, scene: Scene, label: string): void {
+  const lines = app.problems
+    .filter(({ text }) => !isPreviewOnlyProblem(text))
+    .filter(({ text }) => !scene.expectedProblem?.test(text))
+    .map(({ level, text }) => `  ${label} ${level}: ${text.slice(0, 400)}`);
+  for (const line of new Set(lines)) {
+    console.log(line);
     process.exitCode = 1;
   }
-  if (variant.fontScale !== 1) {
-    await app.page.waitForTimeout(ANIMATION_DURATION_MS);
-    await scaleText(app.page, variant.fontScale);
+}
+
+async function runCapture({ scene, namedVariants }: Capture): Promise<void> {
+  const [[firstVariantName, firstVariant]] = namedVariants;
+  const deviceName = `${scene.name}.${firstVariantName}`;
+  const copyQuery = scene.catalog === 'sample' ? '&copyOf=sample' : '';
+  const app = new AppDriver(await context.newPage());
+  await applyDisplay(app.page, firstVariant);
+  try {
+    await app.openUrl(`${server.url}?device=${deviceName}${copyQuery}`);
+    await scene.show(app, { isTablet: isTabletVariant(firstVariant) });
+  } catch (error) {
+    app.problems.push({ level: 'failure', text: String(error) });
   }
-  await app.page.waitForTimeout(ANIMATION_DURATION_MS);
-  await app.page.screenshot({ path: `screenshots/${pictureName}.png` });
-  console.log(`screenshots/${pictureName}.png`);
-  new Set(
-    app.problems.map(({ level, text }) => `  ${level}: ${text.slice(0, 400)}`),
-  ).forEach(line => console.log(line));
-  await app.setOffline(false);
+  for (const [variantName, variant] of namedVariants) {
+    const path = `screenshots/${scene.name}.${variantName}.png`;
+    await applyVariant(app.page, variant);
+    await app.page.screenshot({ path });
+    console.log(path);
+  }
+  reportProblems(app, scene, deviceName);
   await app.page.close();
 }
 
 if (scenes.some(({ catalog }) => catalog === 'sample')) {
   await importSampleCatalog();
 }
-for (const scene of scenes) {
-  for (const [variantName, variant] of variants) {
-    await captureScene(scene, `${scene.name}.${variantName}`, variant);
-  }
-}
+const pendingCaptures = scenes.flatMap(listCaptures).values();
+await Promise.all(
+  Array.from({ length: CONCURRENT_PAGE_COUNT }, async () => {
+    for (const capture of pendingCaptures) {
+      await runCapture(capture);
+    }
+  }),
+);
 await browser.close();
 await server.close();

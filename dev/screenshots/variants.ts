@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 import { VIEWPORTS } from '../driver/appDriver';
 
+/** In capture order. Text scaling is not reversible, so it is last among the phone variants. */
 export const VARIANTS = {
   'phone-dark': {
     viewport: VIEWPORTS.phone,
@@ -34,10 +35,12 @@ export const VARIANTS = {
   },
 } as const;
 
+const ANIMATION_DURATION_MS = 700;
+
 export type Variant = (typeof VARIANTS)[keyof typeof VARIANTS];
 
 /** Scales all text as the phone's text size setting does; a browser has no such setting. */
-export async function scaleText(page: Page, fontScale: number): Promise<void> {
+async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.evaluate(scale => {
     const measuredElements = [
       ...document.querySelectorAll<HTMLElement>(
@@ -53,4 +56,33 @@ export async function scaleText(page: Page, fontScale: number): Promise<void> {
         lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
     }
   }, fontScale);
+}
+
+export function isTabletVariant({ viewport }: Variant): boolean {
+  return viewport === VIEWPORTS.tablet;
+}
+
+export async function applyDisplay(
+  page: Page,
+  variant: Variant,
+): Promise<void> {
+  await page.setViewportSize(variant.viewport);
+  await page.emulateMedia({ colorScheme: variant.colorScheme });
+}
+
+/** Switches the open app to variant and waits for its animations. */
+export async function applyVariant(
+  page: Page,
+  variant: Variant,
+): Promise<void> {
+  await applyDisplay(page, variant);
+  if (variant.fontScale !== 1) {
+    await page.evaluate(fontScale => {
+      document.body.dataset.fontScale = String(fontScale);
+      visualViewport!.dispatchEvent(new Event('resize'));
+    }, variant.fontScale);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await scaleText(page, variant.fontScale);
+  }
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
 }

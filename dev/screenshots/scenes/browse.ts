@@ -1,6 +1,8 @@
+import { createBoxStl } from '../../../test/support/modelFiles';
 import type { AppDriver } from '../../driver/appDriver';
 import {
   chooseGridOption,
+  createLibrary,
   getCard,
   getCards,
   getOption,
@@ -11,6 +13,7 @@ import {
   openTab,
   swipeLeft,
 } from '../../driver/browseFlows';
+import { importFiles } from '../../driver/flows';
 import type { Scene } from '../scene';
 
 async function searchFor(
@@ -107,6 +110,31 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'grid-empty-favorites',
+    catalog: 'empty',
+    async show(app) {
+      await createLibrary(app, 'Parts');
+      await openScope(app, 'Favorites');
+    },
+  },
+  {
+    name: 'grid-empty-missing',
+    catalog: 'sample',
+    show: app => openScope(app, 'Missing files'),
+  },
+  {
+    name: 'grid-empty-unfiled',
+    catalog: 'empty',
+    async show(app) {
+      await app.writeFiles({ '/Models/Spacer.stl': createBoxStl() });
+      await importFiles(app, ['/Models/Spacer.stl']);
+      await chooseGridOption(app, 'Select');
+      await getCard(app, 'Spacer').click();
+      await app.getButton('Delete').click();
+      await app.getText('Nothing is unfiled').waitFor();
+    },
+  },
+  {
     name: 'grid-loading',
     catalog: 'sample',
     async show(app) {
@@ -180,15 +208,17 @@ export const scenes: Scene[] = [
   {
     name: 'grid-undo',
     catalog: 'sample',
+    isTransient: true,
     async show(app) {
       await selectTwoCards(app);
       await app.getButton('Delete').click();
-      await app.getButton('Undo').waitFor();
+      await app.getText('Undo').waitFor();
     },
   },
   {
     name: 'grid-drag',
     catalog: 'sample',
+    isTransient: true,
     async show(app) {
       await openScope(app, 'Printer parts');
       await liftCard(app, 'Impeller');

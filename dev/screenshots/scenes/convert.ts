@@ -1,11 +1,17 @@
+import { createTruncatedStl } from '../../../test/support/modelFiles';
 import type { AppDriver } from '../../driver/appDriver';
+import { openLink } from '../../driver/automationFlows';
 import { openScope } from '../../driver/browseFlows';
 import {
   fillStorage,
   saveConvertedFile,
   startConversion,
 } from '../../driver/convertFlows';
-import { chooseItemAction, openItem } from '../../driver/flows';
+import {
+  chooseItemAction,
+  importDirectory,
+  openItem,
+} from '../../driver/flows';
 import { holdFileReads } from '../../driver/viewerFlows';
 import type { Scene } from '../scene';
 
@@ -31,7 +37,7 @@ const STEPS_BY_NAME: Record<string, (app: AppDriver) => Promise<void>> = {
   },
 };
 
-export const scenes: Scene[] = Object.entries(STEPS_BY_NAME).map(
+const stepScenes: Scene[] = Object.entries(STEPS_BY_NAME).map(
   ([name, runSteps]) => ({
     name,
     catalog: 'sample',
@@ -42,3 +48,30 @@ export const scenes: Scene[] = Object.entries(STEPS_BY_NAME).map(
     },
   }),
 );
+
+// The menu disables Convert for these files, so only a link or a shortcut opens the sheet.
+const obstacleScenes: Scene[] = [
+  {
+    name: 'convert-missing',
+    catalog: 'sample',
+    async show(app) {
+      await app.deletePath('/Cloud Drive/3D models/Workshop');
+      await app.returnToForeground();
+      await app.getButton(/^Missing files, [1-9]/).waitFor();
+      await openLink(app, 'meshfolio://convert?item=Funnel');
+      await app.page.getByRole('dialog').waitFor();
+    },
+  },
+  {
+    name: 'convert-unreadable',
+    catalog: 'empty',
+    async show(app) {
+      await app.writeFiles({ '/Downloads/Valve.stl': createTruncatedStl() });
+      await importDirectory(app, '/Downloads');
+      await openLink(app, 'meshfolio://convert?item=Valve');
+      await app.page.getByRole('dialog').waitFor();
+    },
+  },
+];
+
+export const scenes = [...stepScenes, ...obstacleScenes];

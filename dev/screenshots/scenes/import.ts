@@ -1,5 +1,6 @@
 import { createTruncatedStl } from '../../../test/support/modelFiles';
 import type { AppDriver } from '../../driver/appDriver';
+import { openLink } from '../../driver/automationFlows';
 import { getScopeRow, openScope } from '../../driver/browseFlows';
 import {
   blockFileReads,
@@ -58,6 +59,16 @@ export const scenes: Scene[] = [
     async show(app) {
       await showProgress(app);
       await app.getButton('Keep browsing').click();
+    },
+  },
+  {
+    name: 'import-background-toast',
+    catalog: 'sample',
+    isTransient: true,
+    async show(app) {
+      await showProgress(app);
+      await app.getButton('Keep browsing').click();
+      await openLink(app, 'meshfolio://unknown');
     },
   },
   {

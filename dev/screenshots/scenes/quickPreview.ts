@@ -31,6 +31,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'quick-preview-add',
+    catalog: 'sample',
+    async show(app) {
+      const path = '/Downloads/Pump impeller.stl';
+      await app.writeFiles({ [path]: writeStl(createImpeller()) });
+      await openFileWithApp(app, path, { isPersistable: true });
+      await app.getButton('Add to catalog').click();
+      await app.page.getByRole('dialog').waitFor();
+    },
+  },
+  {
     name: 'quick-preview-damaged',
     catalog: 'empty',
     async show(app) {

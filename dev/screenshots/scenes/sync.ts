@@ -62,6 +62,7 @@ export const scenes: Scene[] = [
   {
     name: 'sync-progress',
     catalog: 'sample',
+    isTransient: true,
     async show(app, layout) {
       await openSyncedSettings(app, layout);
       await wipeServer(app, false);
@@ -85,7 +86,11 @@ export const scenes: Scene[] = [
     async show(app, layout) {
       await openSyncedSettings(app, layout);
       await leaveSettings(app, layout);
-      await app.setOffline(true);
+      // setOffline would also disconnect the scenes that share the browser context.
+      await app.page.evaluate(() => {
+        Object.defineProperty(navigator, 'onLine', { value: false });
+        dispatchEvent(new Event('offline'));
+      });
       await openScope(app, 'Printer parts');
     },
   },

@@ -1,0 +1,11 @@
+/** Console messages that no phone prints. Every other error or warning fails the run. */
+const PREVIEW_ONLY_PATTERNS = [
+  // react-native-web has no native animation driver, which the toast library requests.
+  /`useNativeDriver` is not supported/,
+  // Chromium reports reads from software WebGL as a performance problem.
+  /GPU stall due to ReadPixels/,
+];
+
+export function isPreviewOnlyProblem(text: string): boolean {
+  return PREVIEW_ONLY_PATTERNS.some(pattern => pattern.test(text));
+}
