@@ -8,7 +8,9 @@ export interface PickedDocument {
 export type PickResult<Selection> =
   | { outcome: 'picked'; selection: Selection }
   | { outcome: 'canceled' }
-  | { outcome: 'refused' };
+  | { outcome: 'refused' }
+  /** Keeping access to the selection would exceed the system's grant limit. */
+  | { outcome: 'tooManyFiles' };
 
 /** The system pickers. Every bookmark grants long-term access. */
 export interface DocumentPicker {

@@ -30,6 +30,8 @@ export interface Spec extends TurboModule {
   statFiles(references: NativeReference[]): Promise<NativeStat[]>;
   /** Descends into every directory whose name does not start with a period. */
   listFiles(directoryBookmark: string): Promise<NativeListedFile[]>;
+  /** Returns the name that the file browser shows, if the provider states one. */
+  getDirectoryName(directoryBookmark: string): Promise<string | null>;
   readChunk(
     bookmark: string,
     relativePath: string | null,
