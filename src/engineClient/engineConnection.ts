@@ -71,6 +71,8 @@ export function createEngineConnection(): EngineConnection {
     handle: (method, handler) => peer.handle(method, handler),
     attachHost(nextHost) {
       host = nextHost;
+      // Android unmounts the app when it recreates the activity, while this connection lives on.
+      if (!host && isPageReady) failCalls('The engine page was unmounted');
       flushMessages();
     },
     receiveMessage,

@@ -45,6 +45,17 @@ it('fails the running job when the page reloads by itself', async () => {
   expect(await outcome).toMatchObject({ code: 'engineCrashed' });
 });
 
+it('holds a call until a remounted page is ready', () => {
+  const { connection, sendFromPage } = startJobOnReadyPage();
+  const postMessage = jest.fn();
+  connection.attachHost(null);
+  connection.attachHost({ postMessage });
+  connection.call(JOB, null);
+  expect(postMessage).not.toHaveBeenCalled();
+  sendFromPage({ kind: 'ready' });
+  expect(postMessage).toHaveBeenCalledTimes(1);
+});
+
 it('restarts the page when its worker fails', () => {
   const { connection, sendFromPage } = startJobOnReadyPage();
   sendFromPage({ kind: 'crashed', reason: 'The worker failed' });
