@@ -6,8 +6,10 @@ import configuration from './app.json';
 import { App } from './src/App';
 import { createDeviceServices } from './src/platform/device/deviceServices';
 import { purgeCache } from './src/platform/device/privatePaths';
+import { followThemeSetting } from './src/platform/device/systemAppearance';
 
 const services = createDeviceServices(configuration);
+followThemeSetting();
 
 function DeviceApp() {
   return createElement(App, { services });

@@ -27,6 +27,7 @@ import { usePalette, type Palette } from '@/theme';
 import { AppOverlays } from './AppOverlays';
 import { Home } from './Home';
 import type { AppStackParams } from './routes';
+import { ScreenLayer } from './ScreenLayer';
 import { navigationRef } from './useAppNavigation';
 
 const Stack = createNativeStackNavigator<AppStackParams>();
@@ -69,45 +70,50 @@ export function AppNavigator() {
       onReady={() => setIsReady(true)}
     >
       <BottomSheetModalProvider>
-        <Stack.Navigator
-          screenOptions={{
-            headerShown: false,
-            contentStyle: {
-              paddingLeft: insets.left,
-              paddingRight: insets.right,
-            },
-          }}
-        >
-          <Stack.Screen name="Home" component={Home} />
-          <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
-          <Stack.Screen
-            name="LogPrint"
-            component={LogPrintScreen}
-            options={MODAL_OPTIONS}
-          />
-          <Stack.Screen
-            name="Viewer"
-            component={ViewerScreen}
-            options={EDGE_TO_EDGE_OPTIONS}
-          />
-          <Stack.Screen name="Resolver" component={ResolverScreen} />
-          <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
-          <Stack.Screen name="Tags" component={TagsScreen} />
-          <Stack.Screen name="EditLibraries" component={EditLibrariesScreen} />
-          <Stack.Screen
-            name="QuickPreview"
-            component={QuickPreviewScreen}
-            options={MODAL_OPTIONS}
-          />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Restore" component={RestoreScreen} />
-          <Stack.Screen name="Handbook" component={HandbookScreen} />
-          <Stack.Screen
-            name="HandbookChapter"
-            component={HandbookChapterScreen}
-          />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
-        </Stack.Navigator>
+        <ScreenLayer>
+          <Stack.Navigator
+            screenOptions={{
+              headerShown: false,
+              contentStyle: {
+                paddingLeft: insets.left,
+                paddingRight: insets.right,
+              },
+            }}
+          >
+            <Stack.Screen name="Home" component={Home} />
+            <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
+            <Stack.Screen
+              name="LogPrint"
+              component={LogPrintScreen}
+              options={MODAL_OPTIONS}
+            />
+            <Stack.Screen
+              name="Viewer"
+              component={ViewerScreen}
+              options={EDGE_TO_EDGE_OPTIONS}
+            />
+            <Stack.Screen name="Resolver" component={ResolverScreen} />
+            <Stack.Screen name="Duplicates" component={DuplicatesScreen} />
+            <Stack.Screen name="Tags" component={TagsScreen} />
+            <Stack.Screen
+              name="EditLibraries"
+              component={EditLibrariesScreen}
+            />
+            <Stack.Screen
+              name="QuickPreview"
+              component={QuickPreviewScreen}
+              options={MODAL_OPTIONS}
+            />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Restore" component={RestoreScreen} />
+            <Stack.Screen name="Handbook" component={HandbookScreen} />
+            <Stack.Screen
+              name="HandbookChapter"
+              component={HandbookChapterScreen}
+            />
+            <Stack.Screen name="Licenses" component={LicensesScreen} />
+          </Stack.Navigator>
+        </ScreenLayer>
         {isReady && <AppOverlays />}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -14,6 +14,8 @@ const darkColors = {
   onAccent: '#06210f',
   /** Accent text on the accent's tint. */
   onAccentTint: '#3fd97a',
+  /** The highlight behind selected text. */
+  selection: '#2fcb6b59',
   warning: '#f5a524',
   danger: '#ff6b6b',
   onDanger: '#2b0505',
@@ -49,6 +51,7 @@ export const LIGHT_PALETTE: Palette = {
   accent: '#087a36',
   onAccent: '#ffffff',
   onAccentTint: '#06692e',
+  selection: '#087a3640',
   warning: '#a35a00',
   danger: '#c62828',
   onDanger: '#ffffff',

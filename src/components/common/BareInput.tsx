@@ -1,7 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useContext, type ComponentType, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { MAXIMUM_FONT_SCALE, TEXT_STYLES, usePalette } from '@/theme';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
+import {
+  MAXIMUM_FONT_SCALE,
+  TEXT_STYLES,
+  usePalette,
+  type Palette,
+} from '@/theme';
 import { IsInSheetContext } from './Sheet';
 
 export interface BareInputProps extends TextInputProps {
@@ -11,6 +21,17 @@ export interface BareInputProps extends TextInputProps {
 // BottomSheetTextInput forwards its ref to a TextInput, but declares gesture-handler's wrapper type.
 const SheetTextInput = BottomSheetTextInput as ComponentType<BareInputProps>;
 
+/** iOS lightens selectionColor for the highlight; Android paints it as given, which hides the text. */
+function getSelectionProps({ accent, selection }: Palette): TextInputProps {
+  return Platform.OS === 'android'
+    ? {
+        selectionColor: selection,
+        cursorColor: accent,
+        selectionHandleColor: accent,
+      }
+    : { selectionColor: accent };
+}
+
 /** A themed input without a frame. Inside a Sheet, it lifts the sheet above the keyboard. */
 export function BareInput({ style, ...inputProps }: BareInputProps) {
   const palette = usePalette();
@@ -19,7 +40,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
     <Input
       maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
       placeholderTextColor={palette.secondaryText}
-      selectionColor={palette.accent}
+      {...getSelectionProps(palette)}
       keyboardAppearance={palette.scheme}
       {...inputProps}
       style={[styles.input, { color: palette.text }, style]}

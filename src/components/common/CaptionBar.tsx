@@ -15,7 +15,7 @@ export function CaptionBar({ caption, action, style }: CaptionBarProps) {
     <View style={[styles.bar, style]}>
       <AppText
         role="heading"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="label"
         color="secondaryText"
         isTabular

@@ -47,6 +47,7 @@ export function LabeledInput({
       {error !== undefined && (
         <AppText
           role="alert"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="danger"
           style={styles.caption}

@@ -16,6 +16,7 @@ import {
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { registerOpenSheet } from '@/store/openSheets';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { ConfirmationDialog } from './ConfirmationDialog';
@@ -54,6 +55,7 @@ export function Sheet({
   useEffect(() => {
     Keyboard.dismiss();
     modalRef.current?.present();
+    return registerOpenSheet();
   }, []);
 
   const [isDiscardPending, setIsDiscardPending] = useState(false);

@@ -22,7 +22,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -86,10 +86,9 @@ export function ToastHost() {
     const keyboardHeight = Keyboard.isVisible()
       ? (Keyboard.metrics()?.height ?? 0)
       : 0;
-    const bottom = Math.max(
-      keyboardHeight + SPACE.lg,
-      bottomInset + BOTTOM_CLEARANCE,
-    );
+    // On Android, keyboardHeight excludes the navigation bar below the keyboard.
+    const bottom =
+      bottomInset + Math.max(keyboardHeight + SPACE.sm, BOTTOM_CLEARANCE);
     AccessibilityInfo.announceForAccessibility(toast.message);
     Notifier.showNotification({
       Component: CurrentToast,

@@ -59,7 +59,10 @@ export function CloudCopySheet({ item, onClose }: CloudCopySheetProps) {
       title="Copy to cloud folder"
       titleAccessory={
         isPending && (
-          <ActivityIndicator aria-label="Copying" color={palette.accent} />
+          <ActivityIndicator
+            accessibilityLabel="Copying"
+            color={palette.accent}
+          />
         )
       }
       onClose={onClose}

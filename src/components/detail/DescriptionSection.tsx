@@ -56,7 +56,7 @@ export function DescriptionSection({ item }: { item: CatalogItem }) {
         />
         <View style={styles.footer}>
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="caption"
             color="secondaryText"
             style={styles.status}

@@ -64,7 +64,7 @@ export function LaunchGate({
       return (
         <View style={styles.opening}>
           <ActivityIndicator
-            aria-label="Opening your catalog"
+            accessibilityLabel="Opening your catalog"
             color={palette.accent}
           />
         </View>

@@ -19,6 +19,7 @@ export function FieldRow({ label, error, children }: FieldRowProps) {
       {error !== undefined && (
         <AppText
           role="alert"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="danger"
           style={styles.error}

@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
-import { AppRegistry, NativeModules } from 'react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Appearance, AppRegistry, NativeModules } from 'react-native';
+import { updateSettings } from '@/store/settings';
 import { createTestSqlDriver } from '../../fakes/catalog';
 
 let mockSqlDriver;
@@ -76,4 +77,21 @@ it('runs the intent that launched the app', async () => {
   ]);
   render(<DeviceApp />);
   expect(await screen.findAllByText('Gifts')).not.toHaveLength(0);
+});
+
+it('hides the screen from screen readers while a sheet is open', async () => {
+  // The sheet library passes dependency arrays to Reanimated, which warns about each one.
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  render(<DeviceApp />);
+  await screen.findByText('No libraries yet');
+  fireEvent.press(screen.getByRole('button', { name: 'New library' }));
+  await screen.findByRole('button', { name: 'Create library' });
+  expect(screen.queryByText('No libraries yet')).toBeNull();
+});
+
+it('applies the theme setting to the system views', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  updateSettings({ theme: 'dark' });
+  updateSettings({ theme: 'system' });
+  expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
 });
