@@ -11,10 +11,10 @@ export const BACKUP: Chapter = {
     },
     {
       paragraph:
-        'If the folder can’t be reached, you get a warning and Meshfolio tries again the next day. **Back up now** works at any time.',
+        'If the folder can’t be reached, you get a warning and Meshfolio tries again the next day. Choose the folder again if it was moved or deleted. **Back up now** works at any time.',
     },
     {
-      tip: 'A backup holds your catalog: libraries, details, tags, notes and prints. It doesn’t hold the model files, so back those up too.',
+      tip: 'A backup holds your catalog: libraries, details, tags, notes and prints. It doesn’t hold the model files or their pictures, so back the files up too.',
     },
     { heading: 'Restoring' },
     {
@@ -26,12 +26,12 @@ export const BACKUP: Chapter = {
     },
     {
       paragraph:
-        'Restoring adds what your catalog lacks, including things that you deleted, and changes nothing else. On the same device, files link again and pictures are redrawn. Elsewhere, use **Find in folder**. With sync on, you need to be online. A backup can be up to 256 MB.',
+        'Restoring adds what your catalog lacks, including things that you deleted, and changes nothing else. On the same device, files link again and lost pictures are redrawn from the standard angle. On another device, or after reinstalling the app, open **Missing files** and tap **Find in folder**. With sync on, you need to be online. A backup can be up to 256 MB.',
     },
     { heading: 'Exporting' },
     {
       paragraph:
-        '**Export JSON** saves the whole catalog in the same form as a backup. **Export CSV** makes a spreadsheet with one row per model, for Excel or Numbers. A CSV can’t be restored.',
+        '**Export JSON** saves the whole catalog in the same form as a backup. **Export CSV** makes a spreadsheet with one row per model, for Excel or Numbers. A CSV can’t be restored. For either, choose **Save to a folder** or **Share**.',
     },
   ],
 };

@@ -13,16 +13,16 @@ export const GETTING_STARTED: Chapter = {
     {
       steps: [
         'In **Libraries**, tap **Import**.',
-        'Choose **New library…** and give it a name, such as “Printer parts”.',
+        'Name your first library, such as “Printer parts”. Leave the name empty to use the folder’s.',
         'Tap **Folder** and pick the folder that holds your models.',
-        'Tap **Done**, then tap a model to see its size and weight, or to turn it around in 3D.',
+        'When the import ends, tap **Done**. Then tap a model to see its size and weight, or to turn it around in 3D.',
         'Open **Settings** and choose a **Backup folder**.',
       ],
     },
     { heading: 'Finding your way' },
     {
       paragraph:
-        'On a phone, the tabs at the bottom lead to Libraries, Search and Settings. On a tablet, your libraries, their models and the selected model sit side by side, with search in the toolbar.',
+        'On a phone, the tabs at the bottom lead to Libraries, Search and Settings. On a tablet, your libraries, their models and the selected model sit side by side, with Search and Import in the toolbar and Settings in the sidebar.',
     },
     {
       tip: 'You don’t need an account or a connection. Everything but sync works offline.',

@@ -13,15 +13,15 @@ export const LIBRARIES_AND_TAGS: Chapter = {
     {
       bullets: [
         'Tap **+** in Libraries to create one, with a name and an icon.',
-        'Tap **Edit** to rename or reorder them.',
+        'Tap **Edit** beside “My libraries” to rename or reorder them.',
         'Swipe a library to the left to delete it. You choose whether its models move to Unfiled or leave the catalog too.',
-        'To move a model, open its menu and choose **Move to library**.',
+        'To move a model, open its menu and choose **Move to library**. To rename it, tap its name; the file keeps its own.',
       ],
     },
     { heading: 'Tags' },
     {
       paragraph:
-        'Touch and hold a model in the grid, then drag it onto a tag at the top. You can also tap **Tag** on a model’s page and create one on the spot. Rename, recolor or delete tags under **Tags** in Settings.',
+        'Touch and hold a model in the grid, then drag it onto a tag or **New tag** at the top. You can also tap **Tag** on a model’s page and create one on the spot. Rename, recolor or delete tags under **Tags** in Settings.',
     },
     { heading: 'Search' },
     {

@@ -6,6 +6,10 @@ export const MEASUREMENTS: Chapter = {
   summary: 'Size, volume, weight and descriptions',
   blocks: [
     {
+      paragraph:
+        'Meshfolio measures every model when you import it, and again when its file changes.',
+    },
+    {
       bullets: [
         '**Size** is the box around the model: width, depth and height.',
         '**Surface** is the area of all its triangles.',
@@ -19,7 +23,7 @@ export const MEASUREMENTS: Chapter = {
     { heading: 'Approximate volumes' },
     {
       paragraph:
-        'A surface with gaps doesn’t enclose an exact volume, so the figure is marked approximate. The same goes for a project with negative parts, which aren’t subtracted. Modifiers and support blockers are never counted.',
+        'A surface with gaps doesn’t enclose an exact volume, so volume and weight are marked with ≈. The same goes for a project with negative parts, which aren’t subtracted. Modifiers and support blockers are never counted.',
     },
     { heading: 'A model that seems tiny or huge' },
     {
@@ -29,7 +33,7 @@ export const MEASUREMENTS: Chapter = {
     { heading: 'Descriptions' },
     {
       paragraph:
-        'Each description is written on your device from the model’s shape, never from its name. Edit it as you like: your words stay until you tap **Regenerate**.',
+        'Each description is written on your device from how the model looks, never from its name. Edit it as you like: your words stay until you tap **Regenerate**.',
     },
   ],
 };

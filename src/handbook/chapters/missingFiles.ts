@@ -12,12 +12,12 @@ export const MISSING_FILES: Chapter = {
     { heading: 'One file' },
     {
       paragraph:
-        'Open the model to see where the file was last, then tap **Locate** and pick it in its new place. **Remove** deletes the catalog entry instead.',
+        'Open the model and tap **Find file** to see where it was last. Tap **Locate** and pick it in its new place. **Remove** deletes the catalog entry instead.',
     },
     { heading: 'A whole folder' },
     {
       paragraph:
-        'Tap **Find in folder** and pick the folder in its new place. Every missing file in it is linked again at once. Meshfolio compares the contents, so a different file with the same name is never mistaken for yours.',
+        'In **Missing files**, tap **Find in folder** and pick the folder in its new place. Every missing file in it is linked again at once. Meshfolio knows a measured model by its contents, so a renamed file is found, and a different file with the same name isn’t mistaken for it.',
     },
     {
       tip: 'A cloud file that isn’t downloaded is not missing. It downloads when you open it.',

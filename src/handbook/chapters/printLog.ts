@@ -24,7 +24,7 @@ export const PRINT_LOG: Chapter = {
     { heading: 'Quality and rating' },
     {
       paragraph:
-        'Quality is how one print came out. The stars beside the model’s name are what you think of the design. Neither changes the other.',
+        'Quality is how one print came out. The stars on the model’s page are what you think of the design. Neither changes the other.',
     },
   ],
 };

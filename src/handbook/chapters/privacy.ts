@@ -19,7 +19,7 @@ export const PRIVACY: Chapter = {
       bullets: [
         'Our server stores your catalog: libraries, tags, prints, and each model’s details, picture and file location.',
         'A model file is uploaded only when you ask for a copy.',
-        'You are known by an identifier from your Apple or Google account. We don’t ask for your name or email address.',
+        'You are known by an identifier from your Apple or Google account. The server doesn’t store your name or email address.',
       ],
     },
     {

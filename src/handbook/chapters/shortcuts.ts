@@ -7,7 +7,7 @@ export const SHORTCUTS: Chapter = {
   blocks: [
     {
       paragraph:
-        'Siri and the Shortcuts app, or your Android assistant and the app icon’s menu, can start six things in Meshfolio:',
+        'Siri and the Shortcuts app, or your Android assistant, can do six things in Meshfolio:',
     },
     {
       bullets: [
@@ -21,12 +21,12 @@ export const SHORTCUTS: Chapter = {
     },
     {
       paragraph:
-        'Each one opens the right screen, filled in for you. Nothing is saved until you confirm it. If a name fits several models or none, search opens.',
+        'Try “Open Wall hook in Meshfolio”. Siri and Shortcuts log the print or create the library right away. Everything else opens the right screen, filled in for you. On Android, you can also touch and hold the app’s icon.',
     },
     { heading: 'Links' },
     {
       paragraph:
-        'A link such as meshfolio://search?query=gear works from notes, NFC tags and automation apps.',
+        'A link such as meshfolio://search?query=gear works from notes, NFC tags and automation apps. A link never saves anything until you confirm it. If a name fits several models or none, search opens.',
     },
     { heading: 'Preview without importing' },
     {

@@ -7,7 +7,7 @@ export const VIEWER: Chapter = {
   blocks: [
     {
       paragraph:
-        'Tap a model’s picture to open it in 3D. The viewer shows STL, 3MF and USDZ files on a grid in real millimeters.',
+        'On a model’s page, tap its picture to open it in 3D. The viewer shows STL, 3MF and USDZ files on a grid in real millimeters.',
     },
     {
       bullets: [
@@ -30,7 +30,7 @@ export const VIEWER: Chapter = {
     { heading: 'Converting' },
     {
       paragraph:
-        'OBJ, PLY, FBX, DAE and ABC files have a picture but no live preview. Choose **Convert** in a model’s menu to make an STL for your slicer, or a USDZ. The result is always a new file.',
+        'OBJ, PLY, FBX, DAE and ABC files have a picture but no live preview. Choose **Convert** in a model’s menu to make an STL for your slicer, or a USDZ, which keeps the colors. The result is always a new file: tap **Save to folder** or **Share**.',
     },
   ],
 };
