@@ -32,6 +32,7 @@ export function EditLibrariesScreen({
         <StatusMessage
           icon={Library}
           title="No libraries yet"
+          chapterId="libraries-and-tags"
           action={{
             label: 'Create a library',
             icon: Plus,

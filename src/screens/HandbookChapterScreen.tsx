@@ -27,16 +27,16 @@ export function HandbookChapterScreen({
       contentContainerStyle={styles.page}
     >
       <View style={styles.opening}>
-        <IconTile icon={CHAPTER_ICONS[chapter.id]} size={52} />
-        <View style={styles.titles}>
+        <View style={styles.chapterNumber}>
+          <IconTile icon={CHAPTER_ICONS[chapter.id]} />
           <AppText
             variant="label"
             color="secondaryText"
           >{`Chapter ${index + 1} of ${CHAPTERS.length}`}</AppText>
-          <AppText role="heading" variant="display">
-            {chapter.title}
-          </AppText>
         </View>
+        <AppText role="heading" variant="display">
+          {chapter.title}
+        </AppText>
       </View>
       {chapter.blocks.map((block, blockIndex) => (
         <ProseBlock key={blockIndex} block={block} />
@@ -52,6 +52,6 @@ export function HandbookChapterScreen({
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: SPACE.xl, paddingTop: SPACE.xxl },
-  opening: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  titles: { flex: 1 },
+  opening: { gap: SPACE.md },
+  chapterNumber: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
 });

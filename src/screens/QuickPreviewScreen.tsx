@@ -60,6 +60,7 @@ export function QuickPreviewScreen({ route }: AppScreenProps<'QuickPreview'>) {
           {...PROBLEMS[state.status]}
           iconColor="warning"
           action={{ label: 'Go to my catalog', onPress: navigation.goBack }}
+          chapterId="importing"
         />
       );
     }

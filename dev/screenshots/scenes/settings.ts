@@ -18,6 +18,7 @@ async function previewForeignBackup(app: AppDriver): Promise<void> {
   await app.writeFiles({ '/backup.json': foreignJson });
   await pickBackupFile(app, '/backup.json');
   await app.getButton('Restore').waitFor();
+  await app.getText('Saved to JSON exports').waitFor({ state: 'hidden' });
 }
 
 export const scenes: Scene[] = [
@@ -75,6 +76,15 @@ export const scenes: Scene[] = [
     async show(app) {
       await openSettings(app);
       await openChapter(app, 'What the measurements mean');
+    },
+  },
+  {
+    name: 'licenses-text',
+    catalog: 'empty',
+    async show(app) {
+      await openSettings(app);
+      await app.getButton('Open-source licenses').click();
+      await app.getButton(/react-native-fs/).click();
     },
   },
   {

@@ -77,7 +77,7 @@ export function BackupSection() {
   return (
     <RowGroup
       title="Backup"
-      footnote={`Your catalog is backed up once a day, and the last ${RETAINED_DATE_COUNT} are kept. Model files aren’t included.`}
+      footnote={`Your catalog is backed up once a day, and the last ${RETAINED_DATE_COUNT} days are kept. Model files aren’t included.`}
     >
       {backupFailure && (
         <ListRow
@@ -87,6 +87,7 @@ export function BackupSection() {
           titleColor="warning"
           isTitleStrong
           subtitle={backupFailure.message}
+          onPress={() => navigate('HandbookChapter', { chapterId: 'backup' })}
         />
       )}
       <ListRow

@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** With larger text, the labels need the whole width. */
+const MAXIMUM_ICON_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -20,6 +23,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const styles = useStyles();
+  const hasIcons = useWindowDimensions().fontScale <= MAXIMUM_ICON_FONT_SCALE;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -35,7 +39,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            {Icon && <Icon size={16} color={palette[color]} />}
+            {Icon && hasIcons && <Icon size={16} color={palette[color]} />}
             <AppText
               variant="label"
               color={color}

@@ -45,7 +45,11 @@ export function FileProblemNotice({ item }: { item: CatalogItem }) {
                 label: 'Try again',
                 onPress: () => retryAnalysis.mutate(item.id),
               }
-            : undefined
+            : {
+                label: 'Learn more',
+                onPress: () =>
+                  navigate('HandbookChapter', { chapterId: 'importing' }),
+              }
         }
       />
     );

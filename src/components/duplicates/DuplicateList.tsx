@@ -53,6 +53,7 @@ export function DuplicateList({ groups, onDone }: DuplicateListProps) {
         title="No duplicates"
         message="Every model is in your catalog once. Identical files show up here after they are measured."
         action={{ label: 'Done', variant: 'secondary', onPress: onDone }}
+        chapterId="large-collections"
       />
     );
   }

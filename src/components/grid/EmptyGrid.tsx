@@ -52,6 +52,7 @@ export function EmptyGrid({ query }: { query: ItemQuery }) {
           icon={CircleCheck}
           title="No missing files"
           message="If a file is moved or deleted, its model shows up here so that you can find it again."
+          chapterId="missing-files"
           action={browseAll}
         />
       );
@@ -61,6 +62,7 @@ export function EmptyGrid({ query }: { query: ItemQuery }) {
           icon={Inbox}
           title="Nothing is unfiled"
           message="Every model is in a library."
+          chapterId="libraries-and-tags"
           action={browseAll}
         />
       );

@@ -49,6 +49,7 @@ export function SearchResults({
         icon={SearchX}
         iconColor="secondaryText"
         title="No results"
+        chapterId="libraries-and-tags"
         message={
           isFiltered
             ? 'Nothing matches with the tags and filters that you chose.'

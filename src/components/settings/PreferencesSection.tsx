@@ -10,6 +10,8 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { updateSettings, useSettings } from '@/store/settings';
 import { SPACE } from '@/theme';
 
+const ICON_TILE_SIZE = 36;
+
 const THEME_OPTIONS = [
   { value: 'system', label: 'System', icon: Smartphone },
   { value: 'light', label: 'Light', icon: Sun },
@@ -45,15 +47,21 @@ export function PreferencesSection() {
             title="Default material"
             subtitle="Sets the weight of newly imported models"
           />
-          <DensityPicker
-            label="Default material"
-            densityGcm3={settings.defaultDensity}
-            onChange={defaultDensity => updateSettings({ defaultDensity })}
-          />
+          <View style={styles.picker}>
+            <DensityPicker
+              label="Default material"
+              densityGcm3={settings.defaultDensity}
+              onChange={defaultDensity => updateSettings({ defaultDensity })}
+            />
+          </View>
         </View>
       </RowGroup>
     </>
   );
 }
 
-const styles = StyleSheet.create({ control: { padding: SPACE.sm } });
+const styles = StyleSheet.create({
+  control: { padding: SPACE.sm },
+  // Aligns the picker's text with that of the row above it.
+  picker: { marginTop: -SPACE.sm, marginLeft: ICON_TILE_SIZE + SPACE.md },
+});

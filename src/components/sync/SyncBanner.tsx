@@ -5,6 +5,7 @@ import { useState, type ComponentProps } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { NoticeBanner } from '@/components/common';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
+import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { getSyncStatus } from '@/sync/syncState';
 import { RejectedChangesSheet } from './RejectedChangesSheet';
 import { describeRejectedCount, STATUS_TITLES } from './statusText';
@@ -17,6 +18,7 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const rejectedCount = useSyncState(state => state.rejectedEntries.length);
   const [isReviewing, setIsReviewing] = useState(false);
   const { startSignIn, accountDialog } = useSignIn();
+  const { navigate } = useAppNavigation();
   const syncNow = useSyncMutation(client => client.syncNow());
 
   function getNotice(): ComponentProps<typeof NoticeBanner> | null {
@@ -27,7 +29,11 @@ export function SyncBanner({ style }: { style?: StyleProp<ViewStyle> }) {
     }
     if (status === 'offline') {
       const message = 'Changes will sync when you’re back online.';
-      return { icon: CloudOff, title, message, color: 'secondaryText' };
+      const action = {
+        label: 'Learn more',
+        onPress: () => navigate('HandbookChapter', { chapterId: 'sync' }),
+      };
+      return { icon: CloudOff, title, message, color: 'secondaryText', action };
     }
     if (status === 'failed' && hasPendingChanges) {
       const label = syncNow.isPending ? 'Trying…' : 'Try again';

@@ -6,6 +6,7 @@ import MonitorOff from 'lucide-react-native/icons/monitor-off';
 import { StatusMessage } from '@/components/common';
 import { getModelErrorText } from '@contracts/modelErrorText';
 import type { ViewerFailure } from '@/engineClient/viewerSession';
+import type { ChapterId } from '@/handbook/types';
 
 interface ViewerFailureMessageProps {
   failure: ViewerFailure;
@@ -19,6 +20,7 @@ interface FailureDescription {
   title: string;
   message: string;
   remedy: 'retry' | 'locate' | 'close';
+  chapterId?: ChapterId;
 }
 
 function describeFailure(failure: ViewerFailure): FailureDescription {
@@ -28,6 +30,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         icon: FileX,
         title: 'This file can’t be shown',
         message: getModelErrorText(failure.code),
+        chapterId: 'importing',
         remedy: 'close',
       };
     case 'noGeometry':
@@ -45,6 +48,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         message:
           'It was moved or deleted, or Meshfolio no longer has access to it.',
         remedy: 'locate',
+        chapterId: 'missing-files',
       };
     case 'readFailed':
       return {
