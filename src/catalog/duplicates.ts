@@ -4,7 +4,7 @@ import { isInList } from './bulkSql';
 import type { Catalog, Transaction } from './catalog';
 import { loadItems } from './catalogItems';
 import { adoptMergedFiles } from './mergedFiles';
-import { getFileName } from './paths';
+import { getFileName, getItemName } from './paths';
 import { getRecords, indexById, listRecords } from './records';
 import { itemIndex, itemMerges, printIndex } from './schema';
 import type { CatalogItem, Undo } from './types';
@@ -60,6 +60,17 @@ export async function countDuplicateGroups(catalog: Catalog): Promise<number> {
   return groupCount;
 }
 
+/** The kept item's name, unless the user renamed only another record of the same file name. */
+function combineNames(kept: Item, duplicates: Item[]): string {
+  const importedName = getItemName(kept.lastKnownPath);
+  const renamedItem = [kept, ...duplicates].find(
+    item =>
+      getItemName(item.lastKnownPath) === importedName &&
+      item.name !== importedName,
+  );
+  return (renamedItem ?? kept).name;
+}
+
 function combineItems(
   kept: Item,
   duplicates: Item[],
@@ -70,6 +81,7 @@ function combineItems(
   const described = items.find(item => item.isDescriptionEdited) ?? kept;
   const filed = items.find(item => libraryIds.has(item.libraryId)) ?? kept;
   return {
+    name: combineNames(kept, duplicates),
     tagIds: [...new Set(items.flatMap(item => item.tagIds))],
     notes: [...notes].join('\n\n'),
     rating: kept.rating || Math.max(...items.map(item => item.rating)),

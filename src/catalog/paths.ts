@@ -1,4 +1,8 @@
-import { MODEL_FORMATS, type ModelFormat } from '@contracts/records';
+import {
+  MODEL_FORMATS,
+  TEXT_LIMITS,
+  type ModelFormat,
+} from '@contracts/records';
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
@@ -10,4 +14,11 @@ export function getModelFormat(path: string): ModelFormat | null {
   return (
     MODEL_FORMATS.find(format => lowerCasePath.endsWith(`.${format}`)) ?? null
   );
+}
+
+/** Returns the name that an import gives the item of the file at path. */
+export function getItemName(path: string): string {
+  const fileName = getFileName(path).normalize('NFC');
+  const stem = fileName.replace(/(\.gcode)?\.[^.]+$/i, '').trim();
+  return (stem || fileName).slice(0, TEXT_LIMITS.itemName);
 }

@@ -12,12 +12,14 @@ import {
   type BulkEdit,
   type ItemPatch,
 } from '@/catalog/items';
+import { summarizeItems, type ItemSummary } from '@/catalog/itemSummary';
 import type { CatalogItem, GridEntry, ItemQuery, Undo } from '@/catalog/types';
 import {
   createItemCountOptions,
   createItemListOptions,
   createItemOptions,
 } from './itemQueryOptions';
+import { createQueryMeta } from './queryDependencies';
 import { useCatalog, useServices } from './useAppRuntime';
 import { useCatalogMutation, type Mutation } from './useCatalogMutation';
 import { useThumbnailDownload } from './useSync';
@@ -25,8 +27,6 @@ import { useThumbnailDownload } from './useSync';
 export interface ItemList {
   /** An entry keeps its identity until its item changes. */
   entries: GridEntry[];
-  /** The items of the entries that are not groups. */
-  items: CatalogItem[];
   isPending: boolean;
   /** True while entries still shows the previous query's result. */
   isPlaceholderData: boolean;
@@ -49,14 +49,10 @@ export function useItemList(query: ItemQuery): ItemList {
     ...createItemListOptions(useCatalog(), query),
     placeholderData: keepPreviousData,
   });
-  const lists = useMemo(() => {
-    const entries = data?.pages.flatMap(page => page.entries) ?? [];
-    const items = entries.flatMap(entry =>
-      entry.kind === 'item' ? entry.item : [],
-    );
-    return { entries, items };
-  }, [data]);
-
+  const entries = useMemo(
+    () => data?.pages.flatMap(page => page.entries) ?? [],
+    [data],
+  );
   const pageCount = data?.pages.length ?? 0;
   const loadMore = useCallback(async () => {
     if (!hasNextPage) {
@@ -70,7 +66,7 @@ export function useItemList(query: ItemQuery): ItemList {
   }, [fetchNextPage, hasNextPage, pageCount]);
 
   return {
-    ...lists,
+    entries,
     isPending,
     isPlaceholderData,
     error,
@@ -84,6 +80,17 @@ export function useItemCount(query: ItemQuery): UseQueryResult<number> {
   return useQuery({
     ...createItemCountOptions(useCatalog(), query),
     placeholderData: keepPreviousData,
+  });
+}
+
+export function useItemSummary(itemIds: string[]): UseQueryResult<ItemSummary> {
+  const catalog = useCatalog();
+  return useQuery({
+    queryKey: ['items', 'summary', itemIds],
+    queryFn: () => summarizeItems(catalog, itemIds),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    meta: createQueryMeta({ itemAspects: ['existence', 'favorite', 'tags'] }),
   });
 }
 

@@ -3,7 +3,7 @@ import { TEXT_LIMITS, type Item } from '@contracts/records';
 import type { Transaction } from '@/catalog/catalog';
 import { findTombstones } from '@/catalog/fileQueries';
 import { findFilesByLocation, linkFiles } from '@/catalog/itemFiles';
-import { getFileName } from '@/catalog/paths';
+import { getItemName } from '@/catalog/paths';
 import { patchRecords } from '@/catalog/undoableEdits';
 import { saveEdits } from '@/catalog/writeRecords';
 import { getFileFields } from './analysisResults';
@@ -19,12 +19,6 @@ export interface ItemDefaults {
   /** Equal within a run, so that "Date added" lists the run's items by name. */
   createdAt: string;
   densityGcm3: number;
-}
-
-export function getItemName(path: string): string {
-  const fileName = getFileName(path).normalize('NFC');
-  const stem = fileName.replace(/(\.gcode)?\.[^.]+$/i, '').trim();
-  return (stem || fileName).slice(0, TEXT_LIMITS.itemName);
 }
 
 function createItem(

@@ -64,6 +64,13 @@ it('keeps all tags, notes, the rating and the favorite', async () => {
   });
 });
 
+it('keeps a name that the user gave to the same file on another device', async () => {
+  const renamed = buildItem({ name: 'Test cube', contentHash: 'same' });
+  await catalog.write(tx => saveRestored(tx, 'item', [renamed]));
+  await mergeIntoKept(renamed.id);
+  expect((await getItem(catalog, kept.id))?.name).toBe('Test cube');
+});
+
 it('moves the prints', async () => {
   await mergeIntoKept();
   expect(await listPrints(catalog, kept.id)).toMatchObject([

@@ -38,7 +38,7 @@ it('loads the next page although a refetch is in flight', async () => {
     result.current.loadMore();
   });
   await waitFor(
-    () => expect(result.current.items).toHaveLength(items.length),
+    () => expect(result.current.entries).toHaveLength(items.length),
     WAIT_OPTIONS,
   );
 });

@@ -1,6 +1,6 @@
 import { editItem, editItems } from '@/catalog/items';
 import { createLibrary } from '@/catalog/libraries';
-import { getItemName } from '@/importer/addItems';
+import { getItemName } from '@/catalog/paths';
 import { launchTestDevice, type TestDevice } from '../fakes/device';
 
 let device: TestDevice;

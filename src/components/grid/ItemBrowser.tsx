@@ -23,8 +23,7 @@ interface ItemBrowserProps {
 /** Everything below a grid's header, on both phone and tablet. */
 export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
   const listKey = getListKey(query.scope);
-  const { entries, items, isPending, error, refetch, loadMore } =
-    useItemList(query);
+  const { entries, isPending, error, refetch, loadMore } = useItemList(query);
   const { isRescanning, startRescan } = useRescanFlow();
   const isSelecting = useIsSelecting(listKey);
   const isFiltered = hasFilters(query);
@@ -62,7 +61,7 @@ export function ItemBrowser({ query, hasImportButton }: ItemBrowserProps) {
           onEndReached={loadMore}
         />
       )}
-      {isSelecting && <SelectionBar loadedItems={items} />}
+      {isSelecting && <SelectionBar />}
       {hasImportButton && acceptsImports && !isSelecting && !isEmpty && (
         <FloatingButton
           label="Import"

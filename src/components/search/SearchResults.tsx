@@ -27,8 +27,7 @@ export function SearchResults({
 }: {
   query: ItemQuery & { searchText: string };
 }) {
-  const { entries, items, isPending, error, refetch, loadMore } =
-    useItemList(query);
+  const { entries, isPending, error, refetch, loadMore } = useItemList(query);
   const isSelecting = useIsSelecting(SEARCH_LIST_KEY);
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
 
@@ -99,7 +98,7 @@ export function SearchResults({
 
         contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
       />
-      {isSelecting && <SelectionBar loadedItems={items} />}
+      {isSelecting && <SelectionBar />}
     </>
   );
 }

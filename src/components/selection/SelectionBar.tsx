@@ -6,18 +6,17 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
-import type { CatalogItem } from '@/catalog/types';
 import { useBulkEdit } from '@/components/items/useBulkEdit';
 import { LibraryPickerSheet } from '@/components/libraries/LibraryPickerSheet';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useItemSummary } from '@/hooks/useItems';
 import { useSelection } from '@/store/selection';
 import { createThemedStyles, RADIUS, SPACE } from '@/theme';
 import { SelectionBarButton } from './SelectionBarButton';
-import { summarizeSelection } from './summarizeSelection';
 
-/** The actions on the selected items. `loadedItems` are the list's pages so far. */
-export function SelectionBar({ loadedItems }: { loadedItems: CatalogItem[] }) {
+/** The actions on the selected items. */
+export function SelectionBar() {
   const styles = useStyles();
   const bottom = useBottomInset() + SPACE.md;
   const selectedIds = useSelection(selection => selection.itemIds);
@@ -28,10 +27,8 @@ export function SelectionBar({ loadedItems }: { loadedItems: CatalogItem[] }) {
   // A repeated edit would replace the first one's Undo with one that reverts nothing.
   const isDisabled = itemIds.length === 0 || isPending;
   const models = formatCount(itemIds.length, 'model');
-  const { areAllFavorites, sharedTagIds } = summarizeSelection(
-    selectedIds,
-    loadedItems,
-  );
+  const { areAllFavorites = false, sharedTagIds = [] } =
+    useItemSummary(itemIds).data ?? {};
   const closePicker = () => setOpenPicker(null);
 
   return (
