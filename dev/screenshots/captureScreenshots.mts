@@ -1,5 +1,6 @@
 // Usage: npm run screenshots -- [SCENE_PATTERN [VARIANT_PATTERN]]
 import { readdirSync } from 'node:fs';
+import type { BrowserContext } from 'playwright-core';
 import { launchChromium } from '../chromium.ts';
 import { AppDriver } from '../driver/appDriver.ts';
 import { startPreviewServer } from '../driver/previewServer.mts';
@@ -19,7 +20,7 @@ interface Capture {
   namedVariants: [name: string, variant: Variant][];
 }
 
-const CONCURRENT_PAGE_COUNT = 2;
+const WORKER_COUNT = 2;
 const [scenePattern = '', variantPattern = ''] = process.argv.slice(2);
 
 async function loadScenes(): Promise<Scene[]> {
@@ -40,12 +41,8 @@ const variants = Object.entries(VARIANTS).filter(([name]) =>
 );
 const server = await startPreviewServer('development');
 const browser = await launchChromium();
-const context = await browser.newContext({
-  deviceScaleFactor: 2,
-  hasTouch: true,
-});
 
-async function importSampleCatalog(): Promise<void> {
+async function importSampleCatalog(context: BrowserContext): Promise<void> {
   const app = new AppDriver(await context.newPage());
   await app.openUrl(`${server.url}?device=sample&catalog=sample`);
   await app.waitForAnalysis();
@@ -75,7 +72,10 @@ function reportProblems(app: AppDriver, scene: Scene, label: string): void {
   }
 }
 
-async function runCapture({ scene, namedVariants }: Capture): Promise<void> {
+async function runCapture(
+  context: BrowserContext,
+  { scene, namedVariants }: Capture,
+): Promise<void> {
   const [[firstVariantName, firstVariant]] = namedVariants;
   const deviceName = `${scene.name}.${firstVariantName}`;
   const copyQuery = scene.catalog === 'sample' ? '&copyOf=sample' : '';
@@ -94,19 +94,27 @@ async function runCapture({ scene, namedVariants }: Capture): Promise<void> {
     console.log(path);
   }
   reportProblems(app, scene, deviceName);
+  await app.setOffline(false);
   await app.page.close();
 }
 
-if (scenes.some(({ catalog }) => catalog === 'sample')) {
-  await importSampleCatalog();
+/** Pages of one context share a window, so each worker has a context of its own. */
+async function runWorker(pendingCaptures: Iterable<Capture>): Promise<void> {
+  const context = await browser.newContext({
+    deviceScaleFactor: 2,
+    hasTouch: true,
+  });
+  if (scenes.some(({ catalog }) => catalog === 'sample')) {
+    await importSampleCatalog(context);
+  }
+  for (const capture of pendingCaptures) {
+    await runCapture(context, capture);
+  }
 }
-const pendingCaptures = scenes.flatMap(listCaptures).values();
+
+const sharedIterator = scenes.flatMap(listCaptures).values();
 await Promise.all(
-  Array.from({ length: CONCURRENT_PAGE_COUNT }, async () => {
-    for (const capture of pendingCaptures) {
-      await runCapture(capture);
-    }
-  }),
+  Array.from({ length: WORKER_COUNT }, () => runWorker(sharedIterator)),
 );
 await browser.close();
 await server.close();

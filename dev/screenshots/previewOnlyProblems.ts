@@ -2,6 +2,8 @@
 const PREVIEW_ONLY_PATTERNS = [
   // react-native-web has no native animation driver, which the toast library requests.
   /`useNativeDriver` is not supported/,
+  // The sheet library's web-only file calls findNodeHandle, which react-native-web lacks.
+  /could not find scrollable ref/,
   // Chromium reports reads from software WebGL as a performance problem.
   /GPU stall due to ReadPixels/,
 ];

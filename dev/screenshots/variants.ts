@@ -44,7 +44,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
   await page.evaluate(scale => {
     const measuredElements = [
       ...document.querySelectorAll<HTMLElement>(
-        '#root [dir="auto"], input, textarea',
+        '[dir="auto"], input, textarea',
       ),
     ].map(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);

@@ -74,7 +74,7 @@ export function TabletColumns() {
               icon={Box}
               iconColor="secondaryText"
               title="No model open"
-              message="Choose a model to see its size, weight and prints."
+              message="Choose one to see its size and prints."
             />
           ) : (
             <ItemDetail

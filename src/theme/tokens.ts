@@ -19,6 +19,8 @@ const darkColors = {
   warning: '#f5a524',
   danger: '#ff6b6b',
   onDanger: '#2b0505',
+  /** A quiet fill behind text in the danger color. */
+  dangerTint: '#43292a',
   favorite: '#ff5c7a',
   star: '#f5a524',
   badge: '#f5a524',
@@ -55,6 +57,7 @@ export const LIGHT_PALETTE: Palette = {
   warning: '#a35a00',
   danger: '#c62828',
   onDanger: '#ffffff',
+  dangerTint: '#fbe9e9',
   favorite: '#e5305a',
   star: '#e08a00',
   badge: '#f5a524',

@@ -24,7 +24,7 @@ it('keeps the items of a swiped library in Unfiled when asked to', async () => {
   await goBack(app);
 
   await swipeLeft(app, getScopeRow(app, 'Parts'));
-  await app.getButton('Keep items in Unfiled').click();
+  await app.getButton('Keep models in Unfiled').click();
 
   await expect(getScopeRow(app, 'Parts')).toBeHidden();
   await openScope(app, 'Unfiled');

@@ -90,7 +90,7 @@ async function deleteLibraryWithItems(app) {
   await openScope(app, 'Parts');
   await app.getButton('Grid options').click();
   await app.getButton('Delete library').click();
-  await app.getButton('Delete items from catalog').click();
+  await app.getButton('Delete models from catalog').click();
   await app.getText('No libraries yet').waitFor();
 }
 

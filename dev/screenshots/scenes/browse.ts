@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
     catalog: 'sample',
     async show(app) {
       await swipeLeft(app, getScopeRow(app, 'Workshop'));
-      await app.getButton('Keep items in Unfiled').waitFor();
+      await app.getButton('Keep models in Unfiled').waitFor();
     },
   },
   {

@@ -86,11 +86,7 @@ export const scenes: Scene[] = [
     async show(app, layout) {
       await openSyncedSettings(app, layout);
       await leaveSettings(app, layout);
-      // setOffline would also disconnect the scenes that share the browser context.
-      await app.page.evaluate(() => {
-        Object.defineProperty(navigator, 'onLine', { value: false });
-        dispatchEvent(new Event('offline'));
-      });
+      await app.setOffline(true);
       await openScope(app, 'Printer parts');
     },
   },

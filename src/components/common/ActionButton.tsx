@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { fill: 'accent', content: 'onAccent' },
   secondary: { fill: 'control', content: 'text' },
-  destructive: { fill: 'danger', content: 'onDanger' },
+  destructive: { fill: 'dangerTint', content: 'danger' },
   plain: { fill: null, content: 'accent' },
   plainDestructive: { fill: null, content: 'danger' },
 } satisfies Record<string, { fill: ColorName | null; content: ColorName }>;

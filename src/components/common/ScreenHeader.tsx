@@ -6,6 +6,8 @@ import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const SHORT_TITLE_LENGTH = 14;
+
 interface ScreenHeaderProps {
   title?: string;
   /** Shows the back button. */
@@ -25,9 +27,10 @@ export function ScreenHeader({
   isTransparent,
 }: ScreenHeaderProps) {
   const styles = useStyles();
-  // Equal sides center the title. Large text needs that room instead.
-  const minWidth =
-    useWindowDimensions().fontScale > 1.3 ? 0 : 2 * SIZE.touchTarget;
+  const { fontScale } = useWindowDimensions();
+  // Sides that both fit two buttons center the title. A long title needs that room instead.
+  const isTitleLong = (title?.length ?? 0) * fontScale > SHORT_TITLE_LENGTH;
+  const minWidth = (isTitleLong ? 1 : 2) * SIZE.touchTarget;
 
   return (
     <SafeAreaView edges={['top']} style={!isTransparent && styles.surface}>

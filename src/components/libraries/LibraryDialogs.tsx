@@ -46,11 +46,11 @@ export function LibraryDialogs() {
         message={`It holds ${formatCount(library.itemCount, 'model')}. Either way, no file is deleted.`}
         actions={[
           {
-            label: 'Keep items in Unfiled',
+            label: 'Keep models in Unfiled',
             onPress: () => deleteLibrary(library, true),
           },
           {
-            label: 'Delete items from catalog',
+            label: 'Delete models from catalog',
             variant: 'destructive',
             onPress: () => deleteLibrary(library, false),
           },
