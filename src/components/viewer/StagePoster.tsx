@@ -14,12 +14,9 @@ const FADE_DURATION_MS = 180;
 
 /** The thumbnail in the stage's centered square, exactly where the live model is first drawn. */
 export function StagePoster({ uri, isHidden = false }: StagePosterProps) {
-  const fadeStyle = useAnimatedStyle(
-    () => ({
-      opacity: withTiming(isHidden ? 0 : 1, { duration: FADE_DURATION_MS }),
-    }),
-    [isHidden],
-  );
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isHidden ? 0 : 1, { duration: FADE_DURATION_MS }),
+  }));
   if (uri === null) return null;
 
   return (

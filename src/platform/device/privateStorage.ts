@@ -8,6 +8,7 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { encodeUtf8Base64 } from '@/utils/utf8';
+import { FileAccessError } from '../fileAccess';
 import type { PrivateStorage, TextEncoding } from '../privateStorage';
 import { runFileOperation } from './fileErrors';
 import {
@@ -15,19 +16,30 @@ import {
   preparePrivatePath,
   resolvePrivatePath,
 } from './privatePaths';
+import { getRejectionCode } from './rejections';
 
 /** The library's own UTF-8 encoder is a JavaScript loop, which blocks the UI on an export. */
 function toBase64(content: string, encoding: TextEncoding): string {
   return encoding === 'utf8' ? encodeUtf8Base64(content) : content;
 }
 
+async function writeBase64(path: string, base64: string): Promise<void> {
+  try {
+    await writeFile(path, base64, 'base64');
+  } catch (error) {
+    // On iOS, the library reports every failed write as ENOENT. The parent exists, so space ran out.
+    throw getRejectionCode(error) === 'ENOENT'
+      ? new FileAccessError('storageFull', `path "${path}" was not created`)
+      : error;
+  }
+}
+
 export const privateStorage: PrivateStorage = {
   writeFile: (privatePath, content, encoding) =>
     runFileOperation(async () =>
-      writeFile(
+      writeBase64(
         await preparePrivatePath(privatePath),
         toBase64(content, encoding),
-        'base64',
       ),
     ),
 

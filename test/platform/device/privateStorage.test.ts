@@ -46,6 +46,13 @@ it.each([
   ).rejects.toMatchObject({ name: 'FileAccessError', code });
 });
 
+it('reports full storage when iOS cannot create a file', async () => {
+  native.writeFile.mockRejectedValue(createRejection('ENOENT'));
+  await expect(
+    privateStorage.writeFile('thumbnails/1.png', 'AA==', 'base64'),
+  ).rejects.toMatchObject({ code: 'storageFull' });
+});
+
 it('purges only the caches of earlier launches', async () => {
   const currentLaunchId = resolvePrivatePath('cache').split('/').pop();
   native.exists.mockResolvedValue(true);
