@@ -12,6 +12,9 @@ import { CHAPTERS } from '@/handbook';
 import type { AppScreenProps } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
+/** Keeps the longest word of a title on one line of a narrow phone. */
+const MAXIMUM_TITLE_SCALE = 1.5;
+
 export function HandbookChapterScreen({
   navigation,
   route,
@@ -34,7 +37,11 @@ export function HandbookChapterScreen({
             color="secondaryText"
           >{`Chapter ${index + 1} of ${CHAPTERS.length}`}</AppText>
         </View>
-        <AppText role="heading" variant="display">
+        <AppText
+          role="heading"
+          variant="display"
+          maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+        >
           {chapter.title}
         </AppText>
       </View>
