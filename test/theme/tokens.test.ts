@@ -37,6 +37,7 @@ describe.each([DARK_PALETTE, LIGHT_PALETTE])('$scheme palette', palette => {
     ['accent', 'raised'],
     ['warning', 'surface'],
     ['danger', 'surface'],
+    ['danger', 'dangerTint'],
     ['onAccent', 'accent'],
     ['onDanger', 'danger'],
     ['onBadge', 'badge'],

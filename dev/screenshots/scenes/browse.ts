@@ -13,7 +13,7 @@ import {
   openTab,
   swipeLeft,
 } from '../../driver/browseFlows';
-import { importFiles } from '../../driver/flows';
+import { finishImport, openImportSheet } from '../../driver/flows';
 import type { Scene } from '../scene';
 
 async function searchFor(
@@ -127,7 +127,11 @@ export const scenes: Scene[] = [
     catalog: 'empty',
     async show(app) {
       await app.writeFiles({ '/Models/Spacer.stl': createBoxStl() });
-      await importFiles(app, ['/Models/Spacer.stl']);
+      await openImportSheet(app);
+      await getOption(app, 'Unfiled').click();
+      await app.answerPicker(['/Models/Spacer.stl']);
+      await app.getButton('Files').click();
+      await finishImport(app);
       await chooseGridOption(app, 'Select');
       await getCard(app, 'Spacer').click();
       await app.getButton('Delete').click();

@@ -1,5 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   getTint,
   RADIUS,
@@ -10,6 +16,9 @@ import {
 } from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** With less room than this beside it, the action moves below the text. */
+const MINIMUM_NOTICE_WIDTH = 150;
 
 interface NoticeBannerProps {
   icon: LucideIcon;
@@ -30,25 +39,33 @@ export function NoticeBanner({
   style,
 }: NoticeBannerProps) {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const colorValue = palette[color];
   return (
     <View
       aria-live="polite"
       style={[styles.banner, { backgroundColor: getTint(colorValue) }, style]}
     >
-      <Icon size={20} color={colorValue} />
-      <View style={styles.texts}>
-        <AppText variant="label">{title}</AppText>
-        {message !== undefined && (
-          <AppText variant="caption" color="secondaryText">
-            {message}
-          </AppText>
-        )}
+      <View
+        style={[styles.notice, { flexBasis: MINIMUM_NOTICE_WIDTH * fontScale }]}
+      >
+        <Icon size={20} color={colorValue} />
+        <View style={styles.texts}>
+          <AppText variant="label">{title}</AppText>
+          {message !== undefined && (
+            <AppText variant="caption" color="secondaryText">
+              {message}
+            </AppText>
+          )}
+        </View>
       </View>
       {action && (
         <Touchable onPress={() => action.onPress()} style={styles.action}>
           <View
-            style={[styles.actionPill, { backgroundColor: palette.surface }]}
+            style={[
+              styles.actionPill,
+              { backgroundColor: palette.floatingControl },
+            ]}
           >
             <AppText variant="label" color={color} isCentered>
               {action.label}
@@ -64,22 +81,33 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: SIZE.button,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.md,
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.md,
     paddingHorizontal: 14,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
   },
-  texts: { flex: 1, paddingVertical: 10 },
+  notice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
+  texts: { flex: 1, paddingVertical: 6 },
   actionPill: {
     paddingHorizontal: SPACE.md,
     paddingVertical: 7,
-    borderRadius: RADIUS.lg,
+    borderRadius: RADIUS.pill,
   },
   action: {
     marginRight: -SPACE.xs,
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,
-    maxWidth: '40%',
+    maxWidth: '100%',
     justifyContent: 'center',
   },
 });

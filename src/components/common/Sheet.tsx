@@ -161,6 +161,8 @@ const useStyles = createThemedStyles(palette => ({
     borderTopRightRadius: 24,
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
+    // In the dark theme, the scrim alone does not set the sheet apart.
+    boxShadow: `0 0 0 1px ${palette.border}`,
     backgroundColor: palette.background,
   },
   handle: { width: 36, backgroundColor: palette.switchTrack },

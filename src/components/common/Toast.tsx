@@ -40,6 +40,7 @@ export function Toast({ message, tone = 'success', action }: ToastProps) {
         // The notifier wraps the toast in a gesture-handler touchable, which cancels a core Pressable.
         // That touchable is the button for screen readers, so this one has no role.
         <Pressable
+          accessibilityRole="none"
           onPress={action.onPress}
           style={({ pressed }) => [styles.action, pressed && styles.pressed]}
         >

@@ -61,6 +61,7 @@ export function FilterSheet({ listKey, query, onClose }: FilterSheetProps) {
           variant="plain"
           label="Reset"
           isDisabled={!hasFilters(query)}
+          style={styles.reset}
           onPress={() => clearFilters(listKey)}
         />
       }
@@ -111,4 +112,7 @@ export function FilterSheet({ listKey, query, onClose }: FilterSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ confirm: { marginTop: SPACE.md } });
+const styles = StyleSheet.create({
+  reset: { marginRight: -SPACE.md },
+  confirm: { marginTop: SPACE.md },
+});

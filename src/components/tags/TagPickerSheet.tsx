@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import { ActionButton, Sheet } from '@/components/common';
+import { SPACE } from '@/theme';
 import { TagPicker, type TagPickerProps } from './TagPicker';
 
 interface TagPickerSheetProps extends TagPickerProps {
@@ -15,7 +17,12 @@ export function TagPickerSheet({
     <Sheet
       title={title}
       titleAccessory={
-        <ActionButton variant="plain" label="Done" onPress={onClose} />
+        <ActionButton
+          variant="plain"
+          label="Done"
+          style={styles.done}
+          onPress={onClose}
+        />
       }
       onClose={onClose}
     >
@@ -23,3 +30,5 @@ export function TagPickerSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ done: { marginRight: -SPACE.md } });
