@@ -10,14 +10,20 @@ import {
   checkNestingDepth,
   MAX_BUFFERED_FILE_SIZE,
 } from '../../limits';
+import {
+  ARRAY_TYPES,
+  decodeBinaryArray,
+  decodeTextArray,
+  type FbxArray,
+} from './fbxArrays';
 
-/** A record of an FBX file, without the content of its arrays. */
 export interface FbxRecord {
   name: string;
   nameOffset: number;
   values: (number | string | Uint8Array)[];
   /** Where each value's content starts in the file. */
   valueOffsets: number[];
+  arrays: FbxArray[];
   children: FbxRecord[];
 }
 
@@ -25,7 +31,7 @@ const BINARY_SIGNATURE = 'Kaydara FBX Binary';
 const BIG_ENDIAN_FLAG_OFFSET = 22;
 const MIN_VERSION = 7000;
 const WIDE_OFFSET_VERSION = 7500;
-/** FBXLoader keeps every array of the file in memory, at eight bytes per value. */
+/** The size of all arrays together, at eight bytes per value. */
 const MAX_ARRAY_SIZE = 2 * MAX_BUFFERED_FILE_SIZE;
 const SCALAR_TYPES: Record<string, NumberType | undefined> = {
   C: 'uint8',
@@ -36,7 +42,14 @@ const SCALAR_TYPES: Record<string, NumberType | undefined> = {
 };
 
 function createRecord(name: string, nameOffset: number): FbxRecord {
-  return { name, nameOffset, values: [], valueOffsets: [], children: [] };
+  return {
+    name,
+    nameOffset,
+    values: [],
+    valueOffsets: [],
+    arrays: [],
+    children: [],
+  };
 }
 
 function checkVersion(version: number): void {
@@ -60,22 +73,31 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       : cursor.readInt64();
   let arraySize = 0;
 
-  function readValue({ values, valueOffsets }: FbxRecord): void {
+  function readValue({ values, valueOffsets, arrays }: FbxRecord): void {
+    const start = cursor.offset;
     const code = cursor.readText(1);
-    const length = 'SRbcilfd'.includes(code) ? cursor.readNumber('uint32') : 0;
+    const arrayType = ARRAY_TYPES[code];
+    const length =
+      arrayType || 'SR'.includes(code) ? cursor.readNumber('uint32') : 0;
     const scalarType = SCALAR_TYPES[code];
     valueOffsets.push(cursor.offset);
     if (scalarType) values.push(cursor.readNumber(scalarType));
     else if (code === 'L') values.push(cursor.readInt64());
     else if (code === 'S') values.push(cursor.readText(length));
     else if (code === 'R') values.push(cursor.readBytes(length));
-    else if ('bcilfd'.includes(code)) {
+    else if (arrayType) {
       checkInflatedSize(
         (arraySize += length * Float64Array.BYTES_PER_ELEMENT),
         MAX_ARRAY_SIZE,
       );
-      cursor.readNumber('uint32');
-      cursor.skipBytes(cursor.readNumber('uint32'));
+      const isCompressed = cursor.readNumber('uint32') !== 0;
+      const content = cursor.readBytes(cursor.readNumber('uint32'));
+      arrays.push({
+        start,
+        end: cursor.offset,
+        readValues: () =>
+          decodeBinaryArray(content, arrayType, length, isCompressed),
+      });
       values.push(length);
     } else
       throw new ModelFormatError(
@@ -105,6 +127,20 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
   return readRecords(Infinity, 0);
 }
 
+/** Reads the values of `{ a: 1,2,3 }`, from after its opening brace. Returns null for any other block. */
+function readTextArray(cursor: TextCursor): FbxArray | null {
+  cursor.skipWhitespace();
+  if (!cursor.skipText('a:')) return null;
+  const start = cursor.offset;
+  cursor.skipUntil('}');
+  const end = cursor.offset - 1;
+  return {
+    start,
+    end,
+    readValues: () => decodeTextArray(cursor.bytes.subarray(start, end)),
+  };
+}
+
 function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
   checkNestingDepth(depth);
   const records: FbxRecord[] = [];
@@ -118,14 +154,13 @@ function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
     const { offset } = cursor;
     if (cursor.skipText(';')) cursor.skipLine();
     else if (cursor.skipText(',')) continue;
-    else if (record && cursor.skipText('{'))
-      record.children = readTextRecords(cursor, depth + 1);
-    else if (record && cursor.skipText('"')) {
+    else if (record && cursor.skipText('{')) {
+      const array = readTextArray(cursor);
+      if (array) record.arrays.push(array);
+      else record.children = readTextRecords(cursor, depth + 1);
+    } else if (record && cursor.skipText('"')) {
       record.valueOffsets.push(cursor.offset);
       record.values.push(cursor.readUntil('"'));
-    } else if (cursor.skipText('a:')) {
-      cursor.skipUntil('}');
-      return records;
     } else {
       const word = cursor.readWhile(
         byte =>

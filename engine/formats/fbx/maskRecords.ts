@@ -11,10 +11,9 @@ const QUOTE = '"'.charCodeAt(0);
 const LINE_FEED = '\n'.charCodeAt(0);
 /** The loader rejects a text file that has certain letters among its first 200, so blank lines precede it. */
 const TEXT_PADDING_SIZE = 256;
-const LAYER_INDEX_NAMES = new Map([
-  ['LayerElementColor', 'ColorIndex'],
-  ['LayerElementUV', 'UVIndex'],
-]);
+const RAW_BYTES_CODE = 'R'.charCodeAt(0);
+/** A type code and a 32-bit length. */
+const RAW_HEADER_SIZE = 5;
 
 /** The loader's text parser takes a brace or a line break in a string for structure. */
 function maskAmbiguousStrings(
@@ -32,16 +31,16 @@ function maskAmbiguousStrings(
   for (const child of children) maskAmbiguousStrings(bytes, child);
 }
 
-function isLayerUnusable(layer: FbxRecord, hasImages: boolean): boolean {
-  if (
-    layer.name === 'LayerElementNormal' ||
-    (layer.name === 'LayerElementUV' && !hasImages)
-  )
-    return true;
-  const indexName = LAYER_INDEX_NAMES.get(layer.name);
-  const isIndexed =
-    findChild(layer, 'ReferenceInformationType')?.values[0] === 'IndexToDirect';
-  return indexName !== undefined && isIndexed && !findChild(layer, indexName);
+/** Retypes each binary array as raw bytes, which the loader copies instead of inflating without a limit. */
+function maskBinaryArrays(
+  view: DataView,
+  { arrays, children }: FbxRecord,
+): void {
+  for (const { start, end } of arrays) {
+    view.setUint8(start, RAW_BYTES_CODE);
+    view.setUint32(start + 1, end - start - RAW_HEADER_SIZE, true);
+  }
+  for (const child of children) maskBinaryArrays(view, child);
 }
 
 function listMaskOffsets(
@@ -52,9 +51,7 @@ function listMaskOffsets(
   if (!document.isConnected(object)) return [object.nameOffset];
   if (object.name === 'Material') return [];
   if (object.name === 'Geometry' && isMesh(object)) {
-    return object.children
-      .filter(layer => isLayerUnusable(layer, document.hasImages))
-      .map(layer => layer.nameOffset);
+    return object.children.map(child => child.nameOffset);
   }
   if (object.name !== 'Model') return [object.nameOffset];
 
@@ -71,8 +68,9 @@ function listMaskOffsets(
 
 /**
  * Returns a copy of the file in which some names start with "_", so that FBXLoader skips those
- * records. It would otherwise fetch textures, read `window` for cameras, throw on many animations,
- * overwrite the root's rotation for Z up, and apply one instance's geometric transform to all.
+ * records and only places empty meshes. It would otherwise drop corners of polygons, fetch
+ * textures, read `window` for cameras, throw on many animations, overwrite the root's rotation for
+ * Z up, and apply one instance's geometric transform to all.
  */
 export function maskRecords(
   bytes: Uint8Array,
@@ -86,6 +84,7 @@ export function maskRecords(
     .subarray(paddingSize);
   masked.set(bytes);
   if (isText) maskAmbiguousStrings(masked, document.root);
+  else maskBinaryArrays(new DataView(masked.buffer), document.root);
   if (document.globalSettings)
     masked[document.globalSettings.nameOffset] = MASK_BYTE;
   for (const object of document.objects) {

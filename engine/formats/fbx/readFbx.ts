@@ -3,7 +3,7 @@ import { FBXLoader } from 'three/addons/loaders/FBXLoader.js';
 import { ModelFormatError } from '../../../contracts/analysis';
 import type { Model } from '../../model';
 import { getOrCreate } from '../scene/getOrCreate';
-import { convertLoaderMesh } from '../scene/loaderMesh';
+import { convertLoaderMaterials } from '../scene/loaderMesh';
 import {
   SceneBuilder,
   type SceneGeometry,
@@ -15,12 +15,14 @@ import {
   createTranslation,
   multiplyMatrices,
 } from '../scene/transforms';
+import { checkHierarchy } from './checkHierarchy';
 import {
   FbxDocument,
   getPropertyNumbers,
   isMesh,
   OBJECT_TYPE_INDEX,
 } from './fbxDocument';
+import { readPolygonMesh } from './fbxGeometry';
 import type { FbxRecord } from './fbxOutline';
 import { maskRecords } from './maskRecords';
 
@@ -76,6 +78,7 @@ function loadMeshesById(buffer: ArrayBuffer): Map<unknown, LoaderMesh> {
 
 export function readFbx(bytes: Uint8Array): Model {
   const document = new FbxDocument(bytes);
+  checkHierarchy(document);
   const models = listMeshModels(document);
   const meshesById = loadMeshesById(
     maskRecords(bytes, document, new Set(models)),
@@ -103,16 +106,17 @@ export function readFbx(bytes: Uint8Array): Model {
         `FBXLoader returned no mesh for model ${model.values[0]}`,
       );
     const materials = document.listSources(model, 'Material');
-    const key = [
-      mesh.geometry.id,
-      ...materials.map(({ values }) => values[0]),
-    ].join();
+    const source = document
+      .listSources(model, 'Geometry')
+      .filter(isMesh)
+      .at(-1)!;
+    const key = [source, ...materials].map(({ values }) => values[0]).join();
     const geometry = getOrCreate(geometriesByKey, key, () => {
-      const polygonMesh = convertLoaderMesh(mesh);
+      const colors = convertLoaderMaterials(mesh);
       return scene.addGeometry({
-        ...polygonMesh,
+        ...readPolygonMesh(source, document.hasImages),
         materials: materials.map((material, index) => ({
-          ...polygonMesh.materials?.[index],
+          ...colors[index],
           imageBytes: document.findColorImage(material),
         })),
       });

@@ -16,6 +16,10 @@ function convertMaterial({
     : {};
 }
 
+export function convertLoaderMaterials(mesh: LoaderMesh): Material[] {
+  return [mesh.material].flat().map(convertMaterial);
+}
+
 function getAttribute(
   { geometry }: LoaderMesh,
   name: string,
@@ -29,7 +33,7 @@ function getAttribute(
   };
 }
 
-/** Converts a mesh from FBXLoader or ColladaLoader, which both return triangles without an index. */
+/** Converts a mesh from ColladaLoader, which returns triangles without an index. */
 export function convertLoaderMesh(mesh: LoaderMesh): PolygonMesh {
   const { position } = mesh.geometry.attributes;
   if (!position) return { positions: [], cornerCounts: [], vertexIndices: [] };
@@ -50,7 +54,7 @@ export function convertLoaderMesh(mesh: LoaderMesh): PolygonMesh {
     vertexIndices: new Uint32Array(position.count).map((_, index) => index),
     colors: isPainted ? convertLinearColors(colors) : undefined,
     uvs: getAttribute(mesh, 'uv'),
-    materials: [mesh.material].flat().map(convertMaterial),
+    materials: convertLoaderMaterials(mesh),
     materialIndices,
   };
 }

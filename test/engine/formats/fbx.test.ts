@@ -5,7 +5,7 @@ import {
   writeTextFbx,
   type FbxTestRecord,
 } from '../fixtures/fbxFiles';
-import { BOX } from '../fixtures/polygons';
+import { BOX, createPrism } from '../fixtures/polygons';
 import { getErrorCode, measureScene, readScene } from '../fixtures/readScene';
 
 const RED_MATERIAL: FbxTestRecord = [
@@ -99,6 +99,62 @@ describe.each([
       objects: [['Script', [300n, 'Code', ''], [['Source', ['if (x) {']]]]],
     });
     expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
+  });
+
+  it('keeps a mesh closed whose polygons have collinear corners', async () => {
+    // prettier-ignore
+    const outline = [[0, 0], [5, 0], [10, 0], [10, 0], [10, 10], [5, 10], [0, 10]];
+    const file = write(createFbxScene(createPrism(outline, 10)));
+    expect(await measureScene('fbx', file)).toMatchObject({
+      isClosed: true,
+      triangleCount: 24,
+    });
+  });
+
+  it('refuses a node with two parents', async () => {
+    const file = writeBox({
+      models: [{}, {}, {}],
+      connections: [
+        ['OO', 3n, 1n],
+        ['OO', 3n, 2n],
+      ],
+    });
+    expect(await getErrorCode('fbx', file)).toBe('damagedFile');
+  });
+
+  it('refuses a repeated object id', async () => {
+    const file = writeBox({
+      objects: [['Model', [1n, 'Copy', 'Mesh'], [createProperties({})]]],
+    });
+    expect(await getErrorCode('fbx', file)).toBe('damagedFile');
+  });
+
+  it('refuses a repeated transform property', async () => {
+    const [name, values, properties] = createProperties({
+      'Lcl Scaling': [2, 2, 2],
+    });
+    const file = writeBox({
+      objects: [
+        [
+          'Model',
+          [300n, 'Group', 'Null'],
+          [[name, values, [...properties!, ...properties!]]],
+        ],
+      ],
+    });
+    expect(await getErrorCode('fbx', file)).toBe('damagedFile');
+  });
+
+  it('reads vertex colors', async () => {
+    const colors: FbxTestRecord[] = [
+      ['MappingInformationType', ['ByVertice']],
+      ['ReferenceInformationType', ['IndexToDirect']],
+      ['Colors', [Float64Array.of(1, 0, 0, 1, 0, 0, 1, 1)]],
+      ['ColorIndex', [new Int32Array(8).fill(1)]],
+    ];
+    const file = writeBox({ layers: [['LayerElementColor', [0], colors]] });
+    const [{ vertexColors }] = (await readScene('fbx', file)).meshes;
+    expect([...vertexColors.slice(0, 3)]).toEqual([0, 0, 255]);
   });
 
   it('reads a material’s color', async () => {
