@@ -135,6 +135,20 @@ export function createObservation(itemId: string, info: FileInfo): FilePatch {
   };
 }
 
+/** Returns the patch that gives itemId the link and the observation of another item's file. */
+export function copyLink(file: ItemFile, itemId: string): FilePatch {
+  return {
+    itemId,
+    grantId: file.grantId,
+    relativePath: file.reference?.relativePath ?? null,
+    locationKey: file.locationKey,
+    displayPath: file.displayPath,
+    observedSize: file.observedSize,
+    observedModifiedAtMs: file.observedModifiedAtMs,
+    isMissing: file.isMissing,
+  };
+}
+
 export interface FileLink {
   itemId: string;
   reference: FileReference;

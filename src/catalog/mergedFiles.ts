@@ -1,7 +1,15 @@
 import { and, eq, or, sql } from 'drizzle-orm';
 import { isInList } from './bulkSql';
 import type { Transaction } from './catalog';
-import { getItemFiles, QUEUED_STATE, updateItemFiles } from './itemFiles';
+import {
+  copyLink,
+  findFilesByLocation,
+  getItemFiles,
+  linkFiles,
+  QUEUED_STATE,
+  updateItemFiles,
+  type FileLink,
+} from './itemFiles';
 import { itemFiles, itemIndex, itemMerges } from './schema';
 
 /**
@@ -41,15 +49,40 @@ export async function adoptMergedFiles(tx: Transaction): Promise<void> {
   await updateItemFiles(
     tx,
     mergedFiles.map(file => ({
-      itemId: keptIdByMergedId.get(file.itemId)!,
-      grantId: file.grantId,
-      relativePath: file.reference?.relativePath ?? null,
-      locationKey: file.locationKey,
-      displayPath: file.displayPath,
-      observedSize: file.observedSize,
-      observedModifiedAtMs: file.observedModifiedAtMs,
-      isMissing: false,
+      ...copyLink(file, keptIdByMergedId.get(file.itemId)!),
       ...QUEUED_STATE,
     })),
   );
+}
+
+/**
+ * Links kept items to the files of their merged duplicates. Each tombstone takes the kept item's
+ * former link in exchange, so that a rescan does not offer that file if it returns.
+ */
+export async function exchangeMergedFiles(
+  tx: Transaction,
+  links: FileLink[],
+): Promise<void> {
+  const keptFiles = await getItemFiles(
+    tx.db,
+    links.map(link => link.itemId),
+  );
+  const keptFileById = new Map(keptFiles.map(file => [file.itemId, file]));
+  const keptFileByLocation = new Map(
+    links.map(link => [
+      link.info?.locationKey ?? null,
+      keptFileById.get(link.itemId)!,
+    ]),
+  );
+  const mergedFiles = await findFilesByLocation(
+    tx.db,
+    links.flatMap(link => link.info?.locationKey ?? []),
+  );
+  await updateItemFiles(
+    tx,
+    mergedFiles.map(({ itemId, locationKey }) =>
+      copyLink(keptFileByLocation.get(locationKey)!, itemId),
+    ),
+  );
+  await linkFiles(tx, links);
 }

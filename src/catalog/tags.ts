@@ -51,16 +51,20 @@ export function selectItemTags<Merged extends MergedTag>(
   return tags.filter(tag => tag.ids.some(id => tagIds.includes(id)));
 }
 
+export function findTagByName<Merged extends MergedTag>(
+  tags: readonly Merged[],
+  name: string,
+): Merged | undefined {
+  return tags.find(tag => getNameKey(tag.name) === getNameKey(name));
+}
+
 export function isTagNameTaken(
   tags: readonly MergedTag[],
   name: string,
   exceptTagId?: string,
 ): boolean {
-  return tags.some(
-    tag =>
-      getNameKey(tag.name) === getNameKey(name) &&
-      !tag.ids.some(id => id === exceptTagId),
-  );
+  const tag = findTagByName(tags, name);
+  return tag !== undefined && !tag.ids.some(id => id === exceptTagId);
 }
 
 async function countTaggedItems(

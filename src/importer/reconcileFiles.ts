@@ -10,11 +10,12 @@ import {
   linkFiles,
   type FileLink,
 } from '@/catalog/itemFiles';
+import { exchangeMergedFiles } from '@/catalog/mergedFiles';
 import type { ItemFile } from '@/catalog/types';
 import type { ImporterContext, RunOptions } from './context';
 import { checkFiles, matchesObservation } from './fileCheck';
 import { removeRepeatedFiles, type FoundFile } from './foundFiles';
-import { matchFiles, toFileLink } from './matchFiles';
+import { matchFiles, toFileLink, type FileMatch } from './matchFiles';
 
 export interface ItemAndFile<File> {
   itemId: string;
@@ -177,7 +178,20 @@ async function reclaimTombstoneFiles<File extends FoundFile>(
     ({ deleted }) => !deleted,
   );
   const { matches } = await matchFiles(context, files, missingFiles, options);
-  await saveLinks(context, matches.map(toFileLink));
+  const mergedKeys = new Set(
+    result.mergedFiles.map(({ file }) => file.info.locationKey),
+  );
+  const isMerged = ({ file }: FileMatch<File>) =>
+    mergedKeys.has(file.info.locationKey);
+  for (const batch of splitIntoBatches(matches.filter(isMerged))) {
+    await context.catalog.write(tx =>
+      exchangeMergedFiles(tx, batch.map(toFileLink)),
+    );
+  }
+  await saveLinks(
+    context,
+    matches.filter(match => !isMerged(match)).map(toFileLink),
+  );
 
   const reclaimedKeys = new Set(
     matches.map(({ file }) => file.info.locationKey),

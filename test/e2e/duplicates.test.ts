@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import {
   getOption,
   getScopeRow,
   openScope,
+  openTab,
 } from '../../dev/driver/browseFlows';
 import {
   goBack,
@@ -9,6 +11,7 @@ import {
   logPrint,
   openItem,
 } from '../../dev/driver/flows';
+import { enableSync } from '../../dev/driver/syncFlows';
 import { createBoxStl } from '../support/modelFiles';
 import { openApp } from './support/app';
 
@@ -53,4 +56,31 @@ it('merges every group at once', async () => {
   await app.getButton('Done').click();
 
   await expect(app.getButton('Parts, 2 models')).toBeVisible();
+});
+
+async function importAndSync(account) {
+  const app = await openApp({ query: { account } });
+  await app.writeFiles({ '/Cloud/cube.stl': createBoxStl() });
+  await importDirectory(app, '/Cloud');
+  await goBack(app);
+  await openTab(app, 'Settings');
+  await enableSync(app);
+  await openTab(app, 'Libraries');
+  return app;
+}
+
+it('leads from "Find in folder" to merging what two devices imported before syncing', async () => {
+  const account = randomUUID();
+  await importAndSync(account);
+  const app = await importAndSync(account);
+  await openScope(app, 'Missing files');
+  await app.answerPicker(['/Cloud']);
+  await app.getButton('Find in folder').click();
+
+  await app.getButton('Review').click();
+  await app.getButton('Merge these').click();
+  await app.getText('No duplicates').waitFor();
+  await goBack(app);
+
+  await expect(app.getText('No missing files')).toBeVisible();
 });

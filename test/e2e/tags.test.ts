@@ -8,6 +8,7 @@ import {
   movePointerTo,
   openTab,
 } from '../../dev/driver/browseFlows';
+import { openItem } from '../../dev/driver/flows';
 import { VIEWPORTS } from '../../dev/driver/appDriver';
 import { openApp } from './support/app';
 import { openWorkshop } from './support/workshop';
@@ -56,5 +57,21 @@ it('refuses a second tag with the same name', async () => {
 
   await expect(
     app.getText('You already have a tag with this name.'),
+  ).toBeVisible();
+});
+
+it('assigns the existing tag whose name is submitted in the picker', async () => {
+  const app = await openWorkshop();
+  await createTag(app, 'PETG');
+  await openItem(app, 'hook');
+  await app.getButton('Add tag').click();
+
+  await app.getField('Find or create a tag').fill('petg');
+  await app.page.keyboard.press('Enter');
+
+  await expect(
+    app.page
+      .getByRole('dialog')
+      .getByRole('checkbox', { name: 'PETG', checked: true }),
   ).toBeVisible();
 });

@@ -250,6 +250,13 @@ describe('a merged duplicate', () => {
     await mergeAllDuplicates();
   });
 
+  it('is not offered when the kept item’s file returns after it took the duplicate’s', async () => {
+    device.fileSystem.movePath('/Models/gear.stl', '/Trash/gear.stl');
+    await rescanDirectories(device);
+    device.fileSystem.movePath('/Trash/gear.stl', '/Models/gear.stl');
+    expect((await rescanDirectories(device)).newFiles).toEqual([]);
+  });
+
   it('stays merged when the kept item is merged in turn', async () => {
     device.writeFiles({ '/Models/cog.stl': 'gear' });
     await device.importDirectory('/Models');

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Heart from 'lucide-react-native/icons/heart';
 import Inbox from 'lucide-react-native/icons/inbox';
+import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ItemQuery } from '@/catalog/types';
 import { StatusMessage, type StatusMessageProps } from '@/components/common';
@@ -25,6 +26,22 @@ export function EmptyGrid({ query }: { query: ItemQuery }) {
           label: 'Clear filters',
           variant: 'secondary',
           onPress: () => clearFilters(getListKey(scope)),
+        }}
+      />
+    );
+  }
+
+  if (query.sourceDirectory !== undefined) {
+    return (
+      <StatusMessage
+        icon={Layers}
+        iconColor="secondaryText"
+        title="This stack is empty"
+        message="Its models were moved or deleted, or its folder was renamed."
+        action={{
+          label: 'Show the rest',
+          variant: 'secondary',
+          onPress: () => openScope(scope),
         }}
       />
     );

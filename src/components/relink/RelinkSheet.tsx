@@ -17,6 +17,7 @@ import { formatProgress, getFraction } from '@/components/import/importStatus';
 import { useRelinkDirectory } from '@/hooks/useFileLinks';
 import type { PickedDocument } from '@/platform/documentPicker';
 import { closeRelinkSheet } from '@/store/relinkSheet';
+import { MissingDuplicatesNotice } from './MissingDuplicatesNotice';
 import { useFindInDirectory } from './useFindInDirectory';
 
 export function RelinkSheet({ directory }: { directory: PickedDocument }) {
@@ -88,6 +89,7 @@ export function RelinkSheet({ directory }: { directory: PickedDocument }) {
           message="Check that the folder is available, then choose it again."
         />
       )}
+      {result && <MissingDuplicatesNotice />}
       <ButtonRow>
         {result?.stillMissingCount !== 0 && (
           <ActionButton

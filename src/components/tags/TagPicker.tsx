@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { tagInputSchema } from '@/catalog/inputs';
 import { findMatchRanges } from '@/catalog/searchMatches';
-import { isTagNameTaken } from '@/catalog/tags';
+import { findTagByName } from '@/catalog/tags';
 import type { TagSummary } from '@/catalog/types';
 import {
   ActionButton,
@@ -35,19 +35,21 @@ export function TagPicker({ selectedTagIds, onToggle }: TagPickerProps) {
     tag => name === '' || findMatchRanges(tag.name, name).length > 0,
   );
   const input = tagInputSchema.safeParse({ name, color });
-  const canCreate = input.success && !isTagNameTaken(tags, name);
+  const namedTag = findTagByName(tags, name);
+  const canCreate = input.success && !namedTag;
+
+  function selectTypedTag(tag: Pick<TagSummary, 'id' | 'name'>) {
+    setText('');
+    setChosenColor(null);
+    onToggle(tag, true);
+  }
 
   function submitName() {
-    if (!canCreate) {
-      return;
+    if (namedTag) {
+      selectTypedTag(namedTag);
+    } else if (input.success) {
+      createTag.mutate(input.data, { onSuccess: selectTypedTag });
     }
-    createTag.mutate(input.data, {
-      onSuccess(tag) {
-        setText('');
-        setChosenColor(null);
-        onToggle(tag, true);
-      },
-    });
   }
 
   return (

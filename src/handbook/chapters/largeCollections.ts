@@ -23,7 +23,7 @@ export const LARGE_COLLECTIONS: Chapter = {
     { heading: 'Duplicates' },
     {
       paragraph:
-        'When files have identical contents, **Duplicates** appears in Libraries. Merge one set of copies or tap **Merge all**: one entry stays, with all the tags, notes and prints. Every file stays on your device.',
+        'When files have identical contents, **Duplicates** appears in Libraries. Merge one set of copies or tap **Merge all**: one entry stays, with all the tags, notes and prints. Every file stays on your device. If two devices imported the same files before syncing, **Merge these** joins just those.',
     },
     { heading: 'What a 3MF already knows' },
     {
