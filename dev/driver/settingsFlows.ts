@@ -15,7 +15,7 @@ export async function exportCatalog(
 ): Promise<string> {
   await app.getButton(new RegExp(`^Export ${format}`)).click();
   await app.answerPicker([`/${format} exports`]);
-  await app.getButton('Save to a folder').click();
+  await app.getButton('Save to folder').click();
   await app.getText(`Saved to ${format} exports`).waitFor();
   const [path] = await app.listPaths(`/${format} exports`);
   return path;

@@ -39,7 +39,7 @@ export function ResolverScreen({
       {item === null && <DeletedItemMessage onClose={navigation.popToTop} />}
       {isPending && <SkeletonRows rowCount={3} />}
       {isError && !item && (
-        <LoadFailure title="Couldn’t open this model" onRetry={refetch} />
+        <LoadFailure title="This model didn’t load" onRetry={refetch} />
       )}
     </ScrollScreen>
   );

@@ -70,7 +70,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
         />
       )}
       {item === undefined && isError && (
-        <LoadFailure title="Couldn’t open this model" onRetry={refetch} />
+        <LoadFailure title="This model didn’t load" onRetry={refetch} />
       )}
       {item && isFullScreen && (
         <FullScreenHeader

@@ -153,7 +153,7 @@ it('leads to the resolver when the file is gone', async () => {
   await openItem(app, 'Moved');
   await app.deletePath('/Models/Moved.stl');
   await app.getButton('Open preview').click();
-  await app.getButton('Find the file').click();
+  await app.getButton('Find file').click();
   await expect(app.getButton('Close preview')).toBeHidden();
   await expect(app.getButton(/^Locate/)).toBeVisible();
   await goBack(app);

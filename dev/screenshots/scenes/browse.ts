@@ -13,7 +13,7 @@ import {
   openTab,
   swipeLeft,
 } from '../../driver/browseFlows';
-import { finishImport, openImportSheet } from '../../driver/flows';
+import { finishImport, goBack, openImportSheet } from '../../driver/flows';
 import type { Scene } from '../scene';
 
 async function searchFor(
@@ -125,13 +125,17 @@ export const scenes: Scene[] = [
   {
     name: 'grid-empty-unfiled',
     catalog: 'empty',
-    async show(app) {
+    async show(app, { isTablet }) {
       await app.writeFiles({ '/Models/Spacer.stl': createBoxStl() });
       await openImportSheet(app);
       await getOption(app, 'Unfiled').click();
       await app.answerPicker(['/Models/Spacer.stl']);
       await app.getButton('Files').click();
       await finishImport(app);
+      if (!isTablet) {
+        await goBack(app);
+      }
+      await openScope(app, 'Unfiled');
       await chooseGridOption(app, 'Select');
       await getCard(app, 'Spacer').click();
       await app.getButton('Delete').click();

@@ -59,7 +59,7 @@ export function ExportRow({ format }: { format: ExportFormat }) {
           onClose={() => setIsMenuOpen(false)}
           actions={[
             {
-              label: 'Save to a folder',
+              label: 'Save to folder',
               icon: FolderDown,
               onPress: saveToDirectory,
             },

@@ -25,10 +25,10 @@ export function ObstacleNotice({ item, obstacle }: ObstacleNoticeProps) {
       <>
         <NoticeBanner
           icon={TriangleAlert}
-          title="The file is missing"
+          title="File missing"
           message="It was moved or deleted. Find it first, then convert it."
         />
-        <ActionButton label="Find the file" onPress={openResolver} />
+        <ActionButton label="Find file" onPress={openResolver} />
       </>
     );
   }
@@ -37,7 +37,7 @@ export function ObstacleNotice({ item, obstacle }: ObstacleNoticeProps) {
       {obstacle === 'unreadable' ? (
         <NoticeBanner
           icon={TriangleAlert}
-          title="This file can’t be read"
+          title="Can’t read this file"
           message={describeFileError(item.file.errorCode)}
         />
       ) : (

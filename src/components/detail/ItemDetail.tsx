@@ -60,7 +60,7 @@ export function ItemDetail({
       {item && <ItemDetailContent item={item} />}
       {isPending && <ItemDetailSkeleton />}
       {isError && !item && (
-        <LoadFailure title="Couldn’t open this model" onRetry={refetch} />
+        <LoadFailure title="This model didn’t load" onRetry={refetch} />
       )}
       {item === null && <DeletedItemMessage onClose={onClose} />}
     </ScrollScreen>

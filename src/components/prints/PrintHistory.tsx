@@ -24,7 +24,7 @@ export function PrintHistory({ itemId }: { itemId: string }) {
     <RowGroup title="Print history">
       {isError && (
         <ListRow
-          title="Couldn’t load the prints"
+          title="The prints didn’t load"
           titleColor="danger"
           value="Try again"
           onPress={refetch}

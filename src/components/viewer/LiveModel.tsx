@@ -94,7 +94,7 @@ export function LiveModel({
         />
       )}
       {state.status === 'cancelled' && (
-        <StageCard title="Loading was cancelled">
+        <StageCard title="Loading was canceled">
           <ActionButton label="Load preview" onPress={remedies.onRetry} />
         </StageCard>
       )}

@@ -86,7 +86,7 @@ export function ViewerFailureMessage({
   const { remedy, ...description } = describeFailure(failure);
   const actions = {
     retry: onRetry && { label: 'Try again', onPress: onRetry },
-    locate: onLocateFile && { label: 'Find the file', onPress: onLocateFile },
+    locate: onLocateFile && { label: 'Find file', onPress: onLocateFile },
     close: onClose && { label: 'Go back', onPress: onClose },
   };
   return (

@@ -31,7 +31,7 @@ export const BACKUP: Chapter = {
     { heading: 'Exporting' },
     {
       paragraph:
-        '**Export JSON** saves the whole catalog in the same form as a backup. **Export CSV** makes a spreadsheet with one row per model, for Excel or Numbers. A CSV can’t be restored. For either, choose **Save to a folder** or **Share**.',
+        '**Export JSON** saves the whole catalog in the same form as a backup. **Export CSV** makes a spreadsheet with one row per model, for Excel or Numbers. A CSV can’t be restored. For either, choose **Save to folder** or **Share**.',
     },
   ],
 };
