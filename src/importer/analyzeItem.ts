@@ -32,6 +32,12 @@ interface Outcome {
   filePatch: Omit<FilePatch, 'itemId'>;
 }
 
+interface AnalyzedFile {
+  info: FileInfo;
+  /** Null when the stored result is current. */
+  result: AnalysisResult | null;
+}
+
 /** Returns null when the item no longer needs analysis. */
 function beginAttempt(
   { catalog }: ImporterContext,
@@ -133,73 +139,94 @@ async function isAnalysisCurrent(
   );
 }
 
+/** Returns null when the file is absent. */
 async function analyzeFile(
   context: ImporterContext,
   item: CatalogItem,
-  source: ModelSource,
-  info: FileInfo,
-): Promise<void> {
-  const { catalog, privateStorage } = context;
+): Promise<AnalyzedFile | null> {
+  const { reference } = item.file;
+  const info =
+    reference && (await getDownloadedInfo(context.fileAccess, reference));
+  if (!reference || !info) {
+    return null;
+  }
+  const source = { reference, format: item.format, fileSize: info.fileSize };
   const result = (await isAnalysisCurrent(context, item, source))
     ? null
     : await runEngine(context, item, source);
+  return { info, result };
+}
+
+async function saveAnalyzedFile(
+  context: ImporterContext,
+  item: CatalogItem,
+  { info, result }: AnalyzedFile,
+): Promise<void> {
+  const { catalog, privateStorage } = context;
   const saveResult = (tx: Transaction) =>
     saveOutcome(tx, item, currentItem => ({
       fields: result ? getChangedFields(currentItem, info, result) : {},
       filePatch: createObservation(item.id, info),
     }));
-  await (result?.thumbnail
-    ? commitWithThumbnail(
-        catalog,
-        privateStorage,
-        item.id,
-        result.thumbnail,
-        saveResult,
-      )
-    : catalog.write(saveResult));
+  try {
+    await (result?.thumbnail
+      ? commitWithThumbnail(
+          catalog,
+          privateStorage,
+          item.id,
+          result.thumbnail,
+          saveResult,
+        )
+      : catalog.write(saveResult));
+  } catch (error) {
+    if (!(error instanceof CatalogError)) {
+      throw error;
+    }
+    // The measurements failed validation, e.g. because a coordinate is not finite.
+    await saveFailure(context, item, 'damagedFile');
+  }
 }
 
 function getErrorCode(error: unknown): ItemErrorCode {
   if (error instanceof ModelFormatError) {
     return error.code;
   }
-  if (error instanceof CatalogError) {
-    // The measurements failed validation, e.g. because a coordinate is not finite.
-    return 'damagedFile';
-  }
   return error instanceof FileAccessError ? 'readFailed' : 'engineCrashed';
 }
 
 /**
  * Makes one attempt at a queued item. Afterwards the item is analyzed, unreadable or missing, or
- * is still queued for another attempt. Rejects when storage is full or the catalog fails.
+ * is still queued for another attempt. Rejects when storage is full or the result cannot be saved;
+ * neither is the file's fault, so that attempt does not count.
  */
 export async function analyzeItem(
   context: ImporterContext,
   itemId: string,
 ): Promise<void> {
-  const { catalog, fileAccess } = context;
   const item = await beginAttempt(context, itemId);
   if (!item) {
     return;
   }
-  const { reference, attemptCount } = item.file;
+  const { attemptCount } = item.file;
   if (attemptCount >= MAXIMUM_ATTEMPT_COUNT) {
     return saveFailure(context, item, 'engineCrashed');
   }
   const cancelAttempt = () =>
-    catalog.write(tx => updateItemFiles(tx, [{ itemId, attemptCount }]));
+    context.catalog.write(tx =>
+      updateItemFiles(tx, [{ itemId, attemptCount }]),
+    );
 
+  let isSaving = false;
   try {
-    const info = reference && (await getDownloadedInfo(fileAccess, reference));
-    if (!reference || !info) {
+    const analyzedFile = await analyzeFile(context, item);
+    if (!analyzedFile) {
       await checkFiles(context, [item.file]);
       return await cancelAttempt();
     }
-    const source = { reference, format: item.format, fileSize: info.fileSize };
-    await analyzeFile(context, item, source, info);
+    isSaving = true;
+    await saveAnalyzedFile(context, item, analyzedFile);
   } catch (error) {
-    if (isStorageFullError(error)) {
+    if (isSaving || isStorageFullError(error)) {
       await cancelAttempt();
       throw error;
     }

@@ -278,6 +278,17 @@ describe('failures', () => {
     expect((await getGear()).status).toBe('ok');
   });
 
+  it('pauses, and does not blame the file, when the thumbnail cannot be saved', async () => {
+    jest
+      .spyOn(device.privateStorage, 'writeFile')
+      .mockRejectedValue(new FileAccessError('ioFailure', 'write failed'));
+    const { file } = await importGear();
+    expect([file, device.analysisQueue.state.getState()]).toMatchObject([
+      { errorCode: null, isQueued: true, attemptCount: 0 },
+      { pauseReason: 'failed' },
+    ]);
+  });
+
   describe('with full storage', () => {
     beforeEach(async () => {
       device.fileSystem.isStorageFull = true;

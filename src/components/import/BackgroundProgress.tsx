@@ -10,6 +10,7 @@ import { useAnalysisQueue, useAnalysisState } from '@/hooks/useAnalysis';
 import { useImporter, useImportState } from '@/hooks/useImport';
 import { showImportRun } from '@/store/importSheet';
 import {
+  describePause,
   formatProgress,
   getFraction,
   getRunProgress,
@@ -35,6 +36,9 @@ export function BackgroundProgress() {
         icon={Pause}
         iconColor="warning"
         title={`${formatCount(pendingCount, 'model')} not measured yet`}
+        detail={
+          pauseReason === 'stopped' ? undefined : describePause(pauseReason)
+        }
       >
         <ActionButton
           variant="plain"
