@@ -2,6 +2,8 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 interface TextDraftOptions {
+  /** Identifies the edited field across mounts, e.g. an item ID and a field name. */
+  draftKey: string;
   savedText: string;
   /** A rejection keeps the text unsaved, and the next save retries it. */
   saveText(text: string): Promise<unknown>;
@@ -20,11 +22,15 @@ interface TextDraft {
   discardDraft(): void;
 }
 
+/** Text whose save failed, by draftKey. It outlives the input, and the next one starts with it. */
+const rejectedTextByKey = new Map<string, string>();
+
 /**
  * Holds typed text and saves it on blur, on unmount and when the app leaves the foreground.
  * A change of savedText, e.g. from sync, does not replace text that is being typed.
  */
 export function useTextDraft({
+  draftKey,
   savedText,
   saveText,
   autosaveDelayMs,
@@ -32,8 +38,11 @@ export function useTextDraft({
   const [draft, setDraft] = useState<{
     text: string;
     isFocused: boolean;
-  } | null>(null);
-  const unsavedTextRef = useRef<string | null>(null);
+  } | null>(() => {
+    const text = rejectedTextByKey.get(draftKey);
+    return text === undefined ? null : { text, isFocused: false };
+  });
+  const unsavedTextRef = useRef(draft?.text ?? null);
   const draftText = draft?.text;
 
   if (draft && !draft.isFocused && draft.text === savedText) {
@@ -46,9 +55,13 @@ export function useTextDraft({
       return;
     }
     unsavedTextRef.current = null;
-    saveText(text).catch(() => {
-      unsavedTextRef.current ??= text;
-    });
+    saveText(text).then(
+      () => rejectedTextByKey.delete(draftKey),
+      () => {
+        unsavedTextRef.current ??= text;
+        rejectedTextByKey.set(draftKey, text);
+      },
+    );
   }
   const saveLatestDraft = useEffectEvent(saveDraft);
 
@@ -84,6 +97,7 @@ export function useTextDraft({
     },
     isModified: draftText !== undefined && draftText !== savedText,
     discardDraft() {
+      rejectedTextByKey.delete(draftKey);
       unsavedTextRef.current = null;
       setDraft(null);
     },

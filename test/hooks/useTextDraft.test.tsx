@@ -2,12 +2,17 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { useTextDraft } from '@/hooks/useTextDraft';
 
-function typeText(text, saveText = jest.fn(async () => {})) {
-  const hook = renderHook(
+function renderDraft(saveText = jest.fn(async () => {})) {
+  const draftKey = expect.getState().currentTestName;
+  return renderHook(
     ({ savedText }) =>
-      useTextDraft({ savedText, saveText, autosaveDelayMs: 500 }),
+      useTextDraft({ draftKey, savedText, saveText, autosaveDelayMs: 500 }),
     { initialProps: { savedText: '' } },
   );
+}
+
+function typeText(text, saveText = jest.fn(async () => {})) {
+  const hook = renderDraft(saveText);
   act(() => hook.result.current.inputProps.onChangeText(text));
   return { ...hook, saveText };
 }
@@ -50,6 +55,18 @@ it('retries a failed save', async () => {
   unmount();
 
   expect(saveText).toHaveBeenCalledTimes(2);
+});
+
+it('saves the text of a failed save when the input is opened again', async () => {
+  const failingSave = jest.fn().mockRejectedValue(new Error('disk is full'));
+  typeText('No supports', failingSave).unmount();
+  await jest.advanceTimersByTimeAsync(0);
+  const saveText = jest.fn(async () => {});
+
+  renderDraft(saveText);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(saveText.mock.calls).toEqual([['No supports']]);
 });
 
 it('keeps the typed text when savedText changes', () => {

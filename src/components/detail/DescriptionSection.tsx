@@ -26,6 +26,7 @@ export function DescriptionSection({ item }: { item: CatalogItem }) {
   const regenerateDescription = useRegenerateDescription();
   const [isConfirming, setIsConfirming] = useState(false);
   const { inputProps, isModified, discardDraft } = useTextDraft({
+    draftKey: `${item.id}/description`,
     savedText: item.description ?? '',
     saveText: description =>
       editItem.mutateAsync({ itemId: item.id, patch: { description } }),

@@ -13,6 +13,7 @@ interface NameInputProps {
 export function NameInput({ item, onDone }: NameInputProps) {
   const editItem = useEditItem();
   const { inputProps, isModified } = useTextDraft({
+    draftKey: `${item.id}/name`,
     savedText: item.name,
     saveText: saveName,
   });

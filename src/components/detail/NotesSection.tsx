@@ -7,6 +7,7 @@ import { AUTOSAVE_DELAY_MS, TextArea } from './TextArea';
 export function NotesSection({ item }: { item: CatalogItem }) {
   const editItem = useEditItem();
   const { inputProps } = useTextDraft({
+    draftKey: `${item.id}/notes`,
     savedText: item.notes,
     saveText: notes =>
       editItem.mutateAsync({ itemId: item.id, patch: { notes } }),
