@@ -39,6 +39,9 @@ const FILE_SIZE_UNITS: UnitScale = [
 const SMALLEST_TWO_DIGIT_VALUE = 0.01;
 const SCIENTIFIC_NOTATION_THRESHOLD = 1e9;
 
+/** Creating a formatter, as toLocaleString does on each call, costs far more than using one. */
+const numberFormats: Record<string, Intl.NumberFormat> = {};
+
 function selectUnit(value: number, scale: UnitScale): Unit {
   return (
     scale.find(unit => value >= unit.minimumValue) ?? scale[scale.length - 1]
@@ -53,10 +56,12 @@ function formatDecimal(
   if (value >= SCIENTIFIC_NOTATION_THRESHOLD) {
     return value.toExponential(2).replace('e+', 'e');
   }
-  return value.toLocaleString('en-US', {
+  const key = `${minimumFractionDigits}-${maximumFractionDigits}`;
+  numberFormats[key] ??= new Intl.NumberFormat('en-US', {
     minimumFractionDigits,
     maximumFractionDigits,
   });
+  return numberFormats[key].format(value);
 }
 
 /** Returns fewer fraction digits as the integer part grows, for about four significant digits. */
