@@ -17,7 +17,7 @@ export interface ImportState {
   libraryId: string | null;
   /** While listing: the files compared with missing items so far; null when there are none. */
   linkProgress: Progress | null;
-  /** The number of items that this run adds. */
+  /** The number of items that this import adds, including those of importRest. */
   totalCount: number;
   addedCount: number;
   analyzedCount: number;

@@ -8,10 +8,12 @@ import { releaseUnusedGrants } from './fileGrants';
 import { IDLE_IMPORT_STATE, type ImportState } from './importState';
 import {
   planImport,
+  type ImportPlan,
   type ImportRequest,
   type ImportSource,
 } from './planImport';
 import { trackAnalysis } from './trackAnalysis';
+import { saveUnfinishedImport } from './unfinishedImport';
 
 export const MAXIMUM_RUN_SIZE = 5000;
 
@@ -19,7 +21,7 @@ export interface Importer {
   state: StoreApi<ImportState>;
   /** Resolves when the items are added; analysis continues. A failure is reported in state. */
   startImport(request: ImportRequest): Promise<void>;
-  /** Adds the files that the run size limit or a stop left out. */
+  /** Adds the files that the run size limit or a stop left out, keeping the counts and reports. */
   importRest(): Promise<void>;
   /** Keeps the items added so far. They are analyzed when shown, or after the next launch. */
   stopImport(): void;
@@ -36,6 +38,19 @@ function getSourceName(source: ImportSource): string | null {
     : null;
 }
 
+function appendFileLists(
+  state: ImportState,
+  lists: Omit<ImportPlan, 'newFiles'>,
+): Partial<ImportState> {
+  return {
+    skippedFiles: state.skippedFiles.concat(lists.skippedFiles),
+    duplicateFiles: state.duplicateFiles.concat(lists.duplicateFiles),
+    linkedFiles: state.linkedFiles.concat(lists.linkedFiles),
+    linkedCount: state.linkedCount + lists.linkedFiles.length,
+    linkProgress: null,
+  };
+}
+
 export function createImporter(
   context: ImporterContext,
   analysisQueue: AnalysisQueue,
@@ -44,8 +59,7 @@ export function createImporter(
   const state = createStore<ImportState>(() => IDLE_IMPORT_STATE);
   let tracker = trackAnalysis(catalog, state, reportFailure);
   let abortController = new AbortController();
-  let remainder: { request: ImportRequest; sourceName: string | null } | null =
-    null;
+  let remainder: ImportRequest | null = null;
   let lastRun: Promise<void> = Promise.resolve();
 
   analysisQueue.state.subscribe(({ pauseReason }) => {
@@ -78,16 +92,21 @@ export function createImporter(
     const createdAt = new Date(catalog.clock.getNowMs()).toISOString();
     const runFiles = files.slice(0, MAXIMUM_RUN_SIZE);
     let remainingCount = files.length;
-    state.setState({ phase: 'adding', totalCount: runFiles.length });
+    state.setState(({ addedCount }) => ({
+      phase: 'adding',
+      totalCount: addedCount + runFiles.length,
+    }));
     analysisQueue.resume();
     try {
       for (const batch of splitIntoBatches(runFiles)) {
         if (signal.aborted) {
           return;
         }
-        const itemIds = await catalog.write(tx =>
-          addItems(tx, batch, { createdAt, densityGcm3 }),
-        );
+        const nextIndex = files.length - remainingCount + batch.length;
+        const itemIds = await catalog.write(async tx => {
+          await saveUnfinishedImport(tx, files[nextIndex]);
+          return addItems(tx, batch, { createdAt, densityGcm3 });
+        });
         tracker.trackItems(itemIds);
         remainingCount -= batch.length;
         state.setState(({ addedCount }) => ({
@@ -95,10 +114,10 @@ export function createImporter(
         }));
       }
     } finally {
-      const { addedCount, sourceName } = state.getState();
+      const { addedCount } = state.getState();
       const newFiles = files.slice(files.length - remainingCount);
       const source: ImportSource = { kind: 'rescan', newFiles };
-      remainder = { request: { ...request, source }, sourceName };
+      remainder = { ...request, source };
       state.setState({ remainingCount, totalCount: addedCount });
     }
   }
@@ -113,8 +132,7 @@ export function createImporter(
         signal,
         onProgress: linkProgress => state.setState({ linkProgress }),
       });
-      const linkedCount = fileLists.linkedFiles.length;
-      state.setState({ ...fileLists, linkedCount, linkProgress: null });
+      state.setState(current => appendFileLists(current, fileLists));
       if (!signal.aborted) {
         await addFiles(newFiles, request, signal);
       }
@@ -127,18 +145,11 @@ export function createImporter(
     }
   }
 
-  async function runImport(
-    request: ImportRequest,
-    sourceName: string | null,
-  ): Promise<void> {
+  async function runImport(request: ImportRequest): Promise<void> {
     remainder = null;
     abortController = new AbortController();
     const { signal } = abortController;
-    resetState({
-      phase: 'listing',
-      sourceName,
-      libraryId: request.libraryId,
-    });
+    state.setState({ phase: 'listing', remainingCount: 0, errorMessage: null });
     try {
       await importSource(request, signal);
       const { addedCount, analyzedCount } = state.getState();
@@ -149,23 +160,27 @@ export function createImporter(
     }
   }
 
-  function enqueueImport(
-    request: ImportRequest,
-    sourceName: string | null,
-  ): Promise<void> {
-    lastRun = lastRun.then(() => runImport(request, sourceName));
+  function enqueueRun(startRun: () => Promise<void>): Promise<void> {
+    lastRun = lastRun.then(startRun);
     return lastRun;
   }
 
   return {
     state,
     startImport: request =>
-      enqueueImport(request, getSourceName(request.source)),
+      enqueueRun(() => {
+        resetState({
+          phase: 'listing',
+          sourceName: getSourceName(request.source),
+          libraryId: request.libraryId,
+        });
+        return runImport(request);
+      }),
     async importRest() {
-      if (remainder) {
-        const { request, sourceName } = remainder;
-        remainder = null;
-        await enqueueImport(request, sourceName);
+      const request = remainder;
+      remainder = null;
+      if (request) {
+        await enqueueRun(() => runImport(request));
       }
     },
     stopImport() {

@@ -3,6 +3,7 @@ import { AutomaticBackup } from '@/components/backup/AutomaticBackup';
 import { ConvertSheetHost } from '@/components/convert/ConvertSheetHost';
 import { ImportSheetHost } from '@/components/import/ImportSheetHost';
 import { RescanSheetHost } from '@/components/import/RescanSheetHost';
+import { UnfinishedImportDialog } from '@/components/import/UnfinishedImportDialog';
 import { LibraryDialogs } from '@/components/libraries/LibraryDialogs';
 import { RelinkSheetHost } from '@/components/relink/RelinkSheetHost';
 
@@ -13,6 +14,7 @@ export function AppOverlays() {
       <LibraryDialogs />
       <ImportSheetHost />
       <RescanSheetHost />
+      <UnfinishedImportDialog />
       <RelinkSheetHost />
       <ConvertSheetHost />
       <AutomationListener />

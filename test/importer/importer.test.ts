@@ -1,6 +1,7 @@
 import { editItem, editItems } from '@/catalog/items';
 import { createLibrary } from '@/catalog/libraries';
 import { getItemName } from '@/catalog/paths';
+import { hasUnfinishedImport } from '@/importer/unfinishedImport';
 import { launchTestDevice, type TestDevice } from '../fakes/device';
 
 let device: TestDevice;
@@ -177,7 +178,7 @@ describe('progress', () => {
     await device.importer.importRest();
     expect([firstRun, device.importer.state.getState()]).toMatchObject([
       { addedCount: 5000, remainingCount: 2 },
-      { addedCount: 2, remainingCount: 0, sourceName: 'Models' },
+      { addedCount: 5002, remainingCount: 0, sourceName: 'Models' },
     ]);
   });
 
@@ -188,6 +189,35 @@ describe('progress', () => {
       phase: 'stopped',
       addedCount: 250,
       remainingCount: 50,
+    });
+  });
+
+  describe('that ended before its last batch', () => {
+    beforeEach(async () => {
+      device.stopAnalysis();
+      writeNumberedFiles(300);
+      device.writeFiles({ '/Models/notes.txt': 'text' });
+      const unsubscribe = device.catalog.subscribe(() =>
+        device.importer.stopImport(),
+      );
+      await scanDirectory();
+      unsubscribe();
+    });
+
+    it('keeps its reports when the rest is imported', async () => {
+      await device.importer.importRest();
+      expect(device.importer.state.getState().skippedFiles).toHaveLength(1);
+    });
+
+    it('is known to be unfinished after a restart', async () => {
+      const { catalog, stopAnalysis } = await launchTestDevice(device.services);
+      stopAnalysis();
+      expect(await hasUnfinishedImport(catalog)).toBe(true);
+    });
+
+    it('is finished once the rest is imported', async () => {
+      await device.importer.importRest();
+      expect(await hasUnfinishedImport(device.catalog)).toBe(false);
     });
   });
 

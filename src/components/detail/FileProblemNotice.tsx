@@ -19,7 +19,7 @@ export function FileProblemNotice({ item }: { item: CatalogItem }) {
         title="File missing"
         message={
           wasLocatedHere(item.file)
-            ? 'It was moved, renamed or deleted.'
+            ? 'It was moved or deleted, or Meshfolio lost access to it.'
             : 'It hasn’t been located on this device yet.'
         }
         action={{

@@ -51,7 +51,7 @@ export function RunNotices({ state }: { state: ImportState }) {
           color="accent"
           title={`${formatCount(remainingCount, 'more file')} to import`}
           message={
-            addedCount === MAXIMUM_RUN_SIZE
+            addedCount >= MAXIMUM_RUN_SIZE
               ? `One import takes up to ${formatInteger(MAXIMUM_RUN_SIZE)} files.`
               : undefined
           }

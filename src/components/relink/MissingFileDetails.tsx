@@ -62,7 +62,7 @@ export function MissingFileDetails({
       </RowGroup>
       <AppText color="secondaryText">
         {wasLocatedHere(item.file)
-          ? 'The file was moved, renamed or deleted, or its drive isn’t connected. Your tags, notes and prints are safe.'
+          ? 'The file was moved, renamed or deleted, its drive isn’t connected, or Meshfolio lost access to it. Your tags, notes and prints are safe.'
           : 'This model was added on another device. Show Meshfolio where its file is on this one.'}
       </AppText>
       {outcome === 'wrongFormat' && (
