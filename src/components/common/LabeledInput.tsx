@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, RADIUS, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { BareInput, type BareInputProps } from './BareInput';
+import { FieldError } from './FieldError';
 
 interface LabeledInputProps extends BareInputProps {
   label: string;
@@ -45,15 +46,7 @@ export function LabeledInput({
         ]}
       />
       {error !== undefined && (
-        <AppText
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="caption"
-          color="danger"
-          style={styles.caption}
-        >
-          {error}
-        </AppText>
+        <FieldError message={error} style={styles.caption} />
       )}
     </View>
   );

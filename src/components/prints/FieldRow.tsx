@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common';
+import { AppText, FieldError } from '@/components/common';
 import { SPACE } from '@/theme';
 
 interface FieldRowProps extends PropsWithChildren {
@@ -17,15 +17,7 @@ export function FieldRow({ label, error, children }: FieldRowProps) {
         {children}
       </View>
       {error !== undefined && (
-        <AppText
-          role="alert"
-          accessibilityLiveRegion="polite"
-          variant="caption"
-          color="danger"
-          style={styles.error}
-        >
-          {error}
-        </AppText>
+        <FieldError message={error} style={styles.error} />
       )}
     </View>
   );
