@@ -48,6 +48,7 @@ const REACT = {
 const FEATURES = [
   'automation',
   'backup',
+  'conversion',
   'engineClient',
   'handbook',
   'importer',
