@@ -1,9 +1,10 @@
+import { getFileName } from '@/catalog/paths';
 import {
   createMapKeyValueStorage,
   createMapSecureStorage,
 } from '../standIns/mapStorage';
 import { createVirtualFileAccess } from '../standIns/virtualFileAccess';
-import { getBaseName, VirtualFileSystem } from '../standIns/virtualFileSystem';
+import { VirtualFileSystem } from '../standIns/virtualFileSystem';
 import { VirtualIncomingRequests } from '../standIns/virtualIncomingRequests';
 import { VirtualPrivateStorage } from '../standIns/virtualPrivateStorage';
 import { createPreviewSyncServices } from '../sync/previewSyncServices';
@@ -81,7 +82,7 @@ export async function openPreviewDevice(
         shareFile: async (privatePath: string) =>
           downloadBlob(
             privateStorage.getBlob(privatePath),
-            getBaseName(privatePath),
+            getFileName(privatePath),
           ),
       },
       ...createPreviewSyncServices(privateStorage),

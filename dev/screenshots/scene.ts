@@ -1,7 +1,7 @@
 import type { AppDriver } from '../driver/appDriver';
 
 export interface Scene {
-  /** The picture's file name, in kebab case. */
+  /** The screenshot's file name, in kebab case. */
   name: string;
   catalog: 'empty' | 'sample';
   /** The state expires or depends on the viewport, so each variant navigates to it anew. */

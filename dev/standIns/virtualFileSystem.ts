@@ -1,3 +1,4 @@
+import { getFileName } from '@/catalog/paths';
 import type { PickedDocument } from '@/platform/documentPicker';
 import { FileAccessError, type FileReference } from '@/platform/fileAccess';
 
@@ -8,10 +9,6 @@ export interface VirtualFile {
 }
 
 const BOOKMARK_PREFIX = 'bookmark:';
-
-export function getBaseName(path: string): string {
-  return path.slice(path.lastIndexOf('/') + 1);
-}
 
 /**
  * A device's user files, keyed by absolute path, and the grants that the app holds on them.
@@ -84,7 +81,7 @@ export class VirtualFileSystem {
   grantAccess(path: string): PickedDocument {
     const bookmark = BOOKMARK_PREFIX + path;
     this.grantedPaths.set(bookmark, path);
-    return { bookmark, name: getBaseName(path) };
+    return { bookmark, name: getFileName(path) };
   }
 
   revokeAccess(path: string): void {

@@ -1,5 +1,6 @@
+import { getFileName } from '@/catalog/paths';
 import type { IncomingRequest, IncomingRequests } from '@/platform/automation';
-import { getBaseName, type VirtualFileSystem } from './virtualFileSystem';
+import type { VirtualFileSystem } from './virtualFileSystem';
 
 export interface IncomingFileOptions {
   /** The sender grants lasting access, as the iOS file browser does. */
@@ -39,7 +40,7 @@ export class VirtualIncomingRequests implements IncomingRequests {
     path: string,
     {
       isPersistable = false,
-      name = getBaseName(path),
+      name = getFileName(path),
       mimeType = null,
     }: IncomingFileOptions = {},
   ): void {

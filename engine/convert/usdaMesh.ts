@@ -102,11 +102,11 @@ function formatTuples(
   size: 2 | 3,
   digitCount: number,
 ): Generator<string> {
-  const format = (offset: number) =>
+  const roundComponent = (offset: number) =>
     Number(values[offset].toPrecision(digitCount));
   return formatArray(declaration, values.length / size, index => {
     const offset = index * size;
-    return `(${format(offset)},${format(offset + 1)}${size === 3 ? `,${format(offset + 2)}` : ''})`;
+    return `(${roundComponent(offset)},${roundComponent(offset + 1)}${size === 3 ? `,${roundComponent(offset + 2)}` : ''})`;
   });
 }
 

@@ -69,7 +69,7 @@ function encodeTriangles(
   });
 }
 
-/** Writes binary STL in millimeters, Z up, with every instance in its place. */
+/** Writes binary STL in millimeters, Z up, with every instance's transform applied. */
 export function* writeStl(model: Model): Generator<WriteStep> {
   const totalCount = getInstancedTriangleCount(model);
   const { minimum, maximum } = computeWorldBounds(model);

@@ -31,7 +31,10 @@ export function isWordByte(byte: number): boolean {
   return byte > SPACE;
 }
 
-/** Scans UTF-8 text as bytes, so that a large file never becomes a string. */
+/**
+ * Scans a whole UTF-8 file as bytes, so that it never becomes a string. ByteScanner is the
+ * streaming counterpart, whose padded window needs no bounds checks.
+ */
 export class TextCursor {
   offset: number;
   /** Exporters that follow the system's locale write a decimal comma. */

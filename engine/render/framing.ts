@@ -26,10 +26,7 @@ function chooseHomeOrientation([x, y, z]: Vector): Orientation {
 }
 
 /** Returns the pose at which the projected outline is centered and spans FILL_RATIO of the tile. */
-export function fitCamera(
-  layout: Layout,
-  orientation: Orientation,
-): CameraPose {
+function fitCamera(layout: Layout, orientation: Orientation): CameraPose {
   const { right, up, backward } = getCameraAxes(orientation);
   const slope = HALF_FIELD_TANGENT * FILL_RATIO;
 

@@ -33,7 +33,7 @@ interface Group {
   sortKey: SortKey;
 }
 
-export function getGroupName(sourceDirectory: string): string {
+function getGroupName(sourceDirectory: string): string {
   const [name = '', parentName] = sourceDirectory
     .split('/')
     .filter(Boolean)

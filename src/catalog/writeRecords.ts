@@ -112,7 +112,7 @@ async function storeRevisions<Type extends RecordType>(
   }
 }
 
-/** Saves a user's edits. updatedAt exceeds the stored one even if that lies in the future. */
+/** Saves a user's edits. updatedAt exceeds the stored one even if that is in the future. */
 export function saveEdits<Type extends RecordType>(
   tx: Transaction,
   type: Type,

@@ -71,7 +71,7 @@ export function createEngineConnection(): EngineConnection {
     handle: (method, handler) => peer.handle(method, handler),
     attachHost(nextHost) {
       host = nextHost;
-      // Android unmounts the app when it recreates the activity, while this connection lives on.
+      // Android unmounts the app when it recreates the activity, while this connection persists.
       if (!host && isPageReady) failCalls('The engine page was unmounted');
       flushMessages();
     },

@@ -7,13 +7,7 @@ export function useImporter(): Importer {
   return useAppRuntime().importer;
 }
 
-/** Re-renders for every analyzed file; a large component should use useImportField. */
+/** Re-renders for every analyzed file. */
 export function useImportState(): ImportState {
   return useStore(useImporter().state);
-}
-
-export function useImportField<Field extends keyof ImportState>(
-  field: Field,
-): ImportState[Field] {
-  return useStore(useImporter().state, state => state[field]);
 }

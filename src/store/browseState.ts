@@ -29,7 +29,7 @@ interface BrowseState {
   filtersByListKey: Record<string, ItemFilters>;
 }
 
-/** Lives outside the navigators, so that it survives a switch between tabs and columns. */
+/** Stored outside the navigators, so that it survives a switch between tabs and columns. */
 export const useBrowseState = create<BrowseState>(() => ({
   location: null,
   detailItemId: null,

@@ -14,7 +14,7 @@ const checkpointSchema = z.object({
   isFullUploadDue: z.boolean().default(false),
 });
 
-/** The sync state that lives in SQLite, so that it commits together with records. */
+/** The sync state that is stored in SQLite, so that it commits together with records. */
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export async function getCheckpoint(db: Database): Promise<Checkpoint> {

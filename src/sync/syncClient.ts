@@ -137,7 +137,7 @@ export class SyncClient {
     await this.syncNow();
   }
 
-  /** Gives up on the rejected entries. A record is sent again after its next edit. */
+  /** Discards the rejected entries. A record is sent again after its next edit. */
   dismissRejectedEntries(): Promise<void> {
     const { queue } = this.context;
     return queue.clearRejections(queue.listRejected());

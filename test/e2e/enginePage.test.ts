@@ -115,7 +115,7 @@ it.each([
   },
 );
 
-it('forgets a released model', async () => {
+it('unloads a released model', async () => {
   const { modelId } = await geometryAnalyzer.loadModel(
     addFile('stl', stlBytes),
   );

@@ -116,7 +116,7 @@ it('draws each point of a point cloud', async () => {
   ).toHaveLength(3);
 });
 
-it('fits the embedded picture of a sliced file into the tile', async () => {
+it('fits the embedded image of a sliced file into the tile', async () => {
   const picture = new PNG({ width: 64, height: 32 });
   picture.data.fill(Buffer.of(32, 176, 64, 255));
   const slicedFile = writePackage({

@@ -92,10 +92,10 @@ describe('an identity token', () => {
     await withServer(
       { IDENTITY_PROVIDERS: JSON.stringify(providers) },
       async url => {
-        const connect = async iss =>
+        const connectAsIssuer = async iss =>
           new TestClient(url, await issueToken(subject, { iss }));
-        await (await connect('a')).push([buildTagRecord()]);
-        const { records } = await (await connect('b')).pull();
+        await (await connectAsIssuer('a')).push([buildTagRecord()]);
+        const { records } = await (await connectAsIssuer('b')).pull();
         expect(records).toHaveLength(expectedCount);
       },
     );

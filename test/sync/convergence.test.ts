@@ -125,9 +125,11 @@ async function checkConvergence(steps) {
     field,
     record: { id },
   } of TARGETS) {
-    const summarize = record => [record[field], record.deleted];
-    const latestEdits = simulation.listLatestEdits(id).map(summarize);
-    const survivors = records.filter(record => record.id === id).map(summarize);
+    const summarizeRecord = record => [record[field], record.deleted];
+    const latestEdits = simulation.listLatestEdits(id).map(summarizeRecord);
+    const survivors = records
+      .filter(record => record.id === id)
+      .map(summarizeRecord);
     expect(survivors).toHaveLength(Math.min(1, latestEdits.length));
     expect(latestEdits).toEqual(expect.arrayContaining(survivors));
   }

@@ -29,7 +29,7 @@ export class OgawaGroup {
     return cursor.readBytes(cursor.readInt64());
   }
 
-  /** A pointer's top bit tells blocks from groups, which the callers know from the layout. */
+  /** A pointer's top bit distinguishes blocks from groups; callers derive that from the layout. */
   private getChildOffset(childIndex: number): number {
     if (!(childIndex >= 0 && childIndex < this.childCount)) {
       throw new ModelFormatError(

@@ -34,7 +34,7 @@ export function getPropertyNumbers(
   return property?.values.slice(PROPERTY_HEADER_LENGTH).map(Number);
 }
 
-function getFileName(video: FbxRecord): unknown {
+function getRelativeFilename(video: FbxRecord): unknown {
   return findChild(video, 'RelativeFilename')?.values[0];
 }
 
@@ -89,7 +89,7 @@ export class FbxDocument {
     for (const video of this.objects.filter(({ name }) => name === 'Video')) {
       const imageBytes = readContent(video);
       if (imageBytes.length > 0)
-        this.imagesByFileName.set(getFileName(video), imageBytes);
+        this.imagesByFileName.set(getRelativeFilename(video), imageBytes);
     }
   }
 
@@ -123,6 +123,6 @@ export class FbxDocument {
   findColorImage(material: FbxRecord): Uint8Array | undefined {
     const [texture] = this.listSources(material, 'Texture', COLOR_PROPERTY);
     const [video] = texture ? this.listSources(texture, 'Video') : [];
-    return video && this.imagesByFileName.get(getFileName(video));
+    return video && this.imagesByFileName.get(getRelativeFilename(video));
   }
 }

@@ -83,7 +83,7 @@ function removeDefaultColor(
     : meshes;
 }
 
-/** Returns the picture of the first plate that has G-code, or null when the file has no G-code. */
+/** Returns the image of the first plate that has G-code, or null when the file has no G-code. */
 async function readSlicedImage(
   opcPackage: OpcPackage,
   relationships: Map<string, string>,

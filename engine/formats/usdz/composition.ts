@@ -71,9 +71,9 @@ function listTargets(
   return specs.reduceRight<(ArcTarget & { layer: Layer })[]>(
     (targets, { spec, layer }) => {
       const edits = spec.arcs[kind] ?? {};
-      const anchor = (list: ArcTarget[] = []) =>
+      const anchorTargets = (list: ArcTarget[] = []) =>
         list.map(target => ({ ...target, layer }));
-      if (edits.explicit) return anchor(edits.explicit);
+      if (edits.explicit) return anchorTargets(edits.explicit);
       const edited = Object.values(edits).flatMap(list => list ?? []);
       const kept = targets.filter(
         ({ assetPath, primPath }) =>
@@ -83,10 +83,10 @@ function listTargets(
           ),
       );
       return [
-        ...anchor(edits.prepend),
+        ...anchorTargets(edits.prepend),
         ...kept,
-        ...anchor(edits.add),
-        ...anchor(edits.append),
+        ...anchorTargets(edits.add),
+        ...anchorTargets(edits.append),
       ];
     },
     [],

@@ -13,7 +13,7 @@ interface OptionGridProps<Value extends string> {
   renderOption(value: Value, isSelected: boolean): ReactNode;
 }
 
-/** A single choice among small pictures, six to a row. */
+/** A single choice among icons or swatches, six to a row. */
 export function OptionGrid<Value extends string>({
   label,
   values,

@@ -2,13 +2,13 @@ import type { CatalogItem } from '@/catalog/types';
 import { RowGroup } from '@/components/common';
 import { formatPath } from '@/utils/displayPath';
 import { FactRow } from './FactRow';
-import { LibraryRow } from './LibraryRow';
+import { ItemLibraryRow } from './ItemLibraryRow';
 
 export function FileSection({ item }: { item: CatalogItem }) {
   const { metadata, cloudCopyPath } = item;
   return (
     <RowGroup title="Details">
-      <LibraryRow item={item} />
+      <ItemLibraryRow item={item} />
       {metadata?.designer && (
         <FactRow label="Designer" value={metadata.designer} />
       )}

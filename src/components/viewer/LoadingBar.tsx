@@ -11,7 +11,7 @@ interface LoadingBarProps {
   onCancel(): void;
 }
 
-/** Takes the place of the ShadingBar until the model is drawn. */
+/** Replaces the ShadingBar until the model is drawn. */
 export function LoadingBar({ fraction, onCancel }: LoadingBarProps) {
   return (
     <StageOverlay>

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StageBackdrop } from '@/components/common';
 
-/** The area that a model, or a message in its place, is shown in. */
+/** The area that shows a model, or a message instead of one. */
 export function Stage({ children }: PropsWithChildren) {
   return (
     <View style={styles.stage}>

@@ -2,7 +2,7 @@ import Share from 'react-native-share';
 import type { ShareSheet } from '../system';
 import { getPrivateUri } from './privatePaths';
 
-/** Android chooses the receiving apps by MIME type and knows none of the model formats. */
+/** Android chooses the receiving apps by MIME type and has none registered for the model formats. */
 const MIME_TYPES: Record<string, string | undefined> = {
   '3mf': 'model/3mf',
   csv: 'text/csv',

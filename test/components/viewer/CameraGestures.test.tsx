@@ -7,7 +7,7 @@ import {
 import { CameraGestures } from '@/components/viewer/CameraGestures';
 
 /** Drags through one event per entry of fingerCounts, and releases at 900 points a second. */
-function flick(fingerCounts, { hasInertia = true } = {}) {
+function performFlick(fingerCounts, { hasInertia = true } = {}) {
   const camera = {
     rotateBy: jest.fn(),
     panBy: jest.fn(),
@@ -37,19 +37,22 @@ function flick(fingerCounts, { hasInertia = true } = {}) {
 }
 
 it('keeps rotating after a one-finger flick', () => {
-  expect(flick([1, 1]).startInertia).toHaveBeenCalledWith({ x: 900, y: 0 });
+  expect(performFlick([1, 1]).startInertia).toHaveBeenCalledWith({
+    x: 900,
+    y: 0,
+  });
 });
 
 it('has no inertia when motion is reduced', () => {
   expect(
-    flick([1, 1], { hasInertia: false }).startInertia,
+    performFlick([1, 1], { hasInertia: false }).startInertia,
   ).not.toHaveBeenCalled();
 });
 
 it('has no inertia after a two-finger drag', () => {
-  expect(flick([2, 2]).startInertia).not.toHaveBeenCalled();
+  expect(performFlick([2, 2]).startInertia).not.toHaveBeenCalled();
 });
 
 it('does not rotate with the finger that lifts last', () => {
-  expect(flick([2, 2, 1]).rotateBy).not.toHaveBeenCalled();
+  expect(performFlick([2, 2, 1]).rotateBy).not.toHaveBeenCalled();
 });

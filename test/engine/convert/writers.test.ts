@@ -6,23 +6,19 @@ import { measureModel } from '../../../engine/geometry/measureModel';
 import { forEachWorldBatch } from '../../../engine/geometry/worldBatches';
 import { createSingleMeshModel, type Model } from '../../../engine/model';
 import { createBox, createTorus, type TestMesh } from '../fixtures/meshes';
+import { toEngineMesh } from '../fixtures/models';
 import { readScene } from '../fixtures/readScene';
 
 const BOX = createBox([10, 20, 30]);
 const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47);
 
 function createModel(
-  { vertices, triangles }: TestMesh,
+  mesh: TestMesh,
   transforms = [new Matrix4()],
   appearance = {},
 ): Model {
-  const mesh = {
-    primitive: 'triangles' as const,
-    positions: Float32Array.from(vertices.flat()),
-    indices: Uint32Array.from(triangles.flat()),
-  };
   return {
-    ...createSingleMeshModel({ ...mesh, ...appearance }),
+    ...createSingleMeshModel({ ...toEngineMesh(mesh), ...appearance }),
     instances: transforms.map(({ elements }) => ({
       meshIndex: 0,
       transform: elements,

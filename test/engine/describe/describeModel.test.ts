@@ -46,7 +46,7 @@ function createRing(
   });
 }
 
-function extrude(
+function extrudeOutline(
   outline: Vector2[],
   depth: number,
   holes: Vector2[][] = [],
@@ -61,14 +61,14 @@ function toPoints(coordinates: number[][]): Vector2[] {
 }
 
 function createGear(toothCount: number): BufferGeometry {
-  return extrude(
+  return extrudeOutline(
     createRing(toothCount * 4, index => (index % 4 < 2 ? 30 : 26)),
     5,
     [createRing(32, () => 4)],
   );
 }
 
-function revolve(profile: number[][]): BufferGeometry {
+function revolveProfile(profile: number[][]): BufferGeometry {
   return new LatheGeometry(toPoints(profile), 64).rotateX(Math.PI / 2);
 }
 
@@ -95,7 +95,7 @@ it('counts the teeth of any gear at any angle', () => {
 it('does not count the corners of a hexagon as teeth', () => {
   expect(
     describeGeometries(
-      extrude(
+      extrudeOutline(
         createRing(6, () => 20),
         4,
       ),
@@ -118,7 +118,7 @@ it('does not call a cube with a sealed cavity solid', () => {
 
 it('finds the opening of a cup', () => {
   // prettier-ignore
-  const cup = revolve([[0, 0], [20, 0], [20, 40], [18, 40], [18, 2], [0, 2]]);
+  const cup = revolveProfile([[0, 0], [20, 0], [20, 40], [18, 40], [18, 2], [0, 2]]);
   expect(describeGeometries(cup)).toContain(
     'It is hollow and open at the top.',
   );
@@ -137,7 +137,7 @@ it('tells round holes from other openings', () => {
     createRing(32, () => 4, 65, 15),
     slot,
   ];
-  expect(describeGeometries(extrude(plate, 3, holes))).toMatch(
+  expect(describeGeometries(extrudeOutline(plate, 3, holes))).toMatch(
     /^A flat, rectangular part with 2 round holes and one other opening\./,
   );
 });
@@ -145,7 +145,7 @@ it('tells round holes from other openings', () => {
 it('claims no symmetry for a bracket with unequal legs', () => {
   // prettier-ignore
   const outline = toPoints([[0, 0], [60, 0], [60, 8], [8, 8], [8, 40], [0, 40]]);
-  expect(describeGeometries(extrude(outline, 4))).toBe(
+  expect(describeGeometries(extrudeOutline(outline, 4))).toBe(
     'A flat, L-shaped part.',
   );
 });

@@ -1,14 +1,7 @@
 import { measureModel } from '../../../engine/geometry/measureModel';
 import { createSingleMeshModel } from '../../../engine/model';
 import { createBox, createCube, createTorus } from '../fixtures/meshes';
-
-function createModel({ vertices, triangles }) {
-  return createSingleMeshModel({
-    primitive: 'triangles',
-    positions: Float32Array.from(vertices.flat()),
-    indices: Uint32Array.from(triangles.flat()),
-  });
-}
+import { createModel } from '../fixtures/models';
 
 function measureMesh(mesh) {
   return measureModel(createModel(mesh)).measurements;

@@ -12,7 +12,7 @@ import {
 import { createMeshGeometry } from '../../../engine/render/meshGeometry';
 import { projectPoint } from '../../support/projectPoint';
 import { createBox, createCube, createTorus } from '../fixtures/meshes';
-import { createModel } from './models';
+import { createModel } from '../fixtures/models';
 
 const TWO_PLATES = createModel(createCube(), [
   { plateNumber: 3, scale: 2, offset: [300, 0, 0] },

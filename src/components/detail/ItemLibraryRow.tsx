@@ -4,7 +4,7 @@ import { ListRow } from '@/components/common';
 import { useLibraries } from '@/hooks/useLibraries';
 import { MoveItemSheet } from './MoveItemSheet';
 
-export function LibraryRow({ item }: { item: CatalogItem }) {
+export function ItemLibraryRow({ item }: { item: CatalogItem }) {
   const { data: libraries } = useLibraries();
   const [isMoving, setIsMoving] = useState(false);
   const library = libraries?.find(({ id }) => id === item.libraryId);
