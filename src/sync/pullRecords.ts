@@ -1,5 +1,5 @@
-import { applyRemoteRecords } from '@/catalog/writeRecords';
 import type { SyncCall } from '@/platform/syncApi';
+import { applyPulledRecords } from './applyPulledRecords';
 import { getCheckpoint, updateCheckpoint } from './checkpoint';
 import { queueChanges } from './queueChanges';
 import type { SyncContext } from './syncContext';
@@ -44,7 +44,7 @@ export async function pullRecords(
       // Another device may have restored an item that was deleted before its thumbnail was sent.
       await queueThumbnails(context, page.records);
       await catalog.write(async tx => {
-        await applyRemoteRecords(tx, page.records);
+        await applyPulledRecords(tx, page.records);
         await updateCheckpoint(tx, { cursor: page.cursor });
       });
     }

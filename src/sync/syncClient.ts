@@ -1,8 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import type { Catalog } from '@/catalog/catalog';
 import type { CloudIdentity } from '@/platform/identityProvider';
+import {
+  CopyDownloader,
+  type CopyDownload,
+  type DownloadOutcome,
+} from './copyDownloader';
 import { CopyUploader } from './copyUploader';
-import { downloadCopy, type CopyDownload } from './downloadCopy';
 import { pullRecords } from './pullRecords';
 import type { SyncContext, SyncServices } from './syncContext';
 import { SyncQueue } from './syncQueue';
@@ -21,6 +25,7 @@ export class SyncClient {
   private readonly scheduler: SyncScheduler;
   private readonly thumbnailDownloader: ThumbnailDownloader;
   private readonly copyUploader: CopyUploader;
+  private readonly copyDownloader: CopyDownloader;
 
   private constructor(catalog: Catalog, services: SyncServices) {
     const queue = new SyncQueue(services.keyValueStorage, () =>
@@ -30,6 +35,11 @@ export class SyncClient {
     this.session = new SyncSession(services, this.store);
     this.runner = new SyncRunner(this.context, this.session, this.store);
     this.copyUploader = new CopyUploader(this.context, this.runner, this.store);
+    this.copyDownloader = new CopyDownloader(
+      this.context,
+      this.runner,
+      this.store,
+    );
     this.scheduler = new SyncScheduler({
       runCycle: failureCount => this.runCycle(failureCount),
       queueEdits: () => this.runner.queueEdits(),
@@ -100,6 +110,7 @@ export class SyncClient {
 
   /** Never rejects: a failure shows in the store. */
   syncNow(): Promise<void> {
+    this.copyUploader.resetBackoff();
     return this.scheduler.runCycle();
   }
 
@@ -121,7 +132,11 @@ export class SyncClient {
         await (identity
           ? context.syncApi.deleteUserData({ token: identity.identityToken })
           : runner.runWithCall(call => context.syncApi.deleteUserData(call)));
-        await session.updateSettings({ isEnabled: false, lastSyncAtMs: null });
+        await session.updateSettings({
+          isEnabled: false,
+          lastSyncAtMs: null,
+          hasServerData: false,
+        });
         await session.discardToken();
         await context.queue.removeEntries(context.queue.listPending('copy'));
       });
@@ -149,23 +164,28 @@ export class SyncClient {
   }
 
   /** Resolves once the copy is queued. Its progress and outcome show in the store. */
-  async queueCopyUpload(itemId: string): Promise<void> {
-    await this.context.queue.addEntries([{ kind: 'copy', id: itemId }]);
-    void this.copyUploader.uploadPendingCopies();
+  queueCopyUpload(itemId: string): Promise<void> {
+    return this.copyUploader.queueUpload(itemId);
   }
 
-  /** Returns false when the server has no copy of the item. */
-  downloadCopy(download: CopyDownload): Promise<boolean> {
-    return this.runner.runWithCall(call =>
-      downloadCopy(this.context, call, download),
-    );
+  cancelCopyUpload(itemId: string): Promise<void> {
+    return this.copyUploader.cancelUpload(itemId);
+  }
+
+  /** Its progress shows in the store. */
+  downloadCopy(download: CopyDownload): Promise<DownloadOutcome> {
+    return this.copyDownloader.downloadCopy(download);
+  }
+
+  cancelCopyDownload(itemId: string): void {
+    this.copyDownloader.cancelDownload(itemId);
   }
 
   private async runCycle(failureCount: number): Promise<CycleOutcome> {
     const outcome = await this.runner.runCycle(failureCount);
     if (outcome === 'complete' || outcome === 'incomplete') {
       this.thumbnailDownloader.retryRequests();
-      void this.copyUploader.uploadPendingCopies();
+      this.copyUploader.startPendingUploads();
     }
     return outcome;
   }

@@ -75,6 +75,10 @@ export class SyncRunner {
   }
 
   /** Off, paused and offline are states of their own, not failures. */
+  isFailure(error: unknown): boolean {
+    return !isUnauthorized(error) && this.store.getState().isOnline;
+  }
+
   reportFailure(error: unknown): void {
     if (this.isFailure(error)) {
       this.store.setState({ failureMessage: describeError(error) });
@@ -95,10 +99,6 @@ export class SyncRunner {
         });
       }
     }
-  }
-
-  private isFailure(error: unknown): boolean {
-    return !isUnauthorized(error) && this.store.getState().isOnline;
   }
 
   private async attemptCycle(failureCount: number): Promise<CycleOutcome> {

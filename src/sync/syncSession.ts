@@ -12,6 +12,7 @@ const settingsSchema = z.object({
   /** The account that last received this catalog. It outlives turning sync off. */
   accountId: z.string().nullable().catch(null),
   lastSyncAtMs: z.number().nullable().catch(null),
+  hasServerData: z.boolean().catch(false),
 });
 type SyncSettings = z.infer<typeof settingsSchema>;
 
@@ -65,6 +66,7 @@ export class SyncSession {
     this.isSignedOut = false;
     await this.updateSettings({
       isEnabled: true,
+      hasServerData: true,
       accountId: identity.accountId,
       ...(this.isOtherAccount(identity) && { lastSyncAtMs: null }),
     });
@@ -118,9 +120,9 @@ export class SyncSession {
   }
 
   private publishState(): void {
-    const { isEnabled, lastSyncAtMs } = this.settings;
+    const { isEnabled, lastSyncAtMs, hasServerData } = this.settings;
     const isPaused =
       isEnabled && (this.deviceToken === null || this.isSignedOut);
-    this.store.setState({ isEnabled, isPaused, lastSyncAtMs });
+    this.store.setState({ isEnabled, isPaused, lastSyncAtMs, hasServerData });
   }
 }

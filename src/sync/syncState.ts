@@ -18,11 +18,15 @@ export interface SyncState {
   /** Why the last attempt failed, for the user; null after a success. */
   failureMessage: string | null;
   lastSyncAtMs: number | null;
+  /** The server may hold data from this device, even if no sync has finished. */
+  hasServerData: boolean;
   pendingCount: number;
   progress: SyncProgress | null;
   rejectedEntries: RejectedEntry[];
   pendingCopyIds: string[];
   runningCopyUpload: { itemId: string; fraction: number } | null;
+  /** The progress of each running download, by item ID. */
+  copyDownloadFractions: ReadonlyMap<string, number>;
 }
 
 export type SyncStore = StoreApi<SyncState>;
@@ -34,11 +38,13 @@ export const INITIAL_SYNC_STATE: SyncState = {
   isSyncing: false,
   failureMessage: null,
   lastSyncAtMs: null,
+  hasServerData: false,
   pendingCount: 0,
   progress: null,
   rejectedEntries: [],
   pendingCopyIds: [],
   runningCopyUpload: null,
+  copyDownloadFractions: new Map(),
 };
 
 export type SyncStatus =

@@ -1,4 +1,7 @@
+import { once } from 'node:events';
+import { updateItemFiles } from '@/catalog/itemFiles';
 import { getItem } from '@/catalog/items';
+import { saveAnalysis } from '@/catalog/writeRecords';
 import { SyncApiError } from '@/platform/syncApi';
 import { FILE_MISSING_MESSAGE } from '@/sync/rejectionMessages';
 import { buildItem } from '../fakes/records';
@@ -50,6 +53,38 @@ describe('an item from another device', () => {
       await phone.getRecord('item', id),
       await phone.getFile(id),
     ]).toEqual(before);
+  });
+});
+
+describe('a linked item whose file changed', () => {
+  let itemId;
+
+  async function saveContentHash(device: TestDevice, contentHash: string) {
+    const item = await device.getRecord('item', itemId);
+    await device.catalog.write(async tx => {
+      await saveAnalysis(tx, [{ ...item, contentHash }]);
+      await updateItemFiles(tx, [{ itemId, isQueued: false }]);
+    });
+  }
+
+  beforeEach(async () => {
+    const fields = { descriptionState: 'done' };
+    itemId = (await phone.addLinkedItem('/a.stl', 'a', fields)).id;
+    await syncInOrder(phone, tablet);
+    await saveContentHash(phone, 'changed');
+  });
+
+  it('is analyzed again when a concurrent edit restores its earlier measurements', async () => {
+    await tablet.editRecord('item', itemId, { rating: 5 });
+    await syncInOrder(phone, tablet, phone);
+    expect((await phone.getFile(itemId)).isQueued).toBe(true);
+  });
+
+  it('is not analyzed again when another device measures a different file', async () => {
+    await syncInOrder(phone, tablet);
+    await saveContentHash(tablet, 'different');
+    await syncInOrder(tablet, phone);
+    expect((await phone.getFile(itemId)).isQueued).toBe(false);
   });
 });
 
@@ -154,17 +189,19 @@ describe('a file copy', () => {
   const waitForUploads = () =>
     phone.waitForState(state => state.pendingCopyIds.length === 0);
 
-  async function downloadCopy() {
+  async function createDownloadRequest() {
     tablet.fileSystem.writeFile('/Models/cube.stl', new Blob(['unrelated']));
-    return tablet.client.downloadCopy({
+    return {
       item: await getItem(tablet.catalog, itemId),
       directory: tablet.fileSystem.grantAccess('/Models'),
-    });
+    };
   }
+  const downloadCopy = async () =>
+    tablet.client.downloadCopy(await createDownloadRequest());
   const readTabletFile = path => tablet.fileSystem.getFile(path).content.text();
 
   it('is not uploaded unless the user asks', async () => {
-    expect(await downloadCopy()).toBe(false);
+    expect(await downloadCopy()).toBe('absent');
   });
 
   it('is downloaded and linked on another device, replacing no file', async () => {
@@ -202,7 +239,83 @@ describe('a file copy', () => {
     await phone.restart();
     await phone.sync();
     await waitForUploads();
-    expect(await downloadCopy()).toBe(true);
+    expect(await downloadCopy()).toBe('saved');
+  });
+
+  /** Makes the next call of the method hang until its signal aborts. Resolves once it hangs. */
+  function stallTransfer(device: TestDevice, methodName) {
+    return new Promise<AbortSignal>(resolve =>
+      jest
+        .spyOn(device.api, methodName)
+        .mockImplementationOnce(async ({ signal }) => {
+          resolve(signal);
+          await once(signal, 'abort');
+          throw new SyncApiError('unavailable', 'the call was aborted');
+        }),
+    );
+  }
+
+  it('is not sent again after its running upload is canceled', async () => {
+    const stall = stallTransfer(phone, 'putMedia');
+    await phone.client.queueCopyUpload(itemId);
+    await stall;
+    await phone.client.cancelCopyUpload(itemId);
+    await phone.waitForState(state => state.runningCopyUpload === null);
+    expect(phone.state.status).toBe('upToDate');
+    await phone.restart();
+    await phone.sync();
+    expect(phone.api.putMedia).toHaveBeenCalledTimes(1);
+  });
+
+  it('is uploaded after the upload before it is canceled', async () => {
+    const other = await phone.addLinkedItem('/other.stl', 'solid other');
+    const stall = stallTransfer(phone, 'putMedia');
+    await phone.client.queueCopyUpload(other.id);
+    await phone.client.queueCopyUpload(itemId);
+    await stall;
+    await phone.client.cancelCopyUpload(other.id);
+    await waitForUploads();
+    expect(await downloadCopy()).toBe('saved');
+  });
+
+  it('stops uploading when sync is turned off', async () => {
+    const stall = stallTransfer(phone, 'putMedia');
+    await phone.client.queueCopyUpload(itemId);
+    const signal = await stall;
+    await phone.client.disableSync();
+    expect(signal.aborted).toBe(true);
+  });
+
+  it('ends a canceled download without a failure', async () => {
+    const stall = stallTransfer(tablet, 'getMedia');
+    const outcome = downloadCopy();
+    await stall;
+    tablet.client.cancelCopyDownload(itemId);
+    expect(await outcome).toBe('canceled');
+    expect(tablet.state.copyDownloadFractions.size).toBe(0);
+  });
+
+  it('is downloaded once for two overlapping requests', async () => {
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    const getMedia = jest.spyOn(tablet.api, 'getMedia');
+    const request = await createDownloadRequest();
+    await Promise.all([
+      tablet.client.downloadCopy(request),
+      tablet.client.downloadCopy(request),
+    ]);
+    expect(getMedia).toHaveBeenCalledTimes(1);
+  });
+
+  it('stays announced after a concurrent edit on another device', async () => {
+    await tablet.editRecord('item', itemId, { rating: 5 });
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    await syncInOrder(phone, tablet, phone, phone, tablet);
+    expect(await tablet.getRecord('item', itemId)).toMatchObject({
+      rating: 5,
+      uploadedCopyHash: 'content',
+    });
   });
 
   it('is reported when the file is gone', async () => {

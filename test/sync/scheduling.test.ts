@@ -1,3 +1,4 @@
+import { SyncApiError } from '@/platform/syncApi';
 import { computeBackoffMs } from '@/sync/syncScheduler';
 import { buildTag } from '../fakes/records';
 import { TestDevice } from './support/testDevice';
@@ -86,6 +87,21 @@ it('recovers by itself after the server does', async () => {
   device.api.fault = null;
   await jest.advanceTimersByTimeAsync(2000);
   expect(device.state.status).toBe('upToDate');
+});
+
+it('backs off a failing copy upload while the cycles succeed', async () => {
+  const putMedia = jest
+    .spyOn(device.api, 'putMedia')
+    .mockRejectedValue(new SyncApiError('unavailable', 'timeout'));
+  const item = await device.addLinkedItem('/cube.stl', 'solid cube');
+  jest.spyOn(device.clock, 'getNowMs').mockImplementation(() => Date.now());
+  await device.client.queueCopyUpload(item.id);
+  for (let second = 0; second < 60; second += 1) {
+    await device.saveRecord('tag', buildTag());
+    await jest.advanceTimersByTimeAsync(1000);
+  }
+  expect(putMedia.mock.calls.length).toBeGreaterThan(1);
+  expect(putMedia.mock.calls.length).toBeLessThanOrEqual(7);
 });
 
 it.each([

@@ -42,6 +42,20 @@ describe('with sync off', () => {
     expect(await tablet.listAllRecords()).toEqual([tag]);
   });
 
+  it('can delete the data of a first sync that never finished', async () => {
+    const device = await TestDevice.open();
+    await device.saveRecord('tag', buildTag());
+    await device.enableSync();
+    jest.spyOn(device.api, 'push').mockRejectedValueOnce(new Error('timeout'));
+    await device.sync();
+    await device.client.disableSync();
+    await device.restart();
+    expect(device.state).toMatchObject({
+      lastSyncAtMs: null,
+      hasServerData: true,
+    });
+  });
+
   it('stays off when the token exchange fails', async () => {
     const device = await TestDevice.open();
     device.api.fault = 'unavailable';
@@ -165,7 +179,11 @@ describe('with sync on', () => {
 
     it('turns sync off and keeps the local catalog', async () => {
       await phone.client.deleteSyncedData();
-      expect(phone.state).toMatchObject({ status: 'off', lastSyncAtMs: null });
+      expect(phone.state).toMatchObject({
+        status: 'off',
+        lastSyncAtMs: null,
+        hasServerData: false,
+      });
       expect(await phone.listAllRecords()).toEqual([tag]);
     });
 

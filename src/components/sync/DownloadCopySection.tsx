@@ -1,7 +1,7 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useState } from 'react';
 import type { CatalogItem } from '@/catalog/types';
 import {
+  ListRow,
   readPickResult,
   RowGroup,
   showToast,
@@ -10,17 +10,21 @@ import {
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
 import type { PickedDocument } from '@/platform/documentPicker';
+import { CancelTransferButton } from './CancelTransferButton';
 
 /** Offers a missing item's uploaded copy. Empty when there is none, or while sync is off. */
 export function DownloadCopySection({ item }: { item: CatalogItem }) {
   const { documentPicker } = useServices();
   const isEnabled = useSyncState(state => state.isEnabled);
-  const [fraction, setFraction] = useState(0);
-  const { mutate: download, isPending } = useSyncMutation(
+  const fraction = useSyncState(state =>
+    state.copyDownloadFractions.get(item.id),
+  );
+  const cancel = useSyncMutation(async client =>
+    client.cancelCopyDownload(item.id),
+  );
+  const { mutate: download } = useSyncMutation(
     async (client, directory: PickedDocument) => {
-      setFraction(0);
-      const request = { item, directory, onProgress: setFraction };
-      if (!(await client.downloadCopy(request))) {
+      if ((await client.downloadCopy({ item, directory })) === 'absent') {
         showToast({
           tone: 'warning',
           message:
@@ -42,17 +46,31 @@ export function DownloadCopySection({ item }: { item: CatalogItem }) {
   }
   return (
     <RowGroup>
-      <ProgressRow
-        icon={CloudDownload}
-        title={isPending ? 'Downloading copy…' : 'Download copy'}
-        subtitle={
-          item.uploadedCopyHash === item.contentHash
-            ? 'Saves the uploaded file in a folder you choose'
-            : 'Saves an earlier version of the file in a folder you choose'
-        }
-        fraction={isPending ? fraction : null}
-        onPress={isPending ? undefined : pickDirectory}
-      />
+      {fraction === undefined ? (
+        <ListRow
+          icon={CloudDownload}
+          title="Download copy"
+          subtitle={
+            item.uploadedCopyHash === item.contentHash
+              ? 'Saves the uploaded file in a folder you choose'
+              : 'Saves an earlier version of the file in a folder you choose'
+          }
+          onPress={pickDirectory}
+        />
+      ) : (
+        <ProgressRow
+          icon={CloudDownload}
+          title="Downloading copy…"
+          subtitle="You can go back and keep browsing"
+          fraction={fraction}
+          trailing={
+            <CancelTransferButton
+              label="Cancel download"
+              onPress={cancel.mutate}
+            />
+          }
+        />
+      )}
     </RowGroup>
   );
 }

@@ -18,7 +18,7 @@ import { useSignIn } from './useSignIn';
 export function SyncSection() {
   const { syncApi } = useServices();
   const status = useSyncState(getSyncStatus);
-  const hasSynced = useSyncState(state => state.lastSyncAtMs !== null);
+  const hasServerData = useSyncState(state => state.hasServerData);
   const rejectedCount = useSyncState(state => state.rejectedEntries.length);
   const [isReviewing, setIsReviewing] = useState(false);
   const { startSignIn, isSigningIn, accountDialog } = useSignIn();
@@ -78,7 +78,7 @@ export function SyncSection() {
             onPress={syncNow.mutate}
           />
         )}
-        {(isEnabled || hasSynced) && <DeleteSyncedDataRow />}
+        {(isEnabled || hasServerData) && <DeleteSyncedDataRow />}
       </RowGroup>
       {accountDialog}
       {isReviewing && (

@@ -4,6 +4,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { CatalogItem } from '@/catalog/types';
 import { ListRow, RowGroup, ProgressRow } from '@/components/common';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
+import { CancelTransferButton } from './CancelTransferButton';
 
 /** Offers to upload the item's file for the user's other devices. Empty while sync is off. */
 export function UploadCopySection({ item }: { item: CatalogItem }) {
@@ -21,6 +22,7 @@ export function UploadCopySection({ item }: { item: CatalogItem }) {
       )?.message,
   );
   const upload = useSyncMutation(client => client.queueCopyUpload(item.id));
+  const cancel = useSyncMutation(client => client.cancelCopyUpload(item.id));
   const isUploaded = item.uploadedCopyHash === item.contentHash;
 
   function renderRow() {
@@ -32,6 +34,12 @@ export function UploadCopySection({ item }: { item: CatalogItem }) {
           title={fraction === null ? 'Upload pending' : 'Uploading copy…'}
           subtitle="You can close this and keep browsing"
           fraction={fraction}
+          trailing={
+            <CancelTransferButton
+              label="Cancel upload"
+              onPress={cancel.mutate}
+            />
+          }
         />
       );
     }
