@@ -13,9 +13,12 @@ export const MAX_MEDIA_BYTES: Record<MediaKind, number> = {
 };
 
 /** Records are validated one by one, so that an invalid record does not fail its batch. */
-export const pushRequestSchema = z.object({
-  records: z.array(z.unknown()).max(MAX_BATCH_RECORD_COUNT),
-});
+export const pushRequestSchema = z.object(
+  {
+    records: z.array(z.unknown()).max(MAX_BATCH_RECORD_COUNT),
+  },
+  'body: expected a JSON object',
+);
 
 /** type and id repeat what was sent, and are null where that was not a string. */
 const rejectionSchema = z.object({

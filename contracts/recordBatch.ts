@@ -1,5 +1,6 @@
+import type { z } from 'zod';
 import { describeValidationError, type Rejection } from './api';
-import { syncRecordSchema, type SyncRecord } from './records';
+import type { SyncRecord } from './records';
 
 type Version = { updatedAt: string; analysisRevision?: number };
 
@@ -21,14 +22,17 @@ function getStringField(candidate: unknown, name: string): string | null {
 }
 
 /** Validates each pushed record alone, and keeps the greatest version of a repeated one. */
-export function parseRecordBatch(candidates: unknown[]): {
+export function parseRecordBatch(
+  recordSchema: z.ZodType<SyncRecord>,
+  candidates: unknown[],
+): {
   records: SyncRecord[];
   rejected: Rejection[];
 } {
   const recordsByKey = new Map<string, SyncRecord>();
   const rejected: Rejection[] = [];
   for (const candidate of candidates) {
-    const result = syncRecordSchema.safeParse(candidate);
+    const result = recordSchema.safeParse(candidate);
     if (!result.success) {
       rejected.push({
         type: getStringField(candidate, 'type'),

@@ -39,7 +39,8 @@ export const TEXT_LIMITS = {
   longText: 20_000,
 } as const;
 
-const timestampSchema = z.iso.datetime();
+/** At most nanosecond precision: the format alone allows a fraction of any length. */
+const timestampSchema = z.iso.datetime().max(30);
 const measurementSchema = z.number().nonnegative().nullable();
 const pathSchema = z.string().max(TEXT_LIMITS.path);
 const longTextSchema = z.string().max(TEXT_LIMITS.longText);

@@ -33,8 +33,11 @@ export async function runTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // Closing the connection rolls back, also when it can no longer take a ROLLBACK.
-    client.release(true);
+    // A connection that cannot take a ROLLBACK is closed, which rolls back too.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true),
+    );
     throw error;
   }
 }

@@ -96,43 +96,22 @@ export class MediaStore {
     assertWithinSizeLimit(key.kind, upload.declaredByteCount);
     await this.files.receiveFile(
       limitChunks(key.kind, upload.chunks),
-      (temporaryPath, byteCount) =>
-        runTransaction(this.pool, async client => {
-          await lockUser(client, key.userId);
-          const replaced = await deleteVersionRows(
+      async (temporaryPath, byteCount) => {
+        const replacedHashes = await runTransaction(this.pool, async client => {
+          const hashes = await this.insertVersion(
             client,
             key,
-            RETAINED_VERSION_COUNTS[key.kind] - 1,
-          );
-          const totalBytes = await addMediaBytes(
-            client,
-            key.userId,
-            byteCount - replaced.byteCount,
-          );
-          if (totalBytes > this.quotaBytes) {
-            throw new HttpError(
-              413,
-              `body: ${byteCount} bytes exceed the media quota of ${this.quotaBytes} bytes`,
-            );
-          }
-          await client.query(
-            `INSERT INTO media (user_id, item_id, kind, hash, content_type, byte_count)
-             VALUES ($1, $2, $3, $4, $5, $6)`,
-            [
-              key.userId,
-              key.itemId,
-              key.kind,
-              key.hash,
-              upload.contentType,
-              byteCount,
-            ],
+            upload.contentType,
+            byteCount,
           );
           await this.files.publishFile(temporaryPath, key);
-          await this.deleteFiles(
-            key,
-            replaced.hashes.filter(hash => hash !== key.hash),
-          );
-        }),
+          return hashes;
+        });
+        // Only after the commit: a failed one leaves rows that name these files.
+        for (const hash of replacedHashes) {
+          await this.deleteUnreferencedFile({ ...key, hash });
+        }
+      },
     );
   }
 
@@ -174,14 +153,56 @@ export class MediaStore {
         await lockUser(client, key.userId);
         const deleted = await deleteVersionRows(client, key, 0);
         await addMediaBytes(client, key.userId, -deleted.byteCount);
-        await this.deleteFiles(key, deleted.hashes);
+        for (const hash of deleted.hashes) {
+          await this.files.deleteFile({ ...key, hash });
+        }
       });
     }
   }
 
-  private async deleteFiles(key: MediaKey, hashes: string[]): Promise<void> {
-    await Promise.all(
-      hashes.map(hash => this.files.deleteFile({ ...key, hash })),
+  /** Locks the user and enforces the quota. Returns the other hashes whose rows it deleted. */
+  private async insertVersion(
+    client: PoolClient,
+    key: MediaKey,
+    contentType: string,
+    byteCount: number,
+  ): Promise<string[]> {
+    await lockUser(client, key.userId);
+    const replaced = await deleteVersionRows(
+      client,
+      key,
+      RETAINED_VERSION_COUNTS[key.kind] - 1,
     );
+    const totalBytes = await addMediaBytes(
+      client,
+      key.userId,
+      byteCount - replaced.byteCount,
+    );
+    if (totalBytes > this.quotaBytes) {
+      throw new HttpError(
+        413,
+        `body: ${byteCount} bytes exceed the media quota of ${this.quotaBytes} bytes`,
+      );
+    }
+    await client.query(
+      `INSERT INTO media (user_id, item_id, kind, hash, content_type, byte_count)
+       VALUES ($1, $2, $3, $4, $5, $6)`,
+      [key.userId, key.itemId, key.kind, key.hash, contentType, byteCount],
+    );
+    return replaced.hashes.filter(hash => hash !== key.hash);
+  }
+
+  /** Keeps the file if a concurrent upload has stored its version again. */
+  private deleteUnreferencedFile(key: MediaKey): Promise<void> {
+    return runTransaction(this.pool, async client => {
+      await lockUser(client, key.userId);
+      const { rowCount } = await client.query(
+        'SELECT FROM media WHERE (user_id, item_id, kind, hash) = ($1, $2, $3, $4)',
+        [key.userId, key.itemId, key.kind, key.hash],
+      );
+      if (rowCount === 0) {
+        await this.files.deleteFile(key);
+      }
+    });
   }
 }

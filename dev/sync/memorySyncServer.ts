@@ -7,7 +7,7 @@ import {
   type PushReply,
 } from '@contracts/api';
 import { compareVersions, parseRecordBatch } from '@contracts/recordBatch';
-import type { SyncRecord } from '@contracts/records';
+import { syncRecordSchema, type SyncRecord } from '@contracts/records';
 import { SyncApiError, type MediaTransfer } from '@/platform/syncApi';
 
 const IDENTITY_PREFIX = 'identity:';
@@ -44,7 +44,10 @@ export class MemorySyncServer {
     if (candidates.length > MAX_BATCH_RECORD_COUNT) {
       throw new SyncApiError('invalidRequest', 'too many records');
     }
-    const { records, rejected } = parseRecordBatch(candidates);
+    const { records, rejected } = parseRecordBatch(
+      syncRecordSchema,
+      candidates,
+    );
     for (const record of records) {
       const { type, id } = record;
       const stored = dataset.records.get(type + id);

@@ -1,16 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
+import { z } from 'zod';
 import {
   pullQuerySchema,
   pushRequestSchema,
   type PushReply,
 } from '../../contracts/api';
 import { parseRecordBatch } from '../../contracts/recordBatch';
+import { syncRecordSchema } from '../../contracts/records';
 import { formatCursor, parseCursor } from '../cursor';
 import { parseInput } from '../httpError';
 import { readRecordPage, upsertRecords } from '../records';
 
 const MAX_PUSH_BYTES = 32 * 2 ** 20;
+
+/** Validates several times faster. The app cannot share it, since it is generated code. */
+const compiledRecordSchema = z.compile(syncRecordSchema, { strict: true });
 
 export async function registerSyncRoutes(
   app: FastifyInstance,
@@ -21,7 +26,10 @@ export async function registerSyncRoutes(
     { bodyLimit: MAX_PUSH_BYTES },
     async (request): Promise<PushReply> => {
       const body = parseInput(pushRequestSchema, request.body ?? {});
-      const { records, rejected } = parseRecordBatch(body.records);
+      const { records, rejected } = parseRecordBatch(
+        compiledRecordSchema,
+        body.records,
+      );
       await upsertRecords(pool, request.user.id, records);
       return { rejected };
     },

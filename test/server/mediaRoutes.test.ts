@@ -106,6 +106,24 @@ describe('a copy', () => {
     );
   });
 
+  it('keeps the previous version when the commit of the next one fails', async () => {
+    const putVersion = hash =>
+      client.send(
+        'PUT',
+        `/media/${itemId}/copy?hash=${hash}`,
+        hash,
+        'application/octet-stream',
+      );
+    await server.query(`
+      CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql
+        AS 'BEGIN RAISE EXCEPTION ''injected fault''; END';
+      CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON media INITIALLY DEFERRED
+        FOR EACH ROW WHEN (NEW.hash = 'uncommitted') EXECUTE FUNCTION fail_commit()`);
+    await putVersion('previous');
+    expect((await putVersion('uncommitted')).status).toBe(500);
+    expect(await (await client.getCopy(itemId)).text()).toBe('previous');
+  });
+
   it('leaves no file when the client disconnects', async () => {
     const { body, response } = await startCopyUpload();
     body.destroy(new Error('disconnected'));

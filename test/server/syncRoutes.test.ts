@@ -27,6 +27,19 @@ it('refuses malformed JSON', () =>
     /JSON/,
   ));
 
+it('names the body when it is not an object', () =>
+  expectRefusal(
+    client.send('POST', '/sync/push', '7', 'application/json'),
+    400,
+    /^body/,
+  ));
+
+it('rejects a timestamp with more than nine fraction digits', async () => {
+  const updatedAt = '2026-01-01T00:00:00.0123456789Z';
+  const response = await client.push([buildTagRecord({ updatedAt })]);
+  expect((await response.json()).rejected[0].reason).toMatch(/^updatedAt/);
+});
+
 it('stores nothing of a push with too many records', async () => {
   const tags = Array.from({ length: 501 }, () => buildTagRecord());
   await expectRefusal(client.push(tags), 400, /^records/);

@@ -57,6 +57,16 @@ async function openCopySheet(app: AppDriver, layout: Layout) {
   await chooseItemAction(app, 'Copy to cloud folder');
 }
 
+async function openResolverWithCopy(app: AppDriver, layout: Layout) {
+  await openCopySheet(app, layout);
+  await app.getButton(/^Upload copy/).click();
+  await app.getText('Copy uploaded').waitFor();
+  await app.page.getByLabel('Close sheet').click({ position: { x: 8, y: 8 } });
+  await app.deletePath('/Models');
+  await app.returnToForeground();
+  await app.getButton('Find file').click();
+}
+
 export const scenes: Scene[] = [
   { name: 'sync-on', catalog: 'empty', show: openSyncedSettings },
   {
@@ -138,16 +148,18 @@ export const scenes: Scene[] = [
   {
     name: 'sync-download-copy',
     catalog: 'empty',
+    show: openResolverWithCopy,
+  },
+  {
+    name: 'sync-downloading-copy',
+    catalog: 'empty',
     async show(app, layout) {
-      await openCopySheet(app, layout);
-      await app.getButton(/^Upload copy/).click();
-      await app.getText('Copy uploaded').waitFor();
-      await app.page
-        .getByLabel('Close sheet')
-        .click({ position: { x: 8, y: 8 } });
-      await app.deletePath('/Models');
-      await app.returnToForeground();
-      await app.getButton('Find file').click();
+      await openResolverWithCopy(app, layout);
+      await configureApi(app, { delayMs: 10_000 });
+      await app.writeFiles({ '/Saved/notes.txt': '' });
+      await app.answerPicker(['/Saved']);
+      await app.getButton(/^Download copy/).click();
+      await app.getButton('Cancel download').waitFor();
     },
   },
 ];
