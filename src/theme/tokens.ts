@@ -127,3 +127,8 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 export function getTint(hexColor: string): string {
   return `${hexColor}1f`;
 }
+
+/** Returns a palette color's tint in both themes; the light theme's darker colors give muddy tints. */
+export function getPaletteTint(colorName: ColorName): string {
+  return getTint(darkColors[colorName]);
+}

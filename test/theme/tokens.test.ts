@@ -1,4 +1,4 @@
-import { DARK_PALETTE, getTint, LIGHT_PALETTE } from '@/theme/tokens';
+import { DARK_PALETTE, getPaletteTint, LIGHT_PALETTE } from '@/theme/tokens';
 
 const MINIMUM_TEXT_CONTRAST = 4.5;
 
@@ -6,8 +6,8 @@ function parseChannels(hexColor) {
   return hexColor.match(/\w\w/g).map(digits => parseInt(digits, 16) / 255);
 }
 
-function compositeTint(hexColor, backdropColor) {
-  const [red, green, blue, alpha] = parseChannels(getTint(hexColor));
+function compositeTint(colorName, backdropColor) {
+  const [red, green, blue, alpha] = parseChannels(getPaletteTint(colorName));
   const backdrop = parseChannels(backdropColor);
   return [red, green, blue].map(
     (channel, index) => channel * alpha + backdrop[index] * (1 - alpha),
@@ -54,7 +54,7 @@ describe.each([DARK_PALETTE, LIGHT_PALETTE])('$scheme palette', palette => {
     expect(
       getContrast(
         parseChannels(palette.onAccentTint),
-        compositeTint(palette.accent, palette.background),
+        compositeTint('accent', palette.background),
       ),
     ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
   });

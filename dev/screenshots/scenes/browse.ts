@@ -220,7 +220,7 @@ export const scenes: Scene[] = [
     async show(app) {
       await selectTwoCards(app);
       await app.getButton('Delete').click();
-      await app.getText('Undo').waitFor();
+      await getCard(app, 'Fan grill').waitFor({ state: 'hidden' });
     },
   },
   {

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import {
   createThemedStyles,
-  getTint,
+  getPaletteTint,
   RADIUS,
   SIZE,
   SPACE,
@@ -96,7 +96,7 @@ const useStyles = createThemedStyles(palette => ({
   },
   selected: {
     borderColor: palette.accent,
-    backgroundColor: getTint(palette.accent),
+    backgroundColor: getPaletteTint('accent'),
   },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },

@@ -1,6 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { getTint, RADIUS, usePalette, type ColorName } from '@/theme';
+import {
+  getPaletteTint,
+  getTint,
+  RADIUS,
+  usePalette,
+  type ColorName,
+} from '@/theme';
 
 interface IconTileProps {
   icon: LucideIcon;
@@ -20,11 +26,12 @@ export function IconTile({
 }: IconTileProps) {
   const palette = usePalette();
   const colorValue = hexColor ?? palette[color];
+  const tint = hexColor ? getTint(hexColor) : getPaletteTint(color);
   return (
     <View
       style={[
         styles.tile,
-        { width: size, height: size, backgroundColor: getTint(colorValue) },
+        { width: size, height: size, backgroundColor: tint },
         isRound && styles.round,
       ]}
     >

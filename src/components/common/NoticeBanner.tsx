@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {
-  getTint,
+  getPaletteTint,
   RADIUS,
   SIZE,
   SPACE,
@@ -17,8 +17,10 @@ import {
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** With less room than this beside it, the action moves below the text. */
-const MINIMUM_NOTICE_WIDTH = 150;
+const SHORT_MESSAGE_LENGTH = 60;
+// With less room than this for the notice, the action moves below it.
+const SHORT_NOTICE_WIDTH = 150;
+const LONG_NOTICE_WIDTH = 300;
 
 interface NoticeBannerProps {
   icon: LucideIcon;
@@ -40,16 +42,17 @@ export function NoticeBanner({
 }: NoticeBannerProps) {
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
-  const colorValue = palette[color];
+  const noticeWidth =
+    (message?.length ?? 0) > SHORT_MESSAGE_LENGTH
+      ? LONG_NOTICE_WIDTH
+      : SHORT_NOTICE_WIDTH;
   return (
     <View
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: getTint(colorValue) }, style]}
+      style={[styles.banner, { backgroundColor: getPaletteTint(color) }, style]}
     >
-      <View
-        style={[styles.notice, { flexBasis: MINIMUM_NOTICE_WIDTH * fontScale }]}
-      >
-        <Icon size={20} color={colorValue} />
+      <View style={[styles.notice, { flexBasis: noticeWidth * fontScale }]}>
+        <Icon size={20} color={palette[color]} />
         <View style={styles.texts}>
           <AppText variant="label">{title}</AppText>
           {message !== undefined && (

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
@@ -60,7 +60,11 @@ export function ScreenHeader({
 }
 
 const useStyles = createThemedStyles(palette => ({
-  surface: { backgroundColor: palette.surface },
+  surface: {
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: palette.border,
+    backgroundColor: palette.surface,
+  },
   bar: {
     minHeight: SIZE.header,
     justifyContent: 'space-between',

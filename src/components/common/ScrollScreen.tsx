@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
+  StyleSheet,
   View,
   type ScrollViewProps,
 } from 'react-native';
@@ -49,8 +50,10 @@ export function ScrollScreen({
         {children}
       </ScrollView>
       {footer && (
-        <View style={[styles.column, styles.footer, bottomPadding]}>
-          {footer}
+        <View style={styles.footerBar}>
+          <View style={[styles.column, styles.footer, bottomPadding]}>
+            {footer}
+          </View>
         </View>
       )}
     </KeyboardAvoidingView>
@@ -66,5 +69,9 @@ const useStyles = createThemedStyles(palette => ({
     gap: SPACE.lg,
     padding: SPACE.lg,
   },
-  footer: { gap: SPACE.sm, paddingTop: SPACE.sm },
+  footerBar: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
+  footer: { gap: SPACE.sm, paddingTop: SPACE.md },
 }));

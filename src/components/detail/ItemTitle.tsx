@@ -7,6 +7,7 @@ import { AppText, StarRatingInput, Touchable } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useEditItem } from '@/hooks/useItems';
 import { SIZE, SPACE, usePalette } from '@/theme';
+import { addLineBreakPoints } from '@/utils/lineBreaks';
 import { NameInput } from './NameInput';
 
 const LONG_NAME_LENGTH = 40;
@@ -46,7 +47,7 @@ export function ItemTitle({ item }: { item: CatalogItem }) {
             numberOfLines={4}
             style={styles.name}
           >
-            {item.name}
+            {addLineBreakPoints(item.name)}
           </AppText>
           <View>
             <Pencil size={16} color={palette.secondaryText} />

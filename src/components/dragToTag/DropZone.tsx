@@ -1,6 +1,6 @@
 import type { PropsWithChildren, Ref } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, getTint, RADIUS } from '@/theme';
+import { createThemedStyles, getPaletteTint, RADIUS } from '@/theme';
 import { getTargetKey, useDragState, type DropTarget } from './dragState';
 
 interface DropZoneProps extends PropsWithChildren {
@@ -44,6 +44,6 @@ const useStyles = createThemedStyles(palette => ({
   hovered: {
     borderWidth: 2,
     borderStyle: 'solid',
-    backgroundColor: getTint(palette.accent),
+    backgroundColor: getPaletteTint('accent'),
   },
 }));

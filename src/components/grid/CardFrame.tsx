@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText, Touchable, type TouchableProps } from '@/components/common';
 import { SelectionMark } from '@/components/selection/SelectionMark';
 import { createThemedStyles, RADIUS, SPACE } from '@/theme';
+import { addLineBreakPoints } from '@/utils/lineBreaks';
 
 interface CardFrameProps extends Omit<TouchableProps, 'children'> {
   /** Fills the square at the top. */
@@ -12,11 +13,6 @@ interface CardFrameProps extends Omit<TouchableProps, 'children'> {
   factAccessory?: ReactNode;
   isSelecting: boolean;
   isHighlighted: boolean;
-}
-
-/** File names join words with underscores, where text does not wrap without a zero-width space. */
-function addLineBreakPoints(name: string): string {
-  return name.replace(/_/g, '_\u200b');
 }
 
 /** The layout that item cards and stack cards share. */

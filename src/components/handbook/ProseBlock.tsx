@@ -1,20 +1,13 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common';
 import type { ChapterBlock } from '@/handbook/types';
-import {
-  createThemedStyles,
-  getTint,
-  RADIUS,
-  SPACE,
-  usePalette,
-} from '@/theme';
+import { getPaletteTint, RADIUS, SPACE, usePalette } from '@/theme';
 import { ProseList } from './ProseList';
 import { ProseText } from './ProseText';
 
 export function ProseBlock({ block }: { block: ChapterBlock }) {
   const palette = usePalette();
-  const styles = useStyles();
 
   if ('heading' in block) {
     return (
@@ -42,14 +35,14 @@ export function ProseBlock({ block }: { block: ChapterBlock }) {
   return <ProseText text={block.paragraph} />;
 }
 
-const useStyles = createThemedStyles(palette => ({
+const styles = StyleSheet.create({
   heading: { marginTop: SPACE.md, marginBottom: -SPACE.xs },
   tip: {
     flexDirection: 'row',
     gap: SPACE.md,
     padding: SPACE.lg,
     borderRadius: RADIUS.lg,
-    backgroundColor: getTint(palette.accent),
+    backgroundColor: getPaletteTint('accent'),
   },
   tipIcon: { paddingTop: 3 },
-}));
+});

@@ -1,6 +1,6 @@
 import { Text } from 'react-native';
 import { AppText, type AppTextProps } from '@/components/common';
-import { createThemedStyles, getTint } from '@/theme';
+import { createThemedStyles, getPaletteTint } from '@/theme';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
@@ -30,7 +30,7 @@ export function HighlightedText({
 const useStyles = createThemedStyles(palette => ({
   match: {
     color: palette.onAccentTint,
-    backgroundColor: getTint(palette.accent),
+    backgroundColor: getPaletteTint('accent'),
     fontWeight: '600',
   },
 }));

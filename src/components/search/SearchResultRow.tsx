@@ -16,7 +16,7 @@ import { SEARCH_LIST_KEY } from '@/store/browseState';
 import { startSelection } from '@/store/selection';
 import {
   createThemedStyles,
-  getTint,
+  getPaletteTint,
   RADIUS,
   SPACE,
   usePalette,
@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(palette => ({
     paddingRight: 14,
     paddingVertical: 10,
   },
-  highlighted: { backgroundColor: getTint(palette.accent) },
+  highlighted: { backgroundColor: getPaletteTint('accent') },
   pressed: { backgroundColor: palette.control },
   texts: { flex: 1, gap: 1 },
   badge: { alignSelf: 'flex-start', marginTop: 2 },

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { AppText, Touchable, type TouchableProps } from '@/components/common';
 import {
   createThemedStyles,
-  getTint,
+  getPaletteTint,
   RADIUS,
   SIZE,
   SPACE,
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles(palette => ({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
   },
-  current: { backgroundColor: getTint(palette.accent) },
+  current: { backgroundColor: getPaletteTint('accent') },
   pressed: { backgroundColor: palette.control },
   title: { flex: 1 },
 }));
