@@ -13,7 +13,18 @@ const UNUSED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
-function findChromiumPath(): string {
+/** Software WebGL, so that no GPU is needed. */
+export const CHROMIUM_ARGUMENTS = [
+  '--use-angle=swiftshader',
+  '--enable-unsafe-swiftshader',
+  // Without a GPU, Chromium's own 2D renderer is several times cheaper than emulated GL.
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+  `--disable-features=${UNUSED_FEATURES.join(',')}`,
+  '--disable-quic',
+];
+
+export function findChromiumPath(): string {
   const candidatePaths = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap(directory => EXECUTABLE_NAMES.map(name => join(directory, name)));
@@ -25,21 +36,12 @@ function findChromiumPath(): string {
   return executablePath;
 }
 
-/** Starts the system's Chromium headless, with software WebGL so that no GPU is needed. */
+/** Starts the system's Chromium headless. */
 export function launchChromium(
   extraArguments: string[] = [],
 ): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromiumPath(),
-    args: [
-      '--use-angle=swiftshader',
-      '--enable-unsafe-swiftshader',
-      // Without a GPU, Chromium's own 2D renderer is several times cheaper than emulated GL.
-      '--disable-gpu-compositing',
-      '--disable-gpu-rasterization',
-      `--disable-features=${UNUSED_FEATURES.join(',')}`,
-      '--disable-quic',
-      ...extraArguments,
-    ],
+    args: [...CHROMIUM_ARGUMENTS, ...extraArguments],
   });
 }
