@@ -44,8 +44,13 @@ export const SET_VIEWER_STYLE = defineMethod<ViewerStyle, void>(
   'setViewerStyle',
 );
 
-/** Returns the centered square of the current view, shaded and without the grid. */
-export const CAPTURE_VIEW = defineMethod<null, Thumbnail>('captureView');
+/** `custom` is the centered square of the current view; `automatic` is what an import draws. */
+export type ThumbnailKind = 'custom' | 'automatic';
+
+export const CAPTURE_THUMBNAIL = defineMethod<
+  { kind: ThumbnailKind },
+  Thumbnail
+>('captureThumbnail');
 
 /** The engine calls this on the app when the system takes the WebGL context away. */
 export const REPORT_CONTEXT_LOSS = defineMethod<null, void>(

@@ -15,7 +15,7 @@ import {
   type ModelScene,
 } from './modelScene';
 import { SceneRenderer } from './sceneRenderer';
-import { captureThumbnail } from './thumbnail';
+import { captureThumbnail, renderThumbnail } from './thumbnail';
 
 /** With multisampling, a higher ratio costs fill rate and looks the same. */
 const MAXIMUM_PIXEL_RATIO = 2;
@@ -89,6 +89,13 @@ export class LiveViewer {
     );
     // The canvas is restored in the same task, so the thumbnail never reaches the screen.
     this.drawView();
+    return thumbnail;
+  }
+
+  async renderAutomaticThumbnail(): Promise<Thumbnail> {
+    const thumbnail = await renderThumbnail(this.options.model);
+    if (!thumbnail)
+      throw new Error('renderAutomaticThumbnail needs a model with geometry');
     return thumbnail;
   }
 

@@ -1,7 +1,7 @@
 import { RENDER_THUMBNAIL } from '../../contracts/engineMessages';
 import type { RpcEndpoint } from '../../contracts/rpc';
 import {
-  CAPTURE_VIEW,
+  CAPTURE_THUMBNAIL,
   OPEN_VIEWER,
   REPORT_CONTEXT_LOSS,
   SET_CAMERA_POSE,
@@ -58,5 +58,9 @@ export function registerRenderHandlers(
   );
   app.handle(SET_CAMERA_POSE, pose => viewer?.setPose(pose));
   app.handle(SET_VIEWER_STYLE, style => viewer?.setStyle(style));
-  app.handle(CAPTURE_VIEW, () => getViewer().captureView());
+  app.handle(CAPTURE_THUMBNAIL, ({ kind }) =>
+    kind === 'custom'
+      ? getViewer().captureView()
+      : getViewer().renderAutomaticThumbnail(),
+  );
 }

@@ -1,5 +1,6 @@
 import type { Thumbnail } from '@contracts/analysis';
 import type { Item } from '@contracts/records';
+import type { ThumbnailKind } from '@contracts/viewerMessages';
 import type { PrivateStorage } from '@/platform/privateStorage';
 import type { Catalog, Transaction } from './catalog';
 import { getItemFiles, updateItemFiles } from './itemFiles';
@@ -38,12 +39,13 @@ export async function commitWithThumbnail(
   }
 }
 
-/** Saves a view that the user chose; analysis keeps it from then on. */
-export function saveCustomThumbnail(
+/** Saves the thumbnail that the user chose. Analysis keeps a custom one from then on. */
+export function saveChosenThumbnail(
   catalog: Catalog,
   privateStorage: PrivateStorage,
   itemId: string,
   thumbnail: Thumbnail,
+  kind: ThumbnailKind,
 ): Promise<void> {
   return commitWithThumbnail(
     catalog,
@@ -54,7 +56,7 @@ export function saveCustomThumbnail(
       const item: Item = {
         ...(await getLiveRecord(tx.db, 'item', itemId)),
         thumbnailHash: thumbnail.thumbnailHash,
-        isThumbnailCustom: true,
+        isThumbnailCustom: kind === 'custom',
       };
       await saveEdits(tx, 'item', [item]);
     },

@@ -6,12 +6,13 @@ import {
 } from '@contracts/analysis';
 import { CameraController } from '@contracts/cameraController';
 import {
-  CAPTURE_VIEW,
+  CAPTURE_THUMBNAIL,
   OPEN_VIEWER,
   REPORT_CONTEXT_LOSS,
   SET_CAMERA_POSE,
   SET_VIEWER_STYLE,
   SHOW_PLATE,
+  type ThumbnailKind,
   type ViewerScene,
   type ViewerStyle,
 } from '@contracts/viewerMessages';
@@ -24,6 +25,8 @@ import type { Services } from '@/platform/services';
 
 /** The size is read on opening, since it can change and is unknown until a cloud file is downloaded. */
 export type ViewerSource = Omit<ModelSource, 'fileSize'>;
+
+export type CaptureThumbnail = (kind: ThumbnailKind) => Promise<Thumbnail>;
 
 export type ViewerFailure =
   | { reason: 'unreadable'; code: ModelErrorCode }
@@ -139,10 +142,14 @@ export class ViewerSession {
     this.connection.notify(SET_VIEWER_STYLE, style);
   }
 
-  captureView(): Promise<Thumbnail> {
-    return this.connection.call(CAPTURE_VIEW, null, {
-      signal: this.abortController.signal,
-    });
+  captureThumbnail(kind: ThumbnailKind): Promise<Thumbnail> {
+    return this.connection.call(
+      CAPTURE_THUMBNAIL,
+      { kind },
+      {
+        signal: this.abortController.signal,
+      },
+    );
   }
 
   cancel(): void {

@@ -11,8 +11,8 @@ import {
 } from '@/components/common';
 import { FullScreenHeader } from '@/components/viewer/FullScreenHeader';
 import { ItemViewer } from '@/components/viewer/ItemViewer';
-import type { CaptureView } from '@/components/viewer/LiveModel';
 import { ViewerMenuButton } from '@/components/viewer/ViewerMenuButton';
+import type { CaptureThumbnail } from '@/engineClient/viewerSession';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useCheckFile } from '@/hooks/useFileLinks';
 import { useItem } from '@/hooks/useItems';
@@ -21,9 +21,10 @@ import type { AppScreenProps } from '@/navigation/routes';
 export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
   const { itemId, plateNumber } = route.params;
   const { data: item, isError, refetch } = useItem(itemId);
-  const [captureView, setCaptureView] = useState<CaptureView | null>(null);
+  const [captureThumbnail, setCaptureThumbnail] =
+    useState<CaptureThumbnail | null>(null);
   const [isFullScreenChosen, setIsFullScreenChosen] = useState(false);
-  const isLive = captureView !== null;
+  const isLive = captureThumbnail !== null;
   // Messages get the regular header back, also when a live model fails in full screen.
   const isFullScreen = isFullScreenChosen && isLive;
   const exitFullScreen = () => setIsFullScreenChosen(false);
@@ -41,9 +42,13 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
             <IconButton icon={X} label="Close preview" onPress={close} />
           }
           trailing={
-            captureView && (
+            item &&
+            captureThumbnail && (
               <>
-                <ViewerMenuButton itemId={itemId} captureView={captureView} />
+                <ViewerMenuButton
+                  item={item}
+                  captureThumbnail={captureThumbnail}
+                />
                 <IconButton
                   icon={Maximize2}
                   label="Full screen"
@@ -59,7 +64,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
           item={item}
           plateNumber={plateNumber}
           isFullScreen={isFullScreen}
-          onCaptureChange={capture => setCaptureView(() => capture)}
+          onCaptureChange={capture => setCaptureThumbnail(() => capture)}
         />
       )}
       {item === null && (

@@ -20,6 +20,7 @@ import { captureModelArea, findModelRegions } from './support/viewerPixels';
 const FILES = {
   '/Models/Cube.stl': createBoxStl(),
   '/Models/Bar.stl': createBoxStl(80, 20, 10),
+  '/Models/Rod.stl': createBoxStl(40, 10, 10),
   '/Models/Moved.stl': createBoxStl(10),
   '/Models/Replaced.stl': createBoxStl(30),
   '/Models/Pair.3mf': createRepeatedObjectThreeMf(),
@@ -118,20 +119,36 @@ it('loads the model on request after loading was cancelled', async () => {
   await expect(getLiveModel(app)).toBeVisible();
 });
 
-it('uses the current view as the thumbnail', async () => {
-  await openItem(app, 'Bar');
+/** Chooses from the viewer's menu, and returns the aspect ratio of the model in the new thumbnail. */
+async function chooseThumbnail(label) {
+  const getSource = () =>
+    app.getButton('Open preview').locator('img').getAttribute('src');
+  const previousSource = await getSource();
   await openLivePreview(app);
   await app.getButton('Top view').click();
   await app.getButton('Preview options').click();
-  await app.getButton(/^Use this view as thumbnail/).click();
-  await expect(app.getText('Thumbnail updated')).toBeVisible();
+  await app.getButton(label).click();
+  await app.page
+    .getByTestId('viewer-poster')
+    .locator(`img:not([src="${previousSource}"])`)
+    .waitFor({ state: 'attached' });
   await app.getButton('Close preview').click();
-
-  const [bar] = findRegions(
+  const [model] = findRegions(
     await app.getButton('Open preview').screenshot(),
     isClay,
   );
-  expect(bar.width / bar.height).toBeCloseTo(4, 0);
+  return model.width / model.height;
+}
+
+it('uses the current view as the thumbnail', async () => {
+  await openItem(app, 'Bar');
+  expect(await chooseThumbnail(/^Use this view/)).toBeCloseTo(4, 0);
+});
+
+it('restores the automatic thumbnail, whatever the current view', async () => {
+  await openItem(app, 'Rod');
+  await chooseThumbnail(/^Use this view/);
+  expect(await chooseThumbnail(/^Restore automatic/)).toBeLessThan(2);
 });
 
 it('recovers from a lost WebGL context and from a terminated WebView', async () => {

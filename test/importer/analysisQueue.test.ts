@@ -1,6 +1,6 @@
 import { requestDescription, requeueItem } from '@/catalog/analysisState';
 import { editItem } from '@/catalog/items';
-import { saveCustomThumbnail } from '@/catalog/thumbnails';
+import { saveChosenThumbnail } from '@/catalog/thumbnails';
 import { applyRemoteRecords } from '@/catalog/writeRecords';
 import { MAXIMUM_ATTEMPT_COUNT } from '@/importer/analyzeItem';
 import { createFileMonitor } from '@/importer/fileMonitor';
@@ -178,16 +178,34 @@ describe('changed files', () => {
   it('keeps a custom thumbnail', async () => {
     const { id } = await importGear();
     const thumbnail = { pngBase64: 'AAAA', thumbnailHash: 'custom' };
-    await saveCustomThumbnail(
+    await saveChosenThumbnail(
       device.catalog,
       device.privateStorage,
       id,
       thumbnail,
+      'custom',
     );
     expect(await rewriteGear('larger gear')).toMatchObject({
       thumbnailHash: 'custom',
       file: { thumbnailHash: 'custom' },
     });
+  });
+
+  it('replaces a thumbnail that was made automatic again', async () => {
+    const { id } = await importGear();
+    for (const kind of ['custom', 'automatic'] as const) {
+      const thumbnail = { pngBase64: 'AAAA', thumbnailHash: kind };
+      await saveChosenThumbnail(
+        device.catalog,
+        device.privateStorage,
+        id,
+        thumbnail,
+        kind,
+      );
+    }
+    expect((await rewriteGear('larger gear')).thumbnailHash).not.toBe(
+      'automatic',
+    );
   });
 });
 

@@ -1,8 +1,8 @@
 import type { ModelFormat } from '@contracts/records';
 import type { CatalogItem } from '@/catalog/types';
+import type { CaptureThumbnail } from '@/engineClient/viewerSession';
 import { useThumbnailUri } from '@/hooks/useItems';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import type { CaptureView } from './LiveModel';
 import { ModelViewer } from './ModelViewer';
 import { Stage } from './Stage';
 import { UnsupportedPreview } from './UnsupportedPreview';
@@ -12,7 +12,7 @@ interface ItemViewerProps {
   item: CatalogItem;
   plateNumber?: number;
   isFullScreen: boolean;
-  onCaptureChange(captureView: CaptureView | null): void;
+  onCaptureChange(captureThumbnail: CaptureThumbnail | null): void;
 }
 
 const LIVE_PREVIEW_FORMATS: ModelFormat[] = ['stl', '3mf', 'usdz'];

@@ -1,10 +1,13 @@
-import type { ModelAnalysis, Thumbnail } from '@contracts/analysis';
+import type { ModelAnalysis } from '@contracts/analysis';
 import type { Viewport } from '@contracts/camera';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/common';
 import { EngineHost } from '@/components/engine/EngineHost';
-import type { ViewerSource } from '@/engineClient/viewerSession';
+import type {
+  CaptureThumbnail,
+  ViewerSource,
+} from '@/engineClient/viewerSession';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useViewerSession } from '@/hooks/useViewerSession';
 import { LoadingBar } from './LoadingBar';
@@ -12,8 +15,6 @@ import { StageCard } from './StageCard';
 import { StagePoster } from './StagePoster';
 import { ViewerControls } from './ViewerControls';
 import { ViewerFailureMessage } from './ViewerFailureMessage';
-
-export type CaptureView = () => Promise<Thumbnail>;
 
 export interface LiveModelProps {
   source: ViewerSource;
@@ -26,7 +27,7 @@ export interface LiveModelProps {
   /** Called once the file is measured. */
   onLoaded?(analysis: ModelAnalysis): void;
   /** Receives a function while a live model is shown, and null otherwise. */
-  onCaptureChange?(captureView: CaptureView | null): void;
+  onCaptureChange?(captureThumbnail: CaptureThumbnail | null): void;
   onLocateFile?(): void;
   onClose?(): void;
   onRetry(): void;
@@ -60,12 +61,12 @@ export function LiveModel({
     if (analysis) reportAnalysis(analysis);
   }, [analysis]);
 
-  const reportCapture = useEffectEvent((value: CaptureView | null) =>
+  const reportCapture = useEffectEvent((value: CaptureThumbnail | null) =>
     onCaptureChange?.(value),
   );
   useEffect(() => {
     if (!isReady) return;
-    reportCapture(() => session.captureView());
+    reportCapture(kind => session.captureThumbnail(kind));
     return () => reportCapture(null);
   }, [isReady, session]);
 

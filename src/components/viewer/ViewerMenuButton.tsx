@@ -1,21 +1,50 @@
+import type { ThumbnailKind } from '@contracts/viewerMessages';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { ActionMenu, IconButton, showToast } from '@/components/common';
-import { useSaveCustomThumbnail } from '@/hooks/useCustomThumbnail';
-import type { CaptureView } from './LiveModel';
+import type { CatalogItem } from '@/catalog/types';
+import {
+  ActionMenu,
+  IconButton,
+  showToast,
+  type MenuAction,
+} from '@/components/common';
+import type { CaptureThumbnail } from '@/engineClient/viewerSession';
+import { useChooseThumbnail } from '@/hooks/useChooseThumbnail';
 
 interface ViewerMenuButtonProps {
-  itemId: string;
-  captureView: CaptureView;
+  item: CatalogItem;
+  captureThumbnail: CaptureThumbnail;
 }
 
 export function ViewerMenuButton({
-  itemId,
-  captureView,
+  item,
+  captureThumbnail,
 }: ViewerMenuButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const saveThumbnail = useSaveCustomThumbnail(itemId);
+  const chooseThumbnail = useChooseThumbnail(item.id, captureThumbnail);
+  const saveThumbnail = (kind: ThumbnailKind) =>
+    chooseThumbnail.mutate(kind, {
+      onSuccess: () => showToast({ message: 'Thumbnail updated' }),
+    });
+
+  const actions: MenuAction[] = [
+    {
+      label: 'Use this view as thumbnail',
+      description: 'Replaces this model’s picture in your catalog.',
+      icon: ImageIcon,
+      onPress: () => saveThumbnail('custom'),
+    },
+  ];
+  if (item.isThumbnailCustom) {
+    actions.push({
+      label: 'Restore automatic thumbnail',
+      description: 'Goes back to the picture that Meshfolio chooses.',
+      icon: Undo2,
+      onPress: () => saveThumbnail('automatic'),
+    });
+  }
 
   return (
     <>
@@ -25,20 +54,7 @@ export function ViewerMenuButton({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionMenu
-          actions={[
-            {
-              label: 'Use this view as thumbnail',
-              description: 'Replaces this model’s picture in your catalog.',
-              icon: ImageIcon,
-              onPress: () =>
-                saveThumbnail.mutate(captureView, {
-                  onSuccess: () => showToast({ message: 'Thumbnail updated' }),
-                }),
-            },
-          ]}
-          onClose={() => setIsOpen(false)}
-        />
+        <ActionMenu actions={actions} onClose={() => setIsOpen(false)} />
       )}
     </>
   );

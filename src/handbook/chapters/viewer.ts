@@ -20,7 +20,7 @@ export const VIEWER: Chapter = {
     },
     {
       paragraph:
-        'Found a better angle? Open the viewer’s menu and choose **Use this view as thumbnail**.',
+        'Found a better angle? Open the viewer’s menu and choose **Use this view as thumbnail**. **Restore automatic thumbnail** undoes that.',
     },
     { heading: 'Slicer projects and large models' },
     {

@@ -1,4 +1,5 @@
 const STEP_COUNT = 8;
+const STEP_SECONDS = 0.01;
 
 /** Moves fingers along straight strokes, each [[startX, startY], [endX, endY]], as real touch input. */
 export async function dragFingers(page, ...strokes) {
@@ -24,6 +25,29 @@ export async function dragFingers(page, ...strokes) {
     type: 'touchEnd',
     touchPoints: [],
   });
+  await session.detach();
+}
+
+/** Drags one finger and lifts it in motion. The events state their times, so a slow machine cannot slow the flick. */
+export async function flickFinger(page, [x, y], pointsPerSecond) {
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const types = [
+    'touchStart',
+    ...Array(STEP_COUNT).fill('touchMove'),
+    'touchEnd',
+  ];
+  for (const [step, type] of types.entries()) {
+    const elapsedSeconds = Math.min(step, STEP_COUNT) * STEP_SECONDS;
+    await session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints:
+        type === 'touchEnd'
+          ? []
+          : [{ x: x + pointsPerSecond * elapsedSeconds, y }],
+      timestamp: startSeconds + elapsedSeconds,
+    });
+  }
   await session.detach();
 }
 
