@@ -38,9 +38,8 @@ export function Toast({ message, tone = 'success', action }: ToastProps) {
       <AppText style={styles.message}>{message}</AppText>
       {action && (
         // The notifier wraps the toast in a gesture-handler touchable, which cancels a core Pressable.
-        // That touchable is the button for screen readers, so this one has no role.
         <Pressable
-          accessibilityRole="none"
+          accessibilityRole="button"
           onPress={action.onPress}
           style={({ pressed }) => [styles.action, pressed && styles.pressed]}
         >
