@@ -1,11 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, SPACE, usePalette, type ColorName } from '@/theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const LARGE_FONT_SCALE = 1.3;
+const SHORT_VALUE_LENGTH = 5;
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -49,6 +52,19 @@ export function ListRow({
 }: ListRowProps) {
   const palette = usePalette();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  // At a large text size, a long value beside the title would break the title's words.
+  const isValueBelow =
+    fontScale > LARGE_FONT_SCALE && (value?.length ?? 0) > SHORT_VALUE_LENGTH;
+  const valueText = value !== undefined && (
+    <AppText
+      color="secondaryText"
+      isTabular
+      style={!isValueBelow && styles.value}
+    >
+      {value}
+    </AppText>
+  );
 
   const content = (
     <>
@@ -67,12 +83,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {isValueBelow && valueText}
       </View>
-      {value !== undefined && (
-        <AppText color="secondaryText" isTabular style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isValueBelow && valueText}
       {trailing}
       {hasChevron && <ChevronRight size={18} color={palette.secondaryText} />}
     </>

@@ -37,6 +37,7 @@ export function ObstacleNotice({ item, obstacle }: ObstacleNoticeProps) {
       {obstacle === 'unreadable' ? (
         <NoticeBanner
           icon={TriangleAlert}
+          color="danger"
           title="Can’t read this file"
           message={describeFileError(item.file.errorCode)}
         />

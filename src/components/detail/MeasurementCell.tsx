@@ -1,5 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common';
+
+/** Below this window width, three cells fit in one row only with smaller figures. */
+const NARROW_WINDOW_WIDTH = 360;
 
 export function MeasurementCell({
   label,
@@ -8,12 +11,13 @@ export function MeasurementCell({
   label: string;
   value: string;
 }) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
     <View accessible>
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>
-      <AppText variant="headline" isTabular>
+      <AppText variant={isNarrow ? 'bodyStrong' : 'headline'} isTabular>
         {value}
       </AppText>
     </View>

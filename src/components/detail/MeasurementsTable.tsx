@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
+    columnGap: SPACE.sm,
     rowGap: SPACE.sm,
     paddingHorizontal: 14,
     paddingVertical: SPACE.md,
