@@ -4,6 +4,10 @@ const PREVIEW_ONLY_PATTERNS = [
   /`useNativeDriver` is not supported/,
   // The sheet library's web-only file calls findNodeHandle, which react-native-web lacks.
   /could not find scrollable ref/,
+  // react-native-web renders the toast and its action as nested <button> elements. React reports
+  // any such nesting twice; the first message still exposes one outside the toast.
+  /cannot be a descendant of.*<NotifierRoot>/s,
+  /cannot contain a nested/,
   // Chromium reports reads from software WebGL as a performance problem.
   /GPU stall due to ReadPixels/,
 ];

@@ -33,6 +33,11 @@ export const VARIANTS = {
     colorScheme: 'light',
     fontScale: 1,
   },
+  'tablet-narrow-light': {
+    viewport: VIEWPORTS.narrowTablet,
+    colorScheme: 'light',
+    fontScale: 1,
+  },
 } as const;
 
 const ANIMATION_DURATION_MS = 700;
@@ -59,7 +64,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
 }
 
 export function isTabletVariant({ viewport }: Variant): boolean {
-  return viewport === VIEWPORTS.tablet;
+  return viewport.width >= VIEWPORTS.narrowTablet.width;
 }
 
 export async function applyDisplay(

@@ -26,7 +26,7 @@ const PROBLEMS = {
     icon: FileQuestionMark,
     title: 'This isn’t a 3D model',
     message:
-      'Meshfolio opens STL, 3MF, USDZ, OBJ, PLY, FBX, DAE and ABC files. Unpack a ZIP archive first.',
+      'Meshfolio opens STL, 3MF, USDZ, OBJ, PLY, FBX, DAE and ABC files. Unzip downloads first.',
   },
 };
 

@@ -13,7 +13,12 @@ import {
   openTab,
   swipeLeft,
 } from '../../driver/browseFlows';
-import { finishImport, goBack, openImportSheet } from '../../driver/flows';
+import {
+  finishImport,
+  goBack,
+  importDirectory,
+  openImportSheet,
+} from '../../driver/flows';
 import type { Scene } from '../scene';
 
 async function searchFor(
@@ -140,6 +145,29 @@ export const scenes: Scene[] = [
       await getCard(app, 'Spacer').click();
       await app.getButton('Delete').click();
       await app.getText('Nothing is unfiled').waitFor();
+    },
+  },
+  {
+    name: 'grid-long-names',
+    catalog: 'empty',
+    async show(app) {
+      await app.writeFiles({
+        '/Models/x_carriage_rear_with_belt_clamp_MGN12H_v2.4_fixed_(1).stl':
+          createBoxStl(60, 40, 12),
+        '/Models/Self-watering planter with a reservoir and a level indicator.stl':
+          createBoxStl(30, 30, 50),
+        '/Models/Kabelbinderhalterungsbefestigungsplatte.stl': createBoxStl(
+          40,
+          20,
+          4,
+        ),
+        '/Models/M3.stl': createBoxStl(),
+      });
+      await importDirectory(
+        app,
+        '/Models',
+        'Replacement parts for the workshop printer',
+      );
     },
   },
   {

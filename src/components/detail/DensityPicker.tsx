@@ -55,6 +55,8 @@ export function DensityPicker({
 
   return (
     <DropDownPicker
+      // The library memoizes its rows without their styles, so a theme change must remount it.
+      key={palette.scheme}
       items={options}
       value={densityGcm3}
       setValue={getValue => onChange(getValue(densityGcm3))}

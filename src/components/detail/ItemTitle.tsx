@@ -35,7 +35,9 @@ export function ItemTitle({ item }: { item: CatalogItem }) {
   return (
     <View>
       {isRenaming ? (
-        <NameInput item={item} onDone={() => setIsRenaming(false)} />
+        <View style={styles.nameInput}>
+          <NameInput item={item} onDone={() => setIsRenaming(false)} />
+        </View>
       ) : (
         <Touchable
           aria-label={`Rename ${item.name}`}
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
   },
+  nameInput: { marginBottom: SPACE.sm },
   name: { flexShrink: 1, minWidth: 0 },
   // Aligns the outer stars, not their touch targets, with the column's edges.
   rating: { marginHorizontal: -SPACE.sm },
