@@ -86,11 +86,20 @@ class ObjParser {
     for (let axis = 0; axis < 3; axis++) this.positions.push(this.readNumber());
     if (!this.findArgument()) return;
     // A single further number is a weight, which applies only to free-form geometry.
-    const red = this.readNumber();
+    const red = this.readColorComponent();
     if (!this.findArgument()) return;
     this.colors.push(red);
-    this.colors.push(this.readNumber());
-    this.colors.push(this.readNumber());
+    this.colors.push(this.readColorComponent());
+    this.colors.push(this.readColorComponent());
+  }
+
+  /** Scanners write `nan` for a vertex that no photograph covers; it becomes black. */
+  private readColorComponent(): number {
+    this.findArgument();
+    const isUnknown = ['nan', '-nan', 'NaN'].some(word =>
+      this.skipKeyword(word),
+    );
+    return isUnknown ? 0 : this.readNumber();
   }
 
   private readFace(): void {

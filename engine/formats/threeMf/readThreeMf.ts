@@ -104,6 +104,11 @@ async function readSlicedImage(
 export const readThreeMf: ModelReader = async source => {
   const opcPackage = await OpcPackage.open(source);
   const relationships = await opcPackage.readRelationships();
+  if (relationships.has('keystore'))
+    throw new ModelFormatError(
+      'unsupportedVariant',
+      'The package has encrypted parts',
+    );
   const loader = new PartLoader(opcPackage);
   const rootPart = await loader.loadModelPart(
     findRootPartName(opcPackage, relationships),

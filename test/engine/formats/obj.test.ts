@@ -47,6 +47,11 @@ it('reads vertex colors', async () => {
   ]);
 });
 
+it('measures a mesh with a vertex color that is not a number', async () => {
+  const file = 'v 0 0 0 1 0 0\nv 4 0 0 nan -nan NaN\nv 0 2 0 0 0 1\nf 1 2 3';
+  expect((await measureScene('obj', file)).surfaceAreaMm2).toBe(4);
+});
+
 it('reads vertices without faces as a point cloud', async () => {
   expect(await measureScene('obj', TRIANGLE_VERTICES)).toMatchObject({
     dimensionsMm: [4.5, 2, 0],

@@ -160,6 +160,16 @@ describe('3MF markup', () => {
   });
 });
 
+it('reports an encrypted package as unsupported, not as damaged', async () => {
+  const relationshipsXml = writeRelationshipsXml().replace(
+    '</Relationships>',
+    '<Relationship Target="/Secure/keystore.xml" Id="rel-2" Type="http://schemas.microsoft.com/3dmanufacturing/2019/04/keystore"/></Relationships>',
+  );
+  await expect(
+    analyzeModelXml('%3McF', { '_rels/.rels': relationshipsXml }),
+  ).rejects.toMatchObject({ code: 'unsupportedVariant' });
+});
+
 describe('3MF placement', () => {
   it.each([
     ['micron', 0.02],
