@@ -22,7 +22,7 @@ function classifyProportion({ dimensionsMm }: ShapeFeatures): Proportion {
   if (thickness < 0.26 * width)
     return length > 2.5 * width ? 'long, flat' : 'flat';
   if (z > 1.4 * Math.max(x, y)) return 'tall';
-  if (length > z && length > 1.8 * Math.min(x, y)) return 'long';
+  if (length > 1.2 * z && length > 1.8 * Math.min(x, y)) return 'long';
   return z < 0.45 * Math.min(x, y) ? 'low' : null;
 }
 

@@ -4,6 +4,8 @@ import type { Region } from './regions';
 const DEPTH_TOLERANCE = 0.02;
 /** The fraction of pixels that may differ from their counterparts. */
 const MAX_MISMATCH = 0.004;
+/** The noise of a decimated or steep surface stays below this fraction of the pixels. */
+const MAX_NOISE_MISMATCH = 0.03;
 const MAX_ROTATION_ORDER = 12;
 /** Views have an odd width, so an even step samples every column. */
 const SAMPLE_STEP = 8;
@@ -44,11 +46,12 @@ function isMatched(
 function isInvariant(
   view: DepthView,
   mapPixel: (column: number, row: number) => [number, number],
+  maxMismatch = MAX_MISMATCH,
 ): boolean {
   const { width, height, pixels } = view;
   let sampleCount = 0;
   let mismatchCount = 0;
-  const mismatchLimit = (MAX_MISMATCH * pixels.length) / SAMPLE_STEP;
+  const mismatchLimit = (maxMismatch * pixels.length) / SAMPLE_STEP;
   for (
     let pixel = 0;
     pixel < pixels.length && mismatchCount <= mismatchLimit;
@@ -62,7 +65,7 @@ function isInvariant(
     if (!isInside || !isMatched(view, pixel, row * width + column))
       mismatchCount++;
   }
-  return mismatchCount <= MAX_MISMATCH * sampleCount;
+  return mismatchCount <= maxMismatch * sampleCount;
 }
 
 /** True when mirroring along axis changes neither of the two views that show that axis. */
@@ -83,24 +86,28 @@ export function findRotationOrder(
   view: DepthView,
   { centerX, centerY }: Region,
 ): number {
-  function isInvariantUnderTurn(angle: number): boolean {
+  function isInvariantUnderTurn(angle: number, maxMismatch?: number): boolean {
     const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-    return isInvariant(view, (column, row) => [
-      Math.round(
-        centerX + (column - centerX) * cosine - (row - centerY) * sine,
-      ),
-      Math.round(
-        centerY + (column - centerX) * sine + (row - centerY) * cosine,
-      ),
-    ]);
+    return isInvariant(
+      view,
+      (column, row) => [
+        Math.round(
+          centerX + (column - centerX) * cosine - (row - centerY) * sine,
+        ),
+        Math.round(
+          centerY + (column - centerX) * sine + (row - centerY) * cosine,
+        ),
+      ],
+      maxMismatch,
+    );
   }
   // Angles of whole radians are no fraction of a turn.
-  if ([1, 2, 3].every(isInvariantUnderTurn)) return Infinity;
+  if ([1, 2, 3].every(angle => isInvariantUnderTurn(angle))) return Infinity;
   for (let order = MAX_ROTATION_ORDER; order >= 3; order--) {
     if (!isInvariantUnderTurn((2 * Math.PI) / order)) continue;
     // A multiple of this order would be the true one, and is too fine to state.
     const isFiner = [2, 3, 5].some(factor =>
-      isInvariantUnderTurn((2 * Math.PI) / order / factor),
+      isInvariantUnderTurn((2 * Math.PI) / order / factor, MAX_NOISE_MISMATCH),
     );
     return isFiner ? 1 : order;
   }

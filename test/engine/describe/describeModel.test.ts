@@ -6,6 +6,7 @@ import {
   LatheGeometry,
   Path,
   Shape,
+  TorusGeometry,
   Vector2,
   type BufferGeometry,
 } from 'three';
@@ -177,6 +178,22 @@ it('describes a point cloud by its size', () => {
   expect(describeModel(model, measureModel(model).measurements)).toBe(
     'A cloud of 1,200 points without a surface.',
   );
+});
+
+it.each([
+  [100, 50],
+  [400, 100],
+])(
+  'states no repeat count for a smooth ring of %d by %d segments',
+  (ringCount, tubeCount) => {
+    expect(
+      describeGeometries(new TorusGeometry(40, 10, tubeCount, ringCount)),
+    ).not.toMatch(/repeats/);
+  },
+);
+
+it('does not call a part long that is as tall as it is wide', () => {
+  expect(describeGeometries(new BoxGeometry(100, 30, 98))).not.toMatch(/long/);
 });
 
 it('writes a well-formed sentence for any triangles, also degenerate ones', () => {
