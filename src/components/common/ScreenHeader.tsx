@@ -6,7 +6,8 @@ import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const SHORT_TITLE_LENGTH = 14;
+/** An estimate for the title's font at the default text size. */
+const CHARACTER_WIDTH = 10;
 
 interface ScreenHeaderProps {
   title?: string;
@@ -27,9 +28,10 @@ export function ScreenHeader({
   isTransparent,
 }: ScreenHeaderProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth = (title?.length ?? 0) * CHARACTER_WIDTH * fontScale;
   // Sides that both fit two buttons center the title. A long title needs that room instead.
-  const isTitleLong = (title?.length ?? 0) * fontScale > SHORT_TITLE_LENGTH;
+  const isTitleLong = titleWidth > width - 4 * SIZE.touchTarget;
   const minWidth = (isTitleLong ? 1 : 2) * SIZE.touchTarget;
 
   return (

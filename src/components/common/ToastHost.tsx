@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   container: {
+    position: 'absolute',
     top: 'auto',
     left: 'auto',
     maxWidth: 480,

@@ -1,8 +1,8 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Heart from 'lucide-react-native/icons/heart';
-import Repeat from 'lucide-react-native/icons/repeat';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
@@ -57,7 +57,7 @@ export function ItemHeaderActions({ item, onDelete }: ItemHeaderActionsProps) {
     {
       label: 'Convert',
       description: 'To USDZ or STL',
-      icon: Repeat,
+      icon: ArrowRightLeft,
       isDisabled: findConversionObstacle(item) !== null,
       onPress: () => openConvertSheet({ itemId }),
     },

@@ -1,5 +1,5 @@
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { CatalogItem } from '@/catalog/types';
 import { Touchable } from '@/components/common';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
@@ -7,22 +7,30 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
 
 export const STAGE_ASPECT_RATIO = 1.35;
+/** Below this height, as on a phone in landscape, the usual stage would fill the window. */
+const SHORT_WINDOW_HEIGHT = 500;
 
 /** The large thumbnail, which opens the viewer while the file is readable. */
 export function ItemStage({ item }: { item: CatalogItem }) {
   const palette = usePalette();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
+  const { height } = useWindowDimensions();
+  const stageStyle = [
+    styles.stage,
+    item.status !== 'ok' && styles.compact,
+    height < SHORT_WINDOW_HEIGHT && styles.short,
+  ];
 
   if (item.status !== 'ok') {
-    return <ItemThumbnail item={item} style={[styles.stage, styles.compact]} />;
+    return <ItemThumbnail item={item} style={stageStyle} />;
   }
   return (
     <Touchable
       aria-label="Open preview"
       onPress={() => navigate('Viewer', { itemId: item.id })}
     >
-      <ItemThumbnail item={item} style={styles.stage}>
+      <ItemThumbnail item={item} style={stageStyle}>
         <View style={styles.hint}>
           <Rotate3d size={20} color={palette.text} />
         </View>
@@ -40,6 +48,7 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.border,
   },
   compact: { aspectRatio: 2 },
+  short: { aspectRatio: 3 },
   hint: {
     position: 'absolute',
     top: SPACE.sm,

@@ -29,10 +29,10 @@ export function DuplicateCard({
   const keptItem = items.find(item => item.id === keptItemId) ?? items[0];
 
   function describeCopy(item: CatalogItem): string {
+    const library = libraries?.find(({ id }) => id === item.libraryId);
     return [
       item === keptItem && 'Keep this one',
-      libraries?.find(library => library.id === item.libraryId)?.name ??
-        'Unfiled',
+      library ? `In ${library.name}` : 'Unfiled',
       item.status === 'missing' && 'File missing',
       item.isPrinted && 'Printed',
     ]

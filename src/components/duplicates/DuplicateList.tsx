@@ -15,7 +15,7 @@ import {
 import { useUndoToast } from '@/components/items/useUndoToast';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useMergeDuplicates } from '@/hooks/useDuplicates';
-import { SIZE, SPACE } from '@/theme';
+import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { DuplicateCard } from './DuplicateCard';
 import { countMergedItems, createMerge } from './duplicateMerges';
 
@@ -25,6 +25,7 @@ interface DuplicateListProps {
 }
 
 export function DuplicateList({ groups, onDone }: DuplicateListProps) {
+  const styles = useStyles();
   const bottomInset = useBottomInset();
   const mergeDuplicates = useMergeDuplicates();
   const showUndoToast = useUndoToast();
@@ -110,7 +111,7 @@ export function DuplicateList({ groups, onDone }: DuplicateListProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(palette => ({
   column: {
     flex: 1,
     width: '100%',
@@ -119,5 +120,10 @@ const styles = StyleSheet.create({
   },
   list: { padding: SPACE.lg },
   header: { gap: SPACE.md },
-  footer: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
-});
+  footer: {
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.border,
+  },
+}));

@@ -102,7 +102,7 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
               subtitle={
                 state.sourceName === null
                   ? undefined
-                  : `From “${state.sourceName}”`
+                  : `Added from “${state.sourceName}”`
               }
               onPress={openDestination}
             />

@@ -32,7 +32,7 @@ export function UploadCopySection({ item }: { item: CatalogItem }) {
         <ProgressRow
           icon={CloudUpload}
           title={fraction === null ? 'Upload pending' : 'Uploading copy…'}
-          subtitle="You can close this and keep browsing"
+          subtitle="It continues while you browse"
           fraction={fraction}
           trailing={
             <CancelTransferButton

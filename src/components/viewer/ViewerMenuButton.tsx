@@ -32,7 +32,7 @@ export function ViewerMenuButton({
   const actions: MenuAction[] = [
     {
       label: 'Use this view as thumbnail',
-      description: 'Replaces this model’s picture in your catalog.',
+      description: 'Replaces this model’s picture in your catalog',
       icon: ImageIcon,
       onPress: () => saveThumbnail('custom'),
     },
@@ -54,7 +54,11 @@ export function ViewerMenuButton({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ActionMenu actions={actions} onClose={() => setIsOpen(false)} />
+        <ActionMenu
+          title="Preview options"
+          actions={actions}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );
