@@ -18,8 +18,12 @@ function waitForNextTask(): Promise<unknown> {
 export class PersistentDatabase implements SqlDriver {
   /** Makes every write fail, as a full or damaged disk does. */
   isFailingWrites = false;
+  /** While false, no snapshot is saved periodically. */
+  isAutosaving = true;
 
-  private readonly driver: SqlDriver;
+  /** Runs each statement synchronously; the interface benchmark times it. */
+  readonly driver: SqlDriver;
+
   private isInTransaction = false;
   private hasUnsavedWrites = false;
 
@@ -38,7 +42,10 @@ export class PersistentDatabase implements SqlDriver {
     private readonly snapshots: Map<string, Uint8Array>,
   ) {
     this.driver = createSqlJsDriver(database);
-    setInterval(() => this.saveSnapshot(), SAVE_INTERVAL_MS);
+    setInterval(
+      () => this.isAutosaving && this.saveSnapshot(),
+      SAVE_INTERVAL_MS,
+    );
     addEventListener('pagehide', () => this.saveSnapshot());
   }
 
@@ -58,8 +65,15 @@ export class PersistentDatabase implements SqlDriver {
     return this.driver.executeSql(sql, parameters, mode);
   };
 
+  async saveCommittedState(): Promise<void> {
+    while (this.isInTransaction) {
+      await waitForNextTask();
+    }
+    this.saveSnapshot();
+  }
+
   /** export() reopens the database, which would abort an open transaction. */
-  saveSnapshot(): void {
+  private saveSnapshot(): void {
     if (this.hasUnsavedWrites && !this.isInTransaction) {
       this.hasUnsavedWrites = false;
       this.snapshots.set(SNAPSHOT_KEY, this.database.export());

@@ -65,7 +65,7 @@ export async function openPreviewDevice(
     fileSystem,
     feedbackKinds,
     async saveState(): Promise<void> {
-      sqlDriver.saveSnapshot();
+      await sqlDriver.saveCommittedState();
       await waitForPendingWrites();
     },
     services: {
