@@ -1,4 +1,9 @@
-import { createStore, del, entries, set, type UseStore } from 'idb-keyval';
+import {
+  createStore,
+  entries,
+  promisifyRequest,
+  type UseStore,
+} from 'idb-keyval';
 
 const pendingWrites = new Set<Promise<void>>();
 
@@ -9,6 +14,8 @@ function trackWrite(write: Promise<void>): void {
 
 /** A Map that writes through to IndexedDB, so that its entries survive a reload. */
 class PersistentMap<Value> extends Map<string, Value> {
+  private readonly changedKeys = new Set<string>();
+
   constructor(
     private readonly store: UseStore,
     initialEntries: [string, Value][],
@@ -18,13 +25,33 @@ class PersistentMap<Value> extends Map<string, Value> {
   }
 
   set(key: string, value: Value): this {
-    trackWrite(set(key, value, this.store));
+    this.scheduleSave(key);
     return super.set(key, value);
   }
 
   delete(key: string): boolean {
-    trackWrite(del(key, this.store));
+    this.scheduleSave(key);
     return super.delete(key);
+  }
+
+  /** The keys that change in one synchronous run share a transaction. */
+  private scheduleSave(key: string): void {
+    if (this.changedKeys.size === 0) {
+      trackWrite(this.store('readwrite', store => this.saveChanges(store)));
+    }
+    this.changedKeys.add(key);
+  }
+
+  private saveChanges(store: IDBObjectStore): Promise<void> {
+    for (const key of this.changedKeys) {
+      if (this.has(key)) {
+        store.put(this.get(key), key);
+      } else {
+        store.delete(key);
+      }
+    }
+    this.changedKeys.clear();
+    return promisifyRequest(store.transaction);
   }
 }
 

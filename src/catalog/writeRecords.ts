@@ -150,7 +150,19 @@ export function saveRestored<Type extends RecordType>(
   return writeRecords(tx, type, records, 'local', record => record);
 }
 
-/** Stores each pulled record whose version is at least the stored one. */
+function shouldReplaceRecord<Type extends RecordType>(
+  type: Type,
+  stored: RecordByType[Type],
+  pulled: RecordByType[Type],
+): boolean {
+  const order = compareVersions(pulled, stored);
+  // A pull also returns this device's own pushes. Validation gives both records one key order.
+  return order === 0
+    ? JSON.stringify(validateRecord(type, pulled)) !== JSON.stringify(stored)
+    : order > 0;
+}
+
+/** Stores each pulled record whose version is at least the stored one, unless they are identical. */
 export async function applyRemoteRecords(
   tx: Transaction,
   records: SyncRecord[],
@@ -162,7 +174,9 @@ export async function applyRemoteRecords(
       records.filter(record => record.type === type),
       'remote',
       (record, previous) =>
-        !previous || compareVersions(record, previous) >= 0 ? record : null,
+        !previous || shouldReplaceRecord(type, previous, record)
+          ? record
+          : null,
     );
   }
   await adoptMergedFiles(tx);

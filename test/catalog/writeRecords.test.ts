@@ -33,6 +33,15 @@ describe('versions', () => {
     expect(await getStoredItem(item.id)).toEqual({ ...item, updatedAt: NOW });
   });
 
+  it('writes nothing for a pulled record that is identical to the stored one', async () => {
+    const item = buildItem();
+    await editItem(item);
+    const listener = jest.fn();
+    catalog.subscribe(listener);
+    await pullItem(await getStoredItem(item.id));
+    expect(listener).not.toHaveBeenCalled();
+  });
+
   it('stamps an edit 1 ms after a stored time in the future', async () => {
     const item = buildItem({ updatedAt: '2030-01-01T00:00:00.000Z' });
     await pullItem(item);
