@@ -102,7 +102,7 @@ export function formatVolume(volumeCm3: number): string {
   return volumeCm3 === 0 ? '0 cm³' : formatQuantity(volumeCm3, VOLUME_UNITS);
 }
 
-export function formatWeight(weightGrams: number): string {
+export function formatGrams(weightGrams: number): string {
   return weightGrams === 0 ? '0 g' : formatQuantity(weightGrams, WEIGHT_UNITS);
 }
 
@@ -110,14 +110,14 @@ export function formatDensity(densityGcm3: number): string {
   return `${formatDecimal(densityGcm3, 2, 2)} g/cm³`;
 }
 
-export function formatFileSize(byteCount: number): string {
+export function formatByteCount(byteCount: number): string {
   const { symbol, size } = selectUnit(byteCount, FILE_SIZE_UNITS);
   const value = byteCount / size;
   return `${formatDecimal(value, value < 100 ? 1 : 0)} ${symbol}`;
 }
 
 /** Returns e.g. "2 h 5 min", rounded to the minute and at least "1 min". */
-export function formatDuration(durationSeconds: number): string {
+export function formatPrintTime(durationSeconds: number): string {
   const totalMinutes = Math.max(1, Math.round(durationSeconds / 60));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -2,7 +2,7 @@ import type { Measurements } from '../../contracts/analysis';
 import {
   formatDimensions,
   formatVolume,
-  formatWeight,
+  formatGrams,
 } from '../../contracts/formatting';
 import {
   computeWeightGrams,
@@ -64,7 +64,7 @@ function listFigures({
       ],
       [
         `Estimated weight, solid ${name}`,
-        formatWeight(computeWeightGrams(volumeCm3, densityGcm3)),
+        formatGrams(computeWeightGrams(volumeCm3, densityGcm3)),
       ],
     );
   }

@@ -1,4 +1,4 @@
-import { formatFileSize } from '@contracts/formatting';
+import { formatByteCount } from '@contracts/formatting';
 import { FileAccessError } from '@/platform/fileAccess';
 import { MAX_BACKUP_SIZE } from './backupFormat';
 import { BackupError, type BackupErrorCode } from './errors';
@@ -10,7 +10,7 @@ const BACKUP_ERROR_TEXTS: Record<
   emptyCatalog: 'Your catalog is empty. Import some models first.',
   verificationFailed:
     'The backup didn’t arrive intact in its folder. Your earlier backups are unchanged.',
-  fileTooLarge: `This file is larger than ${formatFileSize(MAX_BACKUP_SIZE)}, the most that Meshfolio can restore.`,
+  fileTooLarge: `This file is larger than ${formatByteCount(MAX_BACKUP_SIZE)}, the most that Meshfolio can restore.`,
   notJson:
     'This isn’t a Meshfolio backup. A backup is a .json file, saved as UTF-8 text.',
   truncatedFile:

@@ -2,11 +2,11 @@ import {
   formatArea,
   formatCount,
   formatDimensions,
-  formatDuration,
-  formatFileSize,
+  formatPrintTime,
+  formatByteCount,
   formatPlateTitle,
   formatVolume,
-  formatWeight,
+  formatGrams,
 } from '../../contracts/formatting';
 
 it.each([
@@ -50,7 +50,7 @@ it.each([
   [0.00124, '1.24 mg'],
   [0, '0 g'],
 ])('formats weightGrams %d as %s', (weightGrams, expected) => {
-  expect(formatWeight(weightGrams)).toBe(expected);
+  expect(formatGrams(weightGrams)).toBe(expected);
 });
 
 it.each([
@@ -61,7 +61,7 @@ it.each([
   [2_512_000, '2.5 MB'],
   [2 ** 30, '1.1 GB'],
 ])('formats byteCount %d as %s', (byteCount, expected) => {
-  expect(formatFileSize(byteCount)).toBe(expected);
+  expect(formatByteCount(byteCount)).toBe(expected);
 });
 
 it.each([
@@ -69,7 +69,7 @@ it.each([
   [3590, '1 h'],
   [7500, '2 h 5 min'],
 ])('formats durationSeconds %d as %s', (durationSeconds, expected) => {
-  expect(formatDuration(durationSeconds)).toBe(expected);
+  expect(formatPrintTime(durationSeconds)).toBe(expected);
 });
 
 it.each([

@@ -35,7 +35,7 @@ export * from './StarRating';
 export * from './StarRatingInput';
 export * from './StatusMessage';
 export * from './SwipeToDelete';
-export * from './SwitchRow';
 export * from './ToastHost';
+export * from './ToggleRow';
 export * from './Touchable';
 export * from './readPickResult';

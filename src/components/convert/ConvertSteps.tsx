@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import type { ConversionFormat } from '@contracts/analysis';
-import { formatFileSize } from '@contracts/formatting';
+import { formatByteCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionButton, NoticeBanner, RowGroup } from '@/components/common';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
@@ -34,7 +34,7 @@ export function ConvertSteps({ item, requestedFormat }: ConvertStepsProps) {
       <RowGroup>
         <ItemSummaryRow
           item={item}
-          subtitle={`${item.format.toUpperCase()} · ${formatFileSize(item.fileSize)}`}
+          subtitle={`${item.format.toUpperCase()} · ${formatByteCount(item.fileSize)}`}
         />
       </RowGroup>
       {state.phase === 'converting' && (

@@ -3,7 +3,7 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatFileSize } from '@contracts/formatting';
+import { formatByteCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import {
   ActionButton,
@@ -65,7 +65,7 @@ export function ConvertedFileActions({
           leading={<ItemThumbnail item={item} size={60} />}
           title={savedFile?.document.name ?? file.fileName}
           isTitleStrong
-          subtitle={`Converted · ${formatFileSize(file.fileSize)}`}
+          subtitle={`Converted · ${formatByteCount(file.fileSize)}`}
         />
       </RowGroup>
       {file.hasNegativeParts && (

@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { ActivityIndicator } from 'react-native';
-import { formatFileSize } from '@contracts/formatting';
+import { formatByteCount } from '@contracts/formatting';
 import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
 import {
@@ -70,7 +70,7 @@ export function CloudCopySheet({ item, onClose }: CloudCopySheetProps) {
       <RowGroup>
         <ItemSummaryRow
           item={item}
-          subtitle={`${item.format.toUpperCase()} · ${formatFileSize(item.fileSize)}`}
+          subtitle={`${item.format.toUpperCase()} · ${formatByteCount(item.fileSize)}`}
         />
       </RowGroup>
       <RowGroup>

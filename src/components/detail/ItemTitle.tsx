@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatFileSize } from '@contracts/formatting';
+import { formatCount, formatByteCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import { AppText, StarRatingInput, Touchable } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
@@ -13,7 +13,7 @@ import { NameInput } from './NameInput';
 const LONG_NAME_LENGTH = 40;
 
 function describeFile({ format, fileSize, partCount }: CatalogItem): string {
-  const facts = [format.toUpperCase(), formatFileSize(fileSize)];
+  const facts = [format.toUpperCase(), formatByteCount(fileSize)];
   if (partCount > 0) {
     facts.push(formatCount(partCount, 'part'));
   }

@@ -4,7 +4,7 @@ import {
   formatArea,
   formatDimensions,
   formatVolume,
-  formatWeight,
+  formatGrams,
 } from '@contracts/formatting';
 import { computeWeightGrams } from '@contracts/materials';
 import { AppText, RowGroup } from '@/components/common';
@@ -72,7 +72,7 @@ export function MeasurementsTable({
         <MeasurementCell
           label="Solid weight"
           value={
-            prefix + formatWeight(computeWeightGrams(volumeCm3, densityGcm3))
+            prefix + formatGrams(computeWeightGrams(volumeCm3, densityGcm3))
           }
         />
       </View>

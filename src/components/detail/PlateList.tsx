@@ -1,8 +1,8 @@
 import {
   formatDimensions,
-  formatDuration,
+  formatPrintTime,
   formatPlateTitle,
-  formatWeight,
+  formatGrams,
 } from '@contracts/formatting';
 import type { Plate } from '@contracts/records';
 import Layers from 'lucide-react-native/icons/layers';
@@ -16,8 +16,8 @@ function describePlate({
   slicedWeightGrams,
 }: Plate): string {
   const slicerEstimates = [
-    printTimeSeconds && formatDuration(printTimeSeconds),
-    slicedWeightGrams && `${formatWeight(slicedWeightGrams)} sliced`,
+    printTimeSeconds && formatPrintTime(printTimeSeconds),
+    slicedWeightGrams && `${formatGrams(slicedWeightGrams)} sliced`,
   ];
   const lines = [
     dimensionsMm && formatDimensions(dimensionsMm),

@@ -1,7 +1,7 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatFileSize } from '@contracts/formatting';
+import { formatCount, formatByteCount } from '@contracts/formatting';
 import type { DuplicateGroup } from '@/catalog/duplicates';
 import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
@@ -44,7 +44,7 @@ export function DuplicateCard({
     <RowGroup style={styles.card}>
       <ItemSummaryRow
         item={keptItem}
-        subtitle={`${keptItem.format.toUpperCase()} · ${formatFileSize(keptItem.fileSize)}`}
+        subtitle={`${keptItem.format.toUpperCase()} · ${formatByteCount(keptItem.fileSize)}`}
       />
       {items.map(item => (
         <ListRow

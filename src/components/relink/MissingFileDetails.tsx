@@ -2,7 +2,7 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatFileSize } from '@contracts/formatting';
+import { formatByteCount } from '@contracts/formatting';
 import { wasLocatedHere } from '@/catalog/itemFiles';
 import type { CatalogItem } from '@/catalog/types';
 import {
@@ -53,7 +53,7 @@ export function MissingFileDetails({
       <RowGroup>
         <ItemSummaryRow
           item={item}
-          subtitle={`${formatName} · ${formatFileSize(item.fileSize)}`}
+          subtitle={`${formatName} · ${formatByteCount(item.fileSize)}`}
         />
         <FactRow
           label="Last known location"

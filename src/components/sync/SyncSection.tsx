@@ -4,7 +4,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { ListRow, RowGroup, SwitchRow } from '@/components/common';
+import { ListRow, RowGroup, ToggleRow } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
 import { getSyncStatus } from '@/sync/syncState';
@@ -44,7 +44,7 @@ export function SyncSection() {
         title="Sync"
         footnote="Syncs your catalog and thumbnails. A model file is uploaded only when you ask."
       >
-        <SwitchRow
+        <ToggleRow
           icon={Cloud}
           title="Sync across devices"
           subtitle={isSigningIn ? 'Connecting…' : 'With your cloud account'}

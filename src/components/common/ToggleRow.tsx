@@ -2,7 +2,7 @@ import { Switch } from 'react-native';
 import { usePalette } from '@/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<
+interface ToggleRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'iconColor' | 'isDisabled'
 > {
@@ -10,12 +10,12 @@ interface SwitchRowProps extends Pick<
   onChange(isOn: boolean): void;
 }
 
-export function SwitchRow({
+export function ToggleRow({
   isOn,
   onChange,
   isDisabled,
   ...rowProps
-}: SwitchRowProps) {
+}: ToggleRowProps) {
   const palette = usePalette();
   return (
     <ListRow
