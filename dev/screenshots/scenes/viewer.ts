@@ -51,7 +51,7 @@ export const scenes: Scene[] = [
     await holdFileReads(app);
     await app.getButton('Open preview').click();
   }),
-  createScene('viewer-cancelled', IMPELLER, async app => {
+  createScene('viewer-canceled', IMPELLER, async app => {
     await holdFileReads(app);
     await app.getButton('Open preview').click();
     await app.getButton('Cancel').click();

@@ -40,7 +40,7 @@ export function RestoreSummary({
       )}
       {plan.skippedItems.length > 0 && (
         <RowGroup
-          title="Skipped"
+          title="Skipped: already in your catalog"
           footnote="These files are already in your catalog under another entry, which gets their prints."
         >
           {plan.skippedItems.slice(0, MAX_SKIPPED_ROW_COUNT).map(item => (

@@ -10,13 +10,16 @@ import {
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { useLayout } from '@/hooks/useLayout';
 import { SPACE } from '@/theme';
 import { Toast, type ToastProps } from './Toast';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 /** Clears the tab bar and the floating button or selection bar above it. */
-const BOTTOM_CLEARANCE = 144;
+const PHONE_CLEARANCE = 144;
+/** Clears the selection bar or a screen's footer. */
+const TABLET_CLEARANCE = 88;
 
 const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({
   toast: null,
@@ -77,6 +80,7 @@ function CurrentToast() {
 export function ToastHost() {
   const toast = useCurrentToast(state => state.toast);
   const bottomInset = useSafeAreaInsets().bottom;
+  const clearance = useLayout() === 'tabs' ? PHONE_CLEARANCE : TABLET_CLEARANCE;
   const offset = useToastOffset();
 
   useEffect(() => {
@@ -87,8 +91,7 @@ export function ToastHost() {
       ? (Keyboard.metrics()?.height ?? 0)
       : 0;
     // On Android, keyboardHeight excludes the navigation bar below the keyboard.
-    const bottom =
-      bottomInset + Math.max(keyboardHeight + SPACE.sm, BOTTOM_CLEARANCE);
+    const bottom = bottomInset + Math.max(keyboardHeight + SPACE.sm, clearance);
     AccessibilityInfo.announceForAccessibility(toast.message);
     Notifier.showNotification({
       Component: CurrentToast,
@@ -106,7 +109,7 @@ export function ToastHost() {
       containerProps: getAccessibilityProps(toast),
       onHidden: () => clearToast(toast),
     });
-  }, [toast, bottomInset]);
+  }, [toast, bottomInset, clearance]);
 
   return (
     <View style={[styles.host, { bottom: offset }]}>
