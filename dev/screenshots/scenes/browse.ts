@@ -131,6 +131,7 @@ export const scenes: Scene[] = [
     name: 'grid-empty-unfiled',
     catalog: 'empty',
     async show(app, { isTablet }) {
+      await createLibrary(app, 'Parts');
       await app.writeFiles({ '/Models/Spacer.stl': createBoxStl() });
       await openImportSheet(app);
       await getOption(app, 'Unfiled').click();
