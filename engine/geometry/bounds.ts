@@ -21,33 +21,21 @@ export function getDimensions({ minimum, maximum }: Bounds): Vector {
   ];
 }
 
-/** Grows bounds to contain the point. NaN is ignored. */
-export function includePoint(
-  { minimum, maximum }: Bounds,
-  x: number,
-  y: number,
-  z: number,
-): void {
-  if (x < minimum[0]) minimum[0] = x;
-  if (x > maximum[0]) maximum[0] = x;
-  if (y < minimum[1]) minimum[1] = y;
-  if (y > maximum[1]) maximum[1] = y;
-  if (z < minimum[2]) minimum[2] = z;
-  if (z > maximum[2]) maximum[2] = z;
-}
-
-/** Grows bounds to contain points, which have three coordinates each. */
+/** Grows bounds to contain points, which have three coordinates each. NaN is ignored. */
 export function growBounds(
-  bounds: Bounds,
+  { minimum, maximum }: Bounds,
   points: Float32Array | Float64Array,
 ): void {
   for (let offset = 0; offset < points.length; offset += 3) {
-    includePoint(
-      bounds,
-      points[offset],
-      points[offset + 1],
-      points[offset + 2],
-    );
+    const x = points[offset];
+    const y = points[offset + 1];
+    const z = points[offset + 2];
+    if (x < minimum[0]) minimum[0] = x;
+    if (x > maximum[0]) maximum[0] = x;
+    if (y < minimum[1]) minimum[1] = y;
+    if (y > maximum[1]) maximum[1] = y;
+    if (z < minimum[2]) minimum[2] = z;
+    if (z > maximum[2]) maximum[2] = z;
   }
 }
 

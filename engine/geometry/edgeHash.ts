@@ -11,7 +11,7 @@ function mixBits(value: number): number {
 }
 
 /** Hashes the vertex's projection onto an irrational direction, which no two vertices share in practice. */
-export function hashVertex(x: number, y: number, z: number): number {
+function hashVertex(x: number, y: number, z: number): number {
   // Adding 0 turns -0 into 0.
   projection[0] = x * Math.E + y * Math.PI + z * Math.SQRT2 + 0;
   return mixBits(projectionWords[0] ^ mixBits(projectionWords[1]));
@@ -21,11 +21,25 @@ export function hashVertex(x: number, y: number, z: number): number {
  * Returns the sum, modulo 2³², of the hashes of the edges between three vertex hashes. The edge from
  * a to b has the hash a·mix(b) − b·mix(a); the three together factor into two products.
  */
-export function hashTriangleEdges(a: number, b: number, c: number): number {
+function hashTriangleEdges(a: number, b: number, c: number): number {
   const mixedA = mixBits(a);
   return (
     (Math.imul(b - a, mixBits(c) - mixedA) -
       Math.imul(c - a, mixBits(b) - mixedA)) |
     0
   );
+}
+
+/** Returns the sum, modulo 2³², of the edge hashes of triangles with nine coordinates each. */
+export function sumEdgeHashes(corners: Float32Array | Float64Array): number {
+  let sum = 0;
+  for (let offset = 0; offset < corners.length; offset += 9) {
+    const edgesHash = hashTriangleEdges(
+      hashVertex(corners[offset], corners[offset + 1], corners[offset + 2]),
+      hashVertex(corners[offset + 3], corners[offset + 4], corners[offset + 5]),
+      hashVertex(corners[offset + 6], corners[offset + 7], corners[offset + 8]),
+    );
+    sum = (sum + edgesHash) | 0;
+  }
+  return sum;
 }

@@ -2,10 +2,10 @@ import { ModelFormatError, type Measurements } from '../../contracts/analysis';
 import {
   createEmptyBounds,
   getDimensions,
-  includePoint,
+  growBounds,
   type Vector,
 } from './bounds';
-import { hashTriangleEdges, hashVertex } from './edgeHash';
+import { sumEdgeHashes } from './edgeHash';
 
 /** Small enough that a batch stays in the processor's cache between the passes over it. */
 export const BATCH_TRIANGLE_COUNT = 512;
@@ -24,6 +24,9 @@ export class SurfaceMeter {
 
   /** Adds one or more triangles of nine coordinates each. */
   addTriangles(corners: Float32Array | Float64Array): void {
+    // Three short loops beat one long one, whose calls the compiler does not all inline.
+    growBounds(this.bounds, corners);
+    this.edgeHashSum = (this.edgeHashSum + sumEdgeHashes(corners)) | 0;
     this.sumTriangles(corners);
     this.triangleCount += corners.length / 9;
   }
@@ -54,8 +57,6 @@ export class SurfaceMeter {
     this.origin ??= [corners[0], corners[1], corners[2]];
     const [originX, originY, originZ] = this.origin;
 
-    const { bounds } = this;
-    let { edgeHashSum } = this;
     let doubleArea = 0;
     let sixfoldVolume = 0;
     for (let offset = 0; offset < corners.length; offset += 9) {
@@ -68,18 +69,9 @@ export class SurfaceMeter {
       const cx = corners[offset + 6];
       const cy = corners[offset + 7];
       const cz = corners[offset + 8];
-      includePoint(bounds, ax, ay, az);
-      includePoint(bounds, bx, by, bz);
-      includePoint(bounds, cx, cy, cz);
       const normalX = (by - ay) * (cz - az) - (bz - az) * (cy - ay);
       const normalY = (bz - az) * (cx - ax) - (bx - ax) * (cz - az);
       const normalZ = (bx - ax) * (cy - ay) - (by - ay) * (cx - ax);
-      const edgesHash = hashTriangleEdges(
-        hashVertex(ax, ay, az),
-        hashVertex(bx, by, bz),
-        hashVertex(cx, cy, cz),
-      );
-      edgeHashSum = (edgeHashSum + edgesHash) | 0;
       doubleArea += Math.sqrt(
         normalX * normalX + normalY * normalY + normalZ * normalZ,
       );
@@ -88,7 +80,6 @@ export class SurfaceMeter {
         (ay - originY) * normalY +
         (az - originZ) * normalZ;
     }
-    this.edgeHashSum = edgeHashSum;
     this.doubleArea += doubleArea;
     this.sixfoldVolume += sixfoldVolume;
   }
