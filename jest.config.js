@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ESM_PACKAGES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-documents/picker',
@@ -48,6 +50,8 @@ const appProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // Jest's default is one worker on two cores, which idles while a test waits for the browser.
+  maxWorkers: Math.min(3, availableParallelism()),
   projects: [
     {
       ...nodeProject,

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import {
   AccessibilityInfo,
-  Animated,
   Keyboard,
   StyleSheet,
   View,
@@ -11,7 +10,7 @@ import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { useLayout } from '@/hooks/useLayout';
-import { SPACE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 import { Toast, type ToastProps } from './Toast';
 
 const SHORT_DURATION_MS = 3000;
@@ -103,7 +102,13 @@ export function ToastHost() {
         styles.container,
         {
           bottom,
-          transform: [{ translateY: Animated.multiply(translateY, -1) }],
+          // A toast that slid in would cross the tab bar and take a tap meant for it.
+          transform: [{ translateY: 0 }],
+          opacity: translateY.interpolate({
+            inputRange: [-SIZE.touchTarget, 0],
+            outputRange: [0, 1],
+            extrapolate: 'clamp',
+          }),
         },
       ],
       containerProps: getAccessibilityProps(toast),
