@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOpenSheetCount } from '@/store/openSheets';
+import { useOpenSheets } from '@/store/openSheets';
 
 /** Hides the screens from VoiceOver and TalkBack while a sheet, which is not a native modal, covers them. */
 export function ScreenLayer({ children }: PropsWithChildren) {
-  const isCovered = useOpenSheetCount(count => count > 0);
+  const isCovered = useOpenSheets(({ sheets }) => sheets.length > 0);
   return (
     <View
       // Otherwise each change of isCovered would move the native stack to another parent view.

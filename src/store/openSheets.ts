@@ -1,9 +1,23 @@
 import { create } from 'zustand';
 
-export const useOpenSheetCount = create<number>(() => 0);
+interface OpenSheet {
+  /** Closes the sheet, after a confirmation if it holds typed text. */
+  requestClose(): void;
+}
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  useOpenSheetCount.setState(count => count + 1);
-  return () => useOpenSheetCount.setState(count => count - 1);
+export const useOpenSheets = create<{ sheets: OpenSheet[] }>(() => ({
+  sheets: [],
+}));
+
+/** Lists sheet as open until the returned function is called. */
+export function registerOpenSheet(sheet: OpenSheet): () => void {
+  useOpenSheets.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
+  return () =>
+    useOpenSheets.setState(({ sheets }) => ({
+      sheets: sheets.filter(other => other !== sheet),
+    }));
+}
+
+export function closeOpenSheets(): void {
+  useOpenSheets.getState().sheets.forEach(sheet => sheet.requestClose());
 }

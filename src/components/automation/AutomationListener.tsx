@@ -1,4 +1,3 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent } from 'react';
 import { startEntityPublisher } from '@/automation/entityPublisher';
 import { listenForRequests } from '@/automation/requestListener';
@@ -10,12 +9,12 @@ import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { openConvertSheet } from '@/store/convertSheet';
 import { openImportSheet } from '@/store/importSheet';
 import { openLibraryEditor } from '@/store/libraryEditor';
+import { closeOpenSheets } from '@/store/openSheets';
 
 /** Runs links, Siri and Shortcuts actions and incoming files, and shows where each one leads. */
 export function AutomationListener() {
   const { catalog, services } = useAppRuntime();
   const navigation = useAppNavigation();
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
 
   function openDestination(destination: Destination): void {
     switch (destination.kind) {
@@ -27,7 +26,7 @@ export function AutomationListener() {
         return openImportSheet(destination);
     }
     // An open sheet would cover the screen.
-    dismissSheets();
+    closeOpenSheets();
     switch (destination.kind) {
       case 'search':
         return navigation.openSearch(destination.searchText);

@@ -8,6 +8,7 @@ import {
   createContext,
   useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   useState,
   type PropsWithChildren,
@@ -53,9 +54,11 @@ export function Sheet({
   const topInset = insets.top + SPACE.lg;
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return registerOpenSheet();
+    modal?.present();
+    // A modal that unmounts before its opening animation starts would stay in the portal.
+    return () => modal?.dismiss();
   }, []);
 
   const [isDiscardPending, setIsDiscardPending] = useState(false);
@@ -63,6 +66,12 @@ export function Sheet({
     ? () => setIsDiscardPending(true)
     : onClose;
   useBackHandler(true, requestClose);
+
+  const handleCloseRequest = useEffectEvent(requestClose);
+  useEffect(
+    () => registerOpenSheet({ requestClose: () => handleCloseRequest() }),
+    [],
+  );
 
   const renderBackdrop = useCallback(
     (backdropProps: BottomSheetBackdropProps) => (
