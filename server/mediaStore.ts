@@ -36,14 +36,21 @@ function assertWithinSizeLimit(kind: MediaKind, byteCount: number): void {
   }
 }
 
+function createQuotaError(byteCount: number, quotaBytes: number): HttpError {
+  return new HttpError(
+    413,
+    `body: ${byteCount} bytes exceed the media quota of ${quotaBytes} bytes`,
+  );
+}
+
 async function* limitChunks(
-  kind: MediaKind,
   chunks: AsyncIterable<Buffer>,
+  assertWithinLimits: (byteCount: number) => void,
 ): AsyncIterable<Buffer> {
   let byteCount = 0;
   for await (const chunk of chunks) {
     byteCount += chunk.length;
-    assertWithinSizeLimit(kind, byteCount);
+    assertWithinLimits(byteCount);
     yield chunk;
   }
 }
@@ -93,9 +100,16 @@ export class MediaStore {
   ) {}
 
   async storeMedia(key: MediaKey, upload: MediaUpload): Promise<void> {
-    assertWithinSizeLimit(key.kind, upload.declaredByteCount);
+    const availableBytes = await this.getAvailableBytes(key);
+    const assertWithinLimits = (byteCount: number): void => {
+      assertWithinSizeLimit(key.kind, byteCount);
+      if (byteCount > availableBytes) {
+        throw createQuotaError(byteCount, this.quotaBytes);
+      }
+    };
+    assertWithinLimits(upload.declaredByteCount);
     await this.files.receiveFile(
-      limitChunks(key.kind, upload.chunks),
+      limitChunks(upload.chunks, assertWithinLimits),
       async (temporaryPath, byteCount) => {
         const replacedHashes = await runTransaction(this.pool, async client => {
           const hashes = await this.insertVersion(
@@ -160,6 +174,22 @@ export class MediaStore {
     }
   }
 
+  /**
+   * Returns an upper bound of what the quota leaves for key, as if the upload replaced every version.
+   * It takes no lock: insertVersion makes the exact check.
+   */
+  private async getAvailableBytes(key: MediaKey): Promise<number> {
+    const { rows } = await this.pool.query<{ other_byte_count: string }>(
+      `SELECT media_byte_count - (
+         SELECT coalesce(sum(byte_count), 0) FROM media
+         WHERE (user_id, item_id, kind) = ($1, $2, $3)
+       ) AS other_byte_count
+       FROM users WHERE id = $1`,
+      [key.userId, key.itemId, key.kind],
+    );
+    return this.quotaBytes - Number(rows[0]?.other_byte_count ?? 0);
+  }
+
   /** Locks the user and enforces the quota. Returns the other hashes whose rows it deleted. */
   private async insertVersion(
     client: PoolClient,
@@ -179,10 +209,7 @@ export class MediaStore {
       byteCount - replaced.byteCount,
     );
     if (totalBytes > this.quotaBytes) {
-      throw new HttpError(
-        413,
-        `body: ${byteCount} bytes exceed the media quota of ${this.quotaBytes} bytes`,
-      );
+      throw createQuotaError(byteCount, this.quotaBytes);
     }
     await client.query(
       `INSERT INTO media (user_id, item_id, kind, hash, content_type, byte_count)
