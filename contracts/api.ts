@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { syncRecordSchema } from './records';
 
 /** The most records in one push or one pulled page. */
 export const MAX_BATCH_RECORD_COUNT = 500;
@@ -35,8 +34,9 @@ export const pullQuerySchema = z.object({
   since: z.iso.datetime({ offset: true }).optional(),
 });
 
+/** Records are validated one by one here too, since a later release may have written some. */
 export const pullReplySchema = z.object({
-  records: z.array(syncRecordSchema),
+  records: z.array(z.unknown()),
   cursor: z.string(),
   hasMore: z.boolean(),
   datasetId: z.string(),

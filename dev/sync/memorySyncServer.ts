@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import type { z } from 'zod';
 import {
   MAX_BATCH_RECORD_COUNT,
   MAX_MEDIA_BYTES,
@@ -21,6 +22,10 @@ interface Dataset {
   media: Map<string, Blob>;
 }
 
+interface TypedPullReply extends PullReply {
+  records: SyncRecord[];
+}
+
 type MediaKey = Pick<MediaTransfer, 'itemId' | 'kind' | 'hash'>;
 
 function formatMediaKey({ itemId, kind, hash = '' }: MediaKey): string {
@@ -34,6 +39,8 @@ export function createMemoryIdentityToken(accountId: string): string {
 /** The server's behavior without HTTP or PostgreSQL. Several devices can share one. */
 export class MemorySyncServer {
   pageSize = MAX_BATCH_RECORD_COUNT;
+  /** A looser schema simulates a server of a later release. */
+  recordSchema: z.ZodType<SyncRecord> = syncRecordSchema;
   /** Records with these IDs are rejected, as by a server with stricter rules. */
   readonly refusedIds = new Set<string>();
   private readonly datasets = new Map<string, Dataset>();
@@ -45,7 +52,7 @@ export class MemorySyncServer {
       throw new SyncApiError('invalidRequest', 'too many records');
     }
     const { records, rejected } = parseRecordBatch(
-      syncRecordSchema,
+      this.recordSchema,
       candidates,
     );
     for (const record of records) {
@@ -63,7 +70,7 @@ export class MemorySyncServer {
     return { rejected };
   }
 
-  pull(token: string, since: string | null): PullReply {
+  pull(token: string, since: string | null): TypedPullReply {
     const dataset = this.getDataset(token);
     const sinceMs = since === null ? 0 : Date.parse(since);
     const changes = [...dataset.records.values()].filter(

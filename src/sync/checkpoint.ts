@@ -8,6 +8,10 @@ const checkpointSchema = z.object({
   /** The server dataset that cursor refers to; null before the first pull. */
   datasetId: z.string().nullable().default(null),
   cursor: z.string().nullable().default(null),
+  /** The record schema that parsed the pages up to cursor. */
+  schemaFingerprint: z.string().nullable().default(null),
+  /** That schema refused a record on one of those pages. */
+  hasSkippedRecords: z.boolean().default(false),
   /** Every local change up to this sequence has been added to the queue. */
   queuedSequence: z.int().default(0),
   /** The dataset is new, and not every record has been added to the queue yet. */

@@ -1,5 +1,6 @@
 import { describeError } from '@/importer/errorMessages';
 import { SyncApiError, type SyncCall } from '@/platform/syncApi';
+import { getCheckpoint } from './checkpoint';
 import { pullRecords } from './pullRecords';
 import { pushRecords } from './pushRecords';
 import { queueChanges } from './queueChanges';
@@ -138,7 +139,8 @@ export class SyncRunner {
       this.startUploadPhase('thumbnail');
       await uploadThumbnails(context, call);
     });
-    store.setState({ failureMessage: null });
+    const { hasSkippedRecords } = await context.catalog.read(getCheckpoint);
+    store.setState({ failureMessage: null, hasSkippedRecords });
     return context.queue.countPending('thumbnail') > 0
       ? 'incomplete'
       : 'complete';

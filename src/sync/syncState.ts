@@ -20,6 +20,8 @@ export interface SyncState {
   lastSyncAtMs: number | null;
   /** The server may hold data from this device, even if no sync has finished. */
   hasServerData: boolean;
+  /** The server has records that only a later release can parse. */
+  hasSkippedRecords: boolean;
   pendingCount: number;
   progress: SyncProgress | null;
   rejectedEntries: RejectedEntry[];
@@ -39,6 +41,7 @@ export const INITIAL_SYNC_STATE: SyncState = {
   failureMessage: null,
   lastSyncAtMs: null,
   hasServerData: false,
+  hasSkippedRecords: false,
   pendingCount: 0,
   progress: null,
   rejectedEntries: [],

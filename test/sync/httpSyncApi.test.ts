@@ -50,6 +50,17 @@ it("does not take a captive portal's page for an acknowledgment", async () => {
   });
 });
 
+it('returns a pulled page that holds a record of an unknown type', async () => {
+  const page = {
+    records: [{ type: 'spool' }],
+    cursor: 'cursor',
+    hasMore: false,
+    datasetId: 'dataset',
+  };
+  handleRequest = response => response.end(JSON.stringify(page));
+  expect(await api.pull(CALL, null)).toEqual(page);
+});
+
 it('times out a call after 15 s', async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   const received = new Promise(resolve => (handleRequest = resolve));
