@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
-import type { Item } from '@contracts/records';
+import type { Item, Library } from '@contracts/records';
 import { isInList } from './bulkSql';
 import type { Catalog, Transaction } from './catalog';
 import { loadItems } from './catalogItems';
 import { adoptMergedFiles } from './mergedFiles';
+import { deleteEmptiedLibraries, type LibraryPair } from './mergedLibraries';
 import { getFileName, getItemName } from './paths';
 import { getRecords, indexById, listRecords } from './records';
 import { itemIndex, itemMerges, printIndex } from './schema';
@@ -74,12 +75,12 @@ function combineNames(kept: Item, duplicates: Item[]): string {
 function combineItems(
   kept: Item,
   duplicates: Item[],
-  libraryIds: Set<string | null>,
+  libraryById: Map<string | null, Library>,
 ): Partial<Item> {
   const items = [kept, ...duplicates];
   const notes = new Set(items.map(item => item.notes.trim()).filter(Boolean));
   const described = items.find(item => item.isDescriptionEdited) ?? kept;
-  const filed = items.find(item => libraryIds.has(item.libraryId)) ?? kept;
+  const filed = items.find(item => libraryById.has(item.libraryId)) ?? kept;
   return {
     name: combineNames(kept, duplicates),
     tagIds: [...new Set(items.flatMap(item => item.tagIds))],
@@ -140,11 +141,13 @@ export function mergeDuplicates(
     ]);
     const records = await getRecords(tx.db, 'item', itemIds);
     const itemById = indexById(records.filter(item => !item.deleted));
-    const libraries = await listRecords(tx.db, 'library');
-    const libraryIds = new Set(libraries.map(library => library.id));
+    const libraryById: Map<string | null, Library> = indexById(
+      await listRecords(tx.db, 'library'),
+    );
 
     const patchById = new Map<string, Partial<Item>>();
     const keptIdByMergedId = new Map<string, string>();
+    const libraryPairs: LibraryPair[] = [];
     for (const { keptItemId, mergedItemIds } of merges) {
       const kept = itemById.get(keptItemId);
       const duplicates = mergedItemIds
@@ -155,8 +158,14 @@ export function mergeDuplicates(
       if (!kept || duplicates.length === 0) {
         continue;
       }
-      patchById.set(keptItemId, combineItems(kept, duplicates, libraryIds));
-      for (const { id } of duplicates) {
+      const patch = combineItems(kept, duplicates, libraryById);
+      patchById.set(keptItemId, patch);
+      const keptLibrary = libraryById.get(patch.libraryId ?? null);
+      for (const { id, libraryId } of duplicates) {
+        libraryPairs.push({
+          mergedLibrary: libraryById.get(libraryId),
+          keptLibrary,
+        });
         patchById.set(id, { deleted: true, mergedIntoId: keptItemId });
         keptIdByMergedId.set(id, keptItemId);
       }
@@ -171,6 +180,7 @@ export function mergeDuplicates(
         [...patchById.keys()],
         item => patchById.get(item.id) ?? null,
       ),
+      await deleteEmptiedLibraries(tx, libraryPairs),
     ];
     await adoptMergedFiles(tx);
     return reverts;

@@ -5,6 +5,7 @@ import {
   mergeDuplicates,
 } from '@/catalog/duplicates';
 import { editItem, getItem, getItems } from '@/catalog/items';
+import { createLibrary, listLibraries } from '@/catalog/libraries';
 import { deletePrint, listPrints } from '@/catalog/prints';
 import { getRecords } from '@/catalog/records';
 import { applyRemoteRecords, saveRestored } from '@/catalog/writeRecords';
@@ -104,6 +105,48 @@ describe('a print that an offline device logged on the merged item', () => {
   it('returns to its own item on Undo', async () => {
     await undoMerge();
     expect(await listPrints(catalog, copy.id)).toHaveLength(1);
+  });
+});
+
+describe('the library of the merged item', () => {
+  async function fileItems(libraryName: string, itemIds: string[]) {
+    const { id } = await createLibrary(catalog, {
+      name: libraryName,
+      icon: 'box',
+    });
+    for (const itemId of itemIds) {
+      await editItem(catalog, itemId, { libraryId: id });
+    }
+  }
+
+  const listItemCounts = async () =>
+    (await listLibraries(catalog)).map(library => library.itemCount);
+
+  beforeEach(() => fileItems('Parts', [kept.id]));
+
+  it("is deleted when it is emptied and has the name of the kept item's", async () => {
+    await fileItems('parts', [copy.id]);
+    await mergeIntoKept();
+    expect(await listItemCounts()).toEqual([1]);
+  });
+
+  it('returns on Undo', async () => {
+    await fileItems('Parts', [copy.id]);
+    const undo = await mergeIntoKept();
+    await undo();
+    expect(await listItemCounts()).toEqual([1, 1]);
+  });
+
+  it('stays when it has another name', async () => {
+    await fileItems('Downloads', [copy.id]);
+    await mergeIntoKept();
+    expect(await listItemCounts()).toEqual([1, 0]);
+  });
+
+  it('stays when it has another item', async () => {
+    await fileItems('Parts', [copy.id, different.id]);
+    await mergeIntoKept();
+    expect(await listItemCounts()).toEqual([1, 1]);
   });
 });
 
