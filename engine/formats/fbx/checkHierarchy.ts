@@ -20,18 +20,14 @@ function getId({ values }: FbxRecord): unknown {
 
 /** Refuses a scene whose shape depends on which of two conflicting records a reader prefers. */
 export function checkHierarchy(document: FbxDocument): void {
-  const models = document.objects.filter(({ name }) => name === 'Model');
-  const geometries = document.objects.filter(({ name }) => name === 'Geometry');
+  const models = document.listObjects('Model');
+  const geometries = document.listObjects('Geometry');
   checkUnique(
     [...models, ...geometries].map(getId),
     id => `Object id ${id} is repeated`,
   );
   checkUnique(
-    models
-      .flatMap(model => [
-        ...new Set(document.listSources(model, 'Model', /^$/)),
-      ])
-      .map(getId),
+    models.flatMap(model => document.listChildren(model)).map(getId),
     id => `Model ${id} has two parents`,
   );
   for (const model of models) {

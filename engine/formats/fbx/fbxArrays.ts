@@ -6,13 +6,7 @@ import {
 } from '../../io/binaryCursor';
 import { END_OF_FILE, TextCursor } from '../../io/textCursor';
 
-/** An array value of a record, which is decoded only on request. */
-export interface FbxArray {
-  /** The byte range in the file; in a binary file it starts at the type code. */
-  start: number;
-  end: number;
-  readValues(): ArrayLike<number>;
-}
+const COMMENT = ';'.charCodeAt(0);
 
 export const ARRAY_TYPES: Record<string, NumberType | undefined> = {
   b: 'uint8',
@@ -32,21 +26,30 @@ export function decodeBinaryArray(
   content: Uint8Array,
   type: NumberType,
   valueCount: number,
-  isCompressed: boolean,
+  {
+    isCompressed,
+    isLittleEndian,
+  }: { isCompressed: boolean; isLittleEndian: boolean },
 ): ArrayLike<number> {
   const size = valueCount * NUMBER_TYPES[type].BYTES_PER_ELEMENT;
   const bytes = isCompressed
     ? unzlibSync(content, { out: new Uint8Array(size) })
     : content;
-  return new BinaryCursor(bytes).readArray(type, valueCount);
+  return new BinaryCursor(bytes, 0, isLittleEndian).readArray(type, valueCount);
+}
+
+/** Moves past whitespace and comments, and returns the next byte. */
+export function skipTrivia(cursor: TextCursor): number {
+  while (cursor.skipWhitespace() === COMMENT) cursor.skipLine();
+  return cursor.peekByte();
 }
 
 export function decodeTextArray(content: Uint8Array): number[] {
   const cursor = new CommaSeparatedCursor(content);
   const values: number[] = [];
-  while (cursor.skipWhitespace() !== END_OF_FILE) {
+  while (skipTrivia(cursor) !== END_OF_FILE) {
     values.push(cursor.readNumber());
-    if (cursor.skipWhitespace() !== END_OF_FILE && !cursor.skipText(','))
+    if (skipTrivia(cursor) !== END_OF_FILE && !cursor.skipText(','))
       throw cursor.createError('a comma in an array');
   }
   return values;

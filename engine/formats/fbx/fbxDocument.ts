@@ -10,28 +10,28 @@ interface Connection {
   propertyName: string;
 }
 
-/** The values of an object are its id, name and type. */
-export const OBJECT_TYPE_INDEX = 2;
-/** A property's name is followed by its type, label and flags. */
-const PROPERTY_HEADER_LENGTH = 4;
+/** A property's values follow its name, type, flags and, from version 7, a label. */
+const PROPERTY_HEADER_LENGTHS: Record<string, number> = { P: 4, Property: 3 };
 const COLOR_PROPERTY = /DiffuseColor$|base_?color|color_map/i;
 
-export function isMesh(object: FbxRecord): boolean {
-  return object.values[OBJECT_TYPE_INDEX] === 'Mesh';
+/** An object's values start with its id, which in version 6 is its name, and end with its type. */
+export function getObjectType(object: FbxRecord): string {
+  return String(object.values.at(-1));
 }
 
 export function listProperties(record: FbxRecord | undefined): FbxRecord[] {
-  return findChild(record, 'Properties70')?.children ?? [];
+  const properties =
+    findChild(record, 'Properties70') ?? findChild(record, 'Properties60');
+  return properties?.children ?? [];
 }
 
-export function getPropertyNumbers(
+function findProperty(
   record: FbxRecord | undefined,
   name: string,
-): number[] | undefined {
-  const property = listProperties(record)
+): FbxRecord | undefined {
+  return listProperties(record)
     .filter(({ values }) => values[0] === name)
     .at(-1);
-  return property?.values.slice(PROPERTY_HEADER_LENGTH).map(Number);
 }
 
 function getRelativeFilename(video: FbxRecord): unknown {
@@ -52,13 +52,13 @@ function readContent(video: FbxRecord): Uint8Array {
   return concatenateBytes(parts.map(decodeBase64));
 }
 
-/** The parts of an FBX file that FBXLoader does not expose. */
+/** The objects of an FBX file, with their properties and connections. */
 export class FbxDocument {
-  readonly root: FbxRecord;
   readonly globalSettings: FbxRecord | undefined;
   readonly objects: FbxRecord[];
+  private readonly templatesByClass: Map<unknown, FbxRecord | undefined>;
   private readonly connectionsByDestination = new Map<unknown, Connection[]>();
-  private readonly connectedObjects = new Set<FbxRecord>();
+  private readonly parentsByModel = new Map<FbxRecord, FbxRecord>();
   private readonly imagesByFileName = new Map<unknown, Uint8Array>();
 
   constructor(bytes: Uint8Array) {
@@ -69,9 +69,17 @@ export class FbxDocument {
         'truncatedFile',
         'The file ends before its Connections section',
       );
-    this.root = root;
-    this.globalSettings = findChild(root, 'GlobalSettings');
-    this.objects = findChild(root, 'Objects')?.children ?? [];
+    const objects = findChild(root, 'Objects');
+    this.objects = objects?.children ?? [];
+    // Version 6 lists the settings among the objects.
+    this.globalSettings =
+      findChild(root, 'GlobalSettings') ?? findChild(objects, 'GlobalSettings');
+    this.templatesByClass = new Map(
+      findChild(root, 'Definitions')?.children.map(definition => [
+        definition.values[0],
+        findChild(definition, 'PropertyTemplate'),
+      ]),
+    );
 
     const objectsById = new Map(
       this.objects.map(object => [object.values[0], object]),
@@ -80,13 +88,16 @@ export class FbxDocument {
       const [, sourceId, destinationId, propertyName = ''] = values;
       const source = objectsById.get(sourceId);
       if (!source) continue;
-      this.connectedObjects.add(source);
       getOrCreate(this.connectionsByDestination, destinationId, () => []).push({
         source,
         propertyName: String(propertyName),
       });
     }
-    for (const video of this.objects.filter(({ name }) => name === 'Video')) {
+    for (const model of this.listObjects('Model')) {
+      for (const child of this.listChildren(model))
+        this.parentsByModel.set(child, model);
+    }
+    for (const video of this.listObjects('Video')) {
       const imageBytes = readContent(video);
       if (imageBytes.length > 0)
         this.imagesByFileName.set(getRelativeFilename(video), imageBytes);
@@ -97,12 +108,21 @@ export class FbxDocument {
     return this.imagesByFileName.size > 0;
   }
 
-  /** False for a leftover object that is no part of the scene. */
-  isConnected(object: FbxRecord): boolean {
-    return (
-      this.connectedObjects.has(object) ||
-      this.connectionsByDestination.has(object.values[0])
-    );
+  listObjects(className: string): FbxRecord[] {
+    return this.objects.filter(({ name }) => name === className);
+  }
+
+  /** Returns a property's values, or else the default that the file declares for the object's class. */
+  getNumbers(
+    object: FbxRecord | undefined,
+    name: string,
+  ): number[] | undefined {
+    const property =
+      findProperty(object, name) ??
+      findProperty(this.templatesByClass.get(object?.name), name);
+    return property?.values
+      .slice(PROPERTY_HEADER_LENGTHS[property.name])
+      .map(Number);
   }
 
   /** Returns the objects of one class that are connected to destination, in the file's order. */
@@ -117,6 +137,23 @@ export class FbxDocument {
           source.name === className && propertyPattern.test(propertyName),
       )
       .map(({ source }) => source);
+  }
+
+  /** A model that is connected to a property, such as a light's target, is no child. */
+  listChildren(model: FbxRecord): FbxRecord[] {
+    return [...new Set(this.listSources(model, 'Model', /^$/))];
+  }
+
+  findParent(model: FbxRecord): FbxRecord | undefined {
+    return this.parentsByModel.get(model);
+  }
+
+  /** Returns the record that holds the model's polygons; in version 6 it can be the model itself. */
+  findMesh(model: FbxRecord): FbxRecord | undefined {
+    if (findChild(model, 'PolygonVertexIndex')) return model;
+    return this.listSources(model, 'Geometry')
+      .filter(geometry => getObjectType(geometry) === 'Mesh')
+      .at(-1);
   }
 
   /** Returns the material's color texture if the file embeds it. */

@@ -11,11 +11,13 @@ const SCOPES_BY_MAPPING = new Map<unknown, MeshAttribute['scope']>([
 const RGBA_STRIDE = 4;
 const UV_STRIDE = 2;
 
+/** Version 6 stores an array as the record's values. */
 function readArray(
   record: FbxRecord | undefined,
   name: string,
 ): ArrayLike<number> | undefined {
-  return findChild(record, name)?.arrays[0]?.readValues();
+  const child = findChild(record, name);
+  return child?.decodeArray?.() ?? child?.values.map(Number);
 }
 
 /** The last corner of each polygon is stored as the complement of its vertex index. */
@@ -86,7 +88,7 @@ function readMaterialIndices(
     : indices;
 }
 
-/** Reads a Geometry record of type Mesh. One without polygons is empty, not a point cloud. */
+/** Reads a record from FbxDocument.findMesh. One without polygons is empty, not a point cloud. */
 export function readPolygonMesh(
   geometry: FbxRecord,
   needsUvs: boolean,

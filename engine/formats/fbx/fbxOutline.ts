@@ -4,7 +4,7 @@ import {
   hasSignature,
   type NumberType,
 } from '../../io/binaryCursor';
-import { END_OF_FILE, isLineBreak, TextCursor } from '../../io/textCursor';
+import { END_OF_FILE, isWordByte, TextCursor } from '../../io/textCursor';
 import {
   checkInflatedSize,
   checkNestingDepth,
@@ -14,42 +14,39 @@ import {
   ARRAY_TYPES,
   decodeBinaryArray,
   decodeTextArray,
-  type FbxArray,
+  skipTrivia,
 } from './fbxArrays';
 
 export interface FbxRecord {
   name: string;
-  nameOffset: number;
   values: (number | string | Uint8Array)[];
-  /** Where each value's content starts in the file. */
-  valueOffsets: number[];
-  arrays: FbxArray[];
+  /** Present on a record that holds an array, which is decoded only on request. */
+  decodeArray?(): ArrayLike<number>;
   children: FbxRecord[];
 }
 
 const BINARY_SIGNATURE = 'Kaydara FBX Binary';
 const BIG_ENDIAN_FLAG_OFFSET = 22;
-const MIN_VERSION = 7000;
+const DELIMITERS = [...',:;{}"'].map(character => character.charCodeAt(0));
+const MIN_VERSION = 6000;
 const WIDE_OFFSET_VERSION = 7500;
 /** The size of all arrays together, at eight bytes per value. */
 const MAX_ARRAY_SIZE = 2 * MAX_BUFFERED_FILE_SIZE;
 const SCALAR_TYPES: Record<string, NumberType | undefined> = {
+  B: 'uint8',
   C: 'uint8',
+  Z: 'int8',
   Y: 'int16',
   I: 'int32',
   F: 'float32',
   D: 'float64',
 };
 
-function createRecord(name: string, nameOffset: number): FbxRecord {
-  return {
-    name,
-    nameOffset,
-    values: [],
-    valueOffsets: [],
-    arrays: [],
-    children: [],
-  };
+/** Version 6 identifies objects by name, in any encoding. One character per byte keeps names distinct. */
+const stringDecoder = new TextDecoder('latin1');
+
+function createRecord(name: string): FbxRecord {
+  return { name, values: [], children: [] };
 }
 
 function checkVersion(version: number): void {
@@ -62,9 +59,12 @@ function checkVersion(version: number): void {
 }
 
 function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
-  const cursor = new BinaryCursor(bytes, BIG_ENDIAN_FLAG_OFFSET);
-  if (cursor.readNumber('uint8') !== 0)
-    throw new ModelFormatError('unsupportedVariant', 'The file is big-endian');
+  const isLittleEndian = !bytes[BIG_ENDIAN_FLAG_OFFSET];
+  const cursor = new BinaryCursor(
+    bytes,
+    BIG_ENDIAN_FLAG_OFFSET + 1,
+    isLittleEndian,
+  );
   const version = cursor.readNumber('uint32');
   checkVersion(version);
   const readSize = () =>
@@ -73,17 +73,17 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       : cursor.readInt64();
   let arraySize = 0;
 
-  function readValue({ values, valueOffsets, arrays }: FbxRecord): void {
-    const start = cursor.offset;
+  function readValue(record: FbxRecord): void {
+    const { values } = record;
     const code = cursor.readText(1);
     const arrayType = ARRAY_TYPES[code];
     const length =
       arrayType || 'SR'.includes(code) ? cursor.readNumber('uint32') : 0;
     const scalarType = SCALAR_TYPES[code];
-    valueOffsets.push(cursor.offset);
     if (scalarType) values.push(cursor.readNumber(scalarType));
     else if (code === 'L') values.push(cursor.readInt64());
-    else if (code === 'S') values.push(cursor.readText(length));
+    else if (code === 'S')
+      values.push(stringDecoder.decode(cursor.readBytes(length)));
     else if (code === 'R') values.push(cursor.readBytes(length));
     else if (arrayType) {
       checkInflatedSize(
@@ -92,12 +92,11 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       );
       const isCompressed = cursor.readNumber('uint32') !== 0;
       const content = cursor.readBytes(cursor.readNumber('uint32'));
-      arrays.push({
-        start,
-        end: cursor.offset,
-        readValues: () =>
-          decodeBinaryArray(content, arrayType, length, isCompressed),
-      });
+      record.decodeArray = () =>
+        decodeBinaryArray(content, arrayType, length, {
+          isCompressed,
+          isLittleEndian,
+        });
       values.push(length);
     } else
       throw new ModelFormatError(
@@ -116,8 +115,7 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       readSize();
       const nameLength = cursor.readNumber('uint8');
       if (recordEnd === 0) break;
-      const { offset } = cursor;
-      const record = createRecord(cursor.readText(nameLength), offset);
+      const record = createRecord(cursor.readText(nameLength));
       while (record.values.length < valueCount) readValue(record);
       record.children = readRecords(recordEnd, depth + 1);
       records.push(record);
@@ -127,51 +125,46 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
   return readRecords(Infinity, 0);
 }
 
-/** Reads the values of `{ a: 1,2,3 }`, from after its opening brace. Returns null for any other block. */
-function readTextArray(cursor: TextCursor): FbxArray | null {
-  cursor.skipWhitespace();
-  if (!cursor.skipText('a:')) return null;
+function readBytesUntil(cursor: TextCursor, terminator: string): Uint8Array {
   const start = cursor.offset;
-  cursor.skipUntil('}');
-  const end = cursor.offset - 1;
-  return {
-    start,
-    end,
-    readValues: () => decodeTextArray(cursor.bytes.subarray(start, end)),
-  };
+  cursor.skipUntil(terminator);
+  return cursor.bytes.subarray(start, cursor.offset - terminator.length);
+}
+
+/** Returns the values of `{ a: 1,2,3 }` as text, from after its opening brace; null for any other block. */
+function readArrayText(cursor: TextCursor): Uint8Array | null {
+  skipTrivia(cursor);
+  return cursor.skipText('a:') ? readBytesUntil(cursor, '}') : null;
+}
+
+function isTextWordByte(byte: number): boolean {
+  return isWordByte(byte) && !DELIMITERS.includes(byte);
 }
 
 function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
   checkNestingDepth(depth);
   const records: FbxRecord[] = [];
   for (;;) {
-    if (cursor.skipWhitespace() === END_OF_FILE) {
+    if (skipTrivia(cursor) === END_OF_FILE) {
       if (depth > 0) throw cursor.createError('"}"');
       return records;
     }
     if (cursor.skipText('}')) return records;
     const record = records.at(-1);
-    const { offset } = cursor;
-    if (cursor.skipText(';')) cursor.skipLine();
-    else if (cursor.skipText(',')) continue;
-    else if (record && cursor.skipText('{')) {
-      const array = readTextArray(cursor);
-      if (array) record.arrays.push(array);
+    if (cursor.skipText(',')) continue;
+    if (record && cursor.skipText('{')) {
+      const arrayText = readArrayText(cursor);
+      if (arrayText) record.decodeArray = () => decodeTextArray(arrayText);
       else record.children = readTextRecords(cursor, depth + 1);
     } else if (record && cursor.skipText('"')) {
-      record.valueOffsets.push(cursor.offset);
-      record.values.push(cursor.readUntil('"'));
+      const text = stringDecoder.decode(readBytesUntil(cursor, '"'));
+      if (cursor.skipText(':')) records.push(createRecord(text));
+      else record.values.push(text);
     } else {
-      const word = cursor.readWhile(
-        byte =>
-          !isLineBreak(byte) &&
-          !' \t,:;{}"'.includes(String.fromCharCode(byte)),
-      );
-      if (cursor.skipText(':')) records.push(createRecord(word, offset));
-      else if (record && word) {
-        record.valueOffsets.push(offset);
-        record.values.push(Number(word));
-      } else throw cursor.createError('a record name');
+      const word = cursor.readWhile(isTextWordByte);
+      if (cursor.skipText(':')) records.push(createRecord(word));
+      else if (record && word) record.values.push(Number(word));
+      else throw cursor.createError('a record name');
     }
   }
 }
@@ -183,14 +176,10 @@ export function findChild(
   return record?.children.find(child => child.name === name);
 }
 
-export function isBinaryFbx(bytes: Uint8Array): boolean {
-  return hasSignature(bytes, BINARY_SIGNATURE);
-}
-
 /** Returns a record whose children are the file's sections. */
 export function readFbxOutline(bytes: Uint8Array): FbxRecord {
-  const root = createRecord('', 0);
-  if (isBinaryFbx(bytes))
+  const root = createRecord('');
+  if (hasSignature(bytes, BINARY_SIGNATURE))
     return { ...root, children: readBinaryRecords(bytes) };
 
   const version = /FBXVersion:\s*(\d+)/.exec(

@@ -6,7 +6,7 @@ export function toColorByte(component: number): number {
 }
 
 /** Returns 0xRRGGBB for sRGB components from 0 to 1. */
-function packColor(components: ArrayLike<number>): number {
+export function packColor(components: ArrayLike<number>): number {
   return (
     (toColorByte(components[0]) << 16) |
     (toColorByte(components[1]) << 8) |

@@ -16,10 +16,6 @@ function convertMaterial({
     : {};
 }
 
-export function convertLoaderMaterials(mesh: LoaderMesh): Material[] {
-  return [mesh.material].flat().map(convertMaterial);
-}
-
 function getAttribute(
   { geometry }: LoaderMesh,
   name: string,
@@ -54,7 +50,7 @@ export function convertLoaderMesh(mesh: LoaderMesh): PolygonMesh {
     vertexIndices: new Uint32Array(position.count).map((_, index) => index),
     colors: isPainted ? convertLinearColors(colors) : undefined,
     uvs: getAttribute(mesh, 'uv'),
-    materials: convertLoaderMaterials(mesh),
+    materials: [mesh.material].flat().map(convertMaterial),
     materialIndices,
   };
 }
