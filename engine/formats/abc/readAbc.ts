@@ -182,6 +182,7 @@ class AlembicSceneReader {
         positions: readNumbers(members.get('P')),
         cornerCounts: readNumbers(members.get('.faceCounts')),
         vertexIndices: readNumbers(members.get('.faceIndices')),
+        holeFaces: readNumbers(members.get('.holes')),
         isClockwise: true,
         colors: readColors(this.archive, members),
       });

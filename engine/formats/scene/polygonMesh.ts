@@ -26,6 +26,8 @@ export interface PolygonMesh {
   cornerCounts: ArrayLike<number>;
   /** The vertex of each corner. */
   vertexIndices: ArrayLike<number>;
+  /** The indices of faces that are openings: they have corners but no surface. */
+  holeFaces?: ArrayLike<number>;
   /** True when the corners run clockwise as seen from outside. */
   isClockwise?: boolean;
   /** sRGB components from 0 to 1. */

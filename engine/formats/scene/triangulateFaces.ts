@@ -76,6 +76,7 @@ export function triangulateFaces(mesh: PolygonMesh): Triangulation {
   const corners = new Uint32Array(faces.length * 3);
   checkVertices(mesh);
   const readCorner = createCornerReader(mesh);
+  const holeFaces = mesh.holeFaces && new Set(Array.from(mesh.holeFaces));
 
   let triangleCount = 0;
   function addTriangle(face: number, a: number, b: number, c: number): void {
@@ -90,6 +91,7 @@ export function triangulateFaces(mesh: PolygonMesh): Triangulation {
     face < cornerCounts.length;
     first += cornerCounts[face++]
   ) {
+    if (holeFaces?.has(face)) continue;
     const cornerCount = cornerCounts[face];
     if (cornerCount === 3) {
       addTriangle(face, first, first + 1, first + 2);

@@ -6,6 +6,7 @@ import {
   type ArcTarget,
   type PrimSpec,
 } from './layer';
+import { composeList, mapListEdits } from './listEdits';
 import type { Layer, UsdPackage } from './usdPackage';
 
 /** A spec and the layer that anchors its asset paths. */
@@ -63,33 +64,15 @@ function sortArcs(arcs: Arc[]): Arc[] {
   );
 }
 
-/** Applies the list edits from the weakest layer to the strongest. */
 function listTargets(
   specs: LayerSpec[],
   kind: ArcKind,
 ): (ArcTarget & { layer: Layer })[] {
-  return specs.reduceRight<(ArcTarget & { layer: Layer })[]>(
-    (targets, { spec, layer }) => {
-      const edits = spec.arcs[kind] ?? {};
-      const anchorTargets = (list: ArcTarget[] = []) =>
-        list.map(target => ({ ...target, layer }));
-      if (edits.explicit) return anchorTargets(edits.explicit);
-      const edited = Object.values(edits).flatMap(list => list ?? []);
-      const kept = targets.filter(
-        ({ assetPath, primPath }) =>
-          !edited.some(
-            other =>
-              other.assetPath === assetPath && other.primPath === primPath,
-          ),
-      );
-      return [
-        ...anchorTargets(edits.prepend),
-        ...kept,
-        ...anchorTargets(edits.add),
-        ...anchorTargets(edits.append),
-      ];
-    },
-    [],
+  return composeList(
+    specs.map(({ spec, layer }) =>
+      mapListEdits(spec.arcs[kind], target => ({ ...target, layer })),
+    ),
+    ({ assetPath, primPath }) => `${assetPath}<${primPath}>`,
   );
 }
 

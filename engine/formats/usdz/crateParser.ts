@@ -4,7 +4,8 @@ import {
   type ValueRep,
 } from 'three/addons/loaders/usd/USDCParser.js';
 import { ModelFormatError } from '../../../contracts/analysis';
-import type { ArcEdits, ArcTarget, ListOperation } from './layer';
+import type { ArcTarget } from './layer';
+import type { ListEdits, ListOperation } from './listEdits';
 
 /** Value types of OpenUSD's crate format. */
 const TYPE = {
@@ -15,7 +16,9 @@ const TYPE = {
   vec3d: 23,
   vec3h: 25,
   dictionary: 31,
+  pathListOp: 34,
   referenceListOp: 35,
+  int64ListOp: 37,
   payload: 47,
   layerOffsetVector: 49,
   stringVector: 50,
@@ -42,7 +45,7 @@ const MAX_ENTRIES_PER_BYTE = 255 * 4;
 
 /**
  * three's USDC parser, extended with the values that composition and instancing need and that it
- * skips: references, payloads, sublayers, value blocks and half-precision transforms.
+ * skips or flattens: list edits, sublayers, value blocks and half-precision transforms.
  */
 export class CrateParser extends USDCParser {
   protected override _readTOC(): void {
@@ -101,10 +104,14 @@ export class CrateParser extends USDCParser {
         return this.readValues(this.reader.readUint64(), () =>
           this.readString(),
         );
+      case TYPE.pathListOp:
+        return this.readListEdits(() => this.readPath());
+      case TYPE.int64ListOp:
+        return this.readListEdits(() => this.reader.readUint64());
       case TYPE.referenceListOp:
-        return this.readArcEdits(() => this.readReference());
+        return this.readListEdits(() => this.readReference());
       case TYPE.payloadListOp:
-        return this.readArcEdits(() => this.readPayload());
+        return this.readListEdits(() => this.readPayload());
       case TYPE.payload:
         return { explicit: [this.readPayload()] };
       default:
@@ -148,10 +155,14 @@ export class CrateParser extends USDCParser {
     return this.tokens[this.strings[this.reader.readUint32()]];
   }
 
+  private readPath(): string {
+    return this.paths[this.reader.readUint32()] ?? '';
+  }
+
   private readArcTarget(): ArcTarget {
     return {
       assetPath: this.readString(),
-      primPath: this.paths[this.reader.readUint32()] ?? '',
+      primPath: this.readPath(),
     };
   }
 
@@ -176,15 +187,13 @@ export class CrateParser extends USDCParser {
     return target;
   }
 
-  private readArcEdits(readTarget: () => ArcTarget): ArcEdits {
+  private readListEdits<Item>(readItem: () => Item): ListEdits<Item> {
     const flags = this.reader.readUint8();
-    const edits: ArcEdits = flags & IS_EXPLICIT_FLAG ? { explicit: [] } : {};
+    const edits: ListEdits<Item> =
+      flags & IS_EXPLICIT_FLAG ? { explicit: [] } : {};
     for (const [operation, flag] of LIST_FLAGS) {
       if (flags & flag)
-        edits[operation] = this.readValues(
-          this.reader.readUint64(),
-          readTarget,
-        );
+        edits[operation] = this.readValues(this.reader.readUint64(), readItem);
     }
     return edits;
   }

@@ -1,4 +1,5 @@
 import { getOrCreate } from '../scene/getOrCreate';
+import type { ListEdits } from './listEdits';
 
 /** Tuples and numeric arrays are flat. A quaternion is x, y, z, w. Null is a blocked value. */
 export type UsdValue =
@@ -12,16 +13,6 @@ export interface ArcTarget {
   primPath: string;
 }
 
-export const LIST_OPERATIONS = [
-  'explicit',
-  'add',
-  'prepend',
-  'append',
-  'delete',
-] as const;
-export type ListOperation = (typeof LIST_OPERATIONS)[number];
-export type ArcEdits = Partial<Record<ListOperation, ArcTarget[]>>;
-
 export type ArcKind = 'inherits' | 'references' | 'payload' | 'specializes';
 
 export interface PropertySpec {
@@ -29,7 +20,7 @@ export interface PropertySpec {
   /** The first time sample, or else the default; undefined when the layer gives neither. */
   value?: UsdValue;
   /** The targets of a relationship or the sources of a connection. */
-  targetPaths?: string[];
+  targetPaths?: ListEdits<string>;
   interpolation?: string;
 }
 
@@ -38,7 +29,9 @@ export interface PrimSpec {
   specifier: 'def' | 'over' | 'class';
   typeName?: string;
   metadata: Map<string, unknown>;
-  arcs: Partial<Record<ArcKind, ArcEdits>>;
+  arcs: Partial<Record<ArcKind, ListEdits<ArcTarget>>>;
+  /** The instances that a PointInstancer leaves out. */
+  inactiveIds?: ListEdits<number>;
   variantSelections: Map<string, string>;
   variantSets: Map<string, Map<string, PrimSpec>>;
   properties: Map<string, PropertySpec>;

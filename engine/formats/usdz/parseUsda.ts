@@ -3,14 +3,13 @@ import { getOrCreate } from '../scene/getOrCreate';
 import {
   createPrimSpec,
   getVariant,
-  LIST_OPERATIONS,
   splitPath,
   type ArcKind,
-  type ListOperation,
   type PrimSpec,
   type PropertySpec,
   type UsdValue,
 } from './layer';
+import { LIST_OPERATIONS, type ListOperation } from './listEdits';
 import { UsdaScanner } from './usdaScanner';
 
 const SPECIFIERS = ['def', 'over', 'class'];
@@ -59,6 +58,10 @@ class UsdaParser {
       if (ARC_KINDS.includes(name) && operation !== 'reorder') {
         (spec.arcs[name as ArcKind] ??= {})[operation] = scanner.readList(() =>
           scanner.readArcTarget(),
+        );
+      } else if (name === 'inactiveIds' && operation !== 'reorder') {
+        (spec.inactiveIds ??= {})[operation] = scanner.readList(() =>
+          Number(scanner.readValue()),
         );
       } else if (name === 'subLayers') {
         spec.metadata.set(
@@ -117,11 +120,13 @@ class UsdaParser {
           primPath,
           depth + 1,
         );
-    } else if (operation === 'reorder' && scanner.skipToken('=')) {
+    } else if (operation !== 'reorder') {
+      this.readProperty(spec, primPath, keyword, operation);
+    } else if (scanner.skipToken('=')) {
       scanner.readValue();
     } else {
-      const isIgnored = operation === 'delete' || operation === 'reorder';
-      this.readProperty(isIgnored ? createPrimSpec() : spec, primPath, keyword);
+      // The order of a property's targets is read into a spec that is discarded.
+      this.readProperty(createPrimSpec(), primPath, keyword, 'explicit');
     }
   }
 
@@ -129,6 +134,7 @@ class UsdaParser {
     spec: PrimSpec,
     primPath: string,
     firstWord: string,
+    operation: ListOperation,
   ): void {
     const { scanner } = this;
     let typeName = firstWord;
@@ -140,7 +146,7 @@ class UsdaParser {
 
     if (scanner.skipToken('=')) {
       if (typeName === 'rel' || field === 'connect') {
-        property.targetPaths = scanner
+        (property.targetPaths ??= {})[operation] = scanner
           .readList(() => scanner.readPrimPath())
           .map(
             path =>

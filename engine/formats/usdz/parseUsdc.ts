@@ -3,19 +3,21 @@ import { CrateParser } from './crateParser';
 import {
   createPrimSpec,
   getVariant,
-  type ArcEdits,
+  type ArcTarget,
   type PrimSpec,
   type PropertySpec,
   type UsdValue,
 } from './layer';
+import { mapListEdits, type ListEdits } from './listEdits';
 
 interface PrimFields {
   specifier?: number;
   typeName?: string;
-  references?: ArcEdits;
-  payload?: ArcEdits;
-  inheritPaths?: string[] | null;
-  specializes?: string[] | null;
+  references?: ListEdits<ArcTarget>;
+  payload?: ListEdits<ArcTarget>;
+  inheritPaths?: ListEdits<string>;
+  specializes?: ListEdits<string>;
+  inactiveIds?: ListEdits<number>;
   variantSelection?: Record<string, string>;
 }
 
@@ -23,8 +25,8 @@ interface PropertyFields {
   typeName?: string;
   default?: UsdValue;
   timeSamples?: { values: UsdValue[] };
-  targetPaths?: string[] | null;
-  connectionPaths?: string[] | null;
+  targetPaths?: ListEdits<string>;
+  connectionPaths?: ListEdits<string>;
   interpolation?: string;
 }
 
@@ -45,8 +47,10 @@ function getSpec(root: PrimSpec, primPath: string): PrimSpec {
     }, root);
 }
 
-function toArcEdits(primPaths: string[] | null | undefined): ArcEdits {
-  return { prepend: primPaths?.map(primPath => ({ assetPath: '', primPath })) };
+function toArcEdits(
+  primPaths: ListEdits<string> | undefined,
+): ListEdits<ArcTarget> {
+  return mapListEdits(primPaths, primPath => ({ assetPath: '', primPath }));
 }
 
 function applyPrimFields(spec: PrimSpec, fields: PrimFields): void {
@@ -56,6 +60,7 @@ function applyPrimFields(spec: PrimSpec, fields: PrimFields): void {
   spec.variantSelections = new Map(
     Object.entries(fields.variantSelection ?? {}),
   );
+  spec.inactiveIds = fields.inactiveIds;
   spec.arcs = {
     references: fields.references,
     payload: fields.payload,
@@ -69,7 +74,7 @@ function toPropertySpec(fields: PropertyFields): PropertySpec {
   return {
     typeName: fields.typeName,
     value: samples.length > 0 ? samples[0] : fields.default,
-    targetPaths: fields.targetPaths ?? fields.connectionPaths ?? undefined,
+    targetPaths: fields.targetPaths ?? fields.connectionPaths,
     interpolation: fields.interpolation,
   };
 }

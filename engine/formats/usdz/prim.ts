@@ -7,11 +7,12 @@ import {
   type Opinion,
 } from './composition';
 import { splitPath, type PropertySpec, type UsdValue } from './layer';
+import { composeList, mapListEdits } from './listEdits';
 import type { Layer } from './usdPackage';
 
 const NO_NUMBERS: number[] = [];
 
-/** A prim of the composed stage. Each getter returns the strongest opinion. */
+/** A prim of the composed stage. A value is the strongest opinion; a list combines all of them. */
 export class Prim {
   private readonly opinions: Opinion[];
   private readonly childrenByName = new Map<string, Prim>();
@@ -104,12 +105,15 @@ export class Prim {
   }
 
   getTargetPaths(name: string): string[] {
-    const opinion = this.findOpinion(name, 'targetPaths');
-    return (
-      opinion?.spec.properties
-        .get(name)
-        ?.targetPaths?.map(path => opinion.mapPath(path)) ?? []
+    return composeList(
+      this.opinions.map(({ spec, mapPath }) =>
+        mapListEdits(spec.properties.get(name)?.targetPaths, mapPath),
+      ),
     );
+  }
+
+  listInactiveIds(): number[] {
+    return composeList(this.opinions.map(({ spec }) => spec.inactiveIds ?? {}));
   }
 
   private findOpinion(

@@ -22,6 +22,7 @@ const TOPOLOGY_NAMES = [
   'points',
   'faceVertexCounts',
   'faceVertexIndices',
+  'holeIndices',
   'orientation',
 ];
 
@@ -71,6 +72,7 @@ function readTopology(prim: Prim): PolygonMesh {
     positions: isDrawn ? prim.getNumbers('points') : [],
     cornerCounts,
     vertexIndices: prim.getNumbers('faceVertexIndices'),
+    holeFaces: prim.getNumbers('holeIndices'),
     isClockwise: prim.getValue('orientation') === 'leftHanded',
   };
 }

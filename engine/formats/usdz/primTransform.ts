@@ -78,9 +78,10 @@ export function* listPointInstances(
       : instancer.getNumbers('orientations'),
   );
   const ids = instancer.getNumbers('ids');
-  const invisibleIds = new Set(
-    Array.from(instancer.getNumbers('invisibleIds')),
-  );
+  const invisibleIds = new Set([
+    ...Array.from(instancer.getNumbers('invisibleIds')),
+    ...instancer.listInactiveIds(),
+  ]);
 
   if (
     invisibleIds.has(NaN) ||

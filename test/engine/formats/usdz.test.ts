@@ -146,6 +146,47 @@ describe('geometry', () => {
     });
   });
 
+  it('adds the prototypes that a stronger layer prepends', async () => {
+    const instancer = `def PointInstancer "Row" {
+      rel prototypes = </Row/Shape>
+      ${MESH}
+    }`;
+    const file = writeStage(
+      `def "A" (references = @row.usda@</Row>) {
+        prepend rel prototypes = </A/Cube>
+        int[] protoIndices = [0, 1, 1]
+        point3f[] positions = [(-50, 0, 0), (0, 0, 0), (50, 0, 0)]
+        def Cube "Cube" { double size = 10 }
+      }`,
+      { 'row.usda': writeUsda(instancer) },
+    );
+    expect((await measureScene('usdz', file)).volumeCm3).toBe(13);
+  });
+
+  it('leaves out the inactiveIds of a point instancer', async () => {
+    const file =
+      writeStage(`def PointInstancer "Row" (append inactiveIds = [7]) {
+      rel prototypes = </Row/Shape>
+      int[] protoIndices = [0, 0]
+      int64[] ids = [3, 7]
+      point3f[] positions = [(0, 0, 0), (900, 0, 0)]
+      ${MESH}
+    }`);
+    expect((await measureScene('usdz', file)).dimensionsMm).toEqual([
+      10, 20, 30,
+    ]);
+  });
+
+  it('leaves out the faces that holeIndices lists', async () => {
+    const file = writeStage(
+      formatUsdMesh(BOX, 'Shape', 'int[] holeIndices = [0, 1]'),
+    );
+    expect(await measureScene('usdz', file)).toMatchObject({
+      triangleCount: 10,
+      isClosed: false,
+    });
+  });
+
   it.each([
     ['Sphere', (4 / 3) * Math.PI],
     ['Cylinder', 2 * Math.PI],
