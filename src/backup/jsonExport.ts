@@ -15,7 +15,7 @@ function* serializeList<Value>(
   yield '\n]';
 }
 
-/** Yields the backup file in chunks, with one record a line. */
+/** Yields the backup file in chunks, with one record a line, which parseBackupJson is fastest on. */
 export function* serializeJson(snapshot: Snapshot): Generator<string> {
   const exportedAt = new Date(snapshot.takenAtMs).toISOString();
   yield `{"version":${BACKUP_VERSION},"exportedAt":"${exportedAt}"`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { splitIntoBatches } from '@/catalog/bulkSql';
+import { waitForNextTask } from '@/utils/tasks';
 import {
   BACKUP_RECORD_SCHEMAS,
   BACKUP_VERSION,
@@ -7,6 +8,7 @@ import {
   type Backup,
 } from './backupFormat';
 import { BackupError } from './errors';
+import { parseBackupJson } from './parseBackupJson';
 import type { ProgressListener } from './progress';
 
 const listSchema = z.custom<unknown[]>(Array.isArray);
@@ -20,24 +22,6 @@ const listsSchema = z.object({
   tags: listSchema,
   prints: listSchema,
 });
-
-function parseJson(text: string): unknown {
-  // trim() also removes a byte order mark.
-  const json = text.trim();
-  try {
-    return JSON.parse(json);
-  } catch (error) {
-    const isCutOff = json === '' || json.startsWith('{');
-    throw new BackupError(
-      isCutOff ? 'truncatedFile' : 'notJson',
-      String(error),
-    );
-  }
-}
-
-function waitForNextTask(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 async function parseRecords<Shape extends { deleted: boolean }>(
   key: string,
@@ -69,7 +53,7 @@ export async function parseBackup(
   text: string,
   onProgress: ProgressListener,
 ): Promise<Backup> {
-  const root = parseJson(text);
+  const root = await parseBackupJson(text);
   const { data: identity } = identitySchema.safeParse(root);
   if (identity && identity.version > BACKUP_VERSION) {
     throw new BackupError(
