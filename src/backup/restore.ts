@@ -9,14 +9,10 @@ import type { FileAccess, FileReference } from '@/platform/fileAccess';
 import type { PrivateStorage } from '@/platform/privateStorage';
 import type { Backup, BackupItem } from './backupFormat';
 import { BackupError } from './errors';
+import { locateBackupFiles, type BackupLinks } from './locateBackupFiles';
 import { scaleProgress, type ProgressListener } from './progress';
 import { readBackup } from './readBackup';
-import {
-  locateBackupFiles,
-  planRestore,
-  type BackupLinks,
-  type RestorePlan,
-} from './restorePlan';
+import { planRestore, type RestorePlan } from './restorePlan';
 
 export interface RestoreDependencies {
   catalog: Catalog;

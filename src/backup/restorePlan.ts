@@ -1,25 +1,9 @@
 import type { Library, PrintRecord, RecordType, Tag } from '@contracts/records';
-import { splitIntoBatches } from '@/catalog/bulkSql';
 import type { Database } from '@/catalog/catalog';
-import {
-  findFilesByLocation,
-  getItemFiles,
-  type FileLink,
-} from '@/catalog/itemFiles';
+import { findFilesByLocation, getItemFiles } from '@/catalog/itemFiles';
 import { getRecords, indexById } from '@/catalog/records';
-import type { FileAccess } from '@/platform/fileAccess';
-import {
-  decodeFileBookmark,
-  type Backup,
-  type BackupItem,
-} from './backupFormat';
-import type { ProgressListener } from './progress';
-
-/** Where each item's file is on this device, by item ID. */
-export type BackupLinks = Map<
-  string,
-  FileLink & { locationKey: string | null }
->;
+import type { Backup, BackupItem } from './backupFormat';
+import type { BackupLinks } from './locateBackupFiles';
 
 /** The records of a backup that the catalog lacks. */
 export interface RestorePlan {
@@ -29,38 +13,6 @@ export interface RestorePlan {
   prints: PrintRecord[];
   /** Items that were merged into another item, or whose file another item holds. */
   skippedItems: BackupItem[];
-}
-
-export async function locateBackupFiles(
-  fileAccess: FileAccess,
-  items: BackupItem[],
-  onProgress: ProgressListener,
-): Promise<BackupLinks> {
-  const links: BackupLinks = new Map();
-  const batches = splitIntoBatches(items);
-  for (const [batchIndex, batch] of batches.entries()) {
-    const entries = batch.flatMap(({ id, fileBookmark }) => {
-      const decoded = decodeFileBookmark(fileBookmark);
-      if (!decoded) {
-        return [];
-      }
-      const { locationKey, ...reference } = decoded;
-      return { itemId: id, reference, locationKey };
-    });
-    const stats = await fileAccess.statFiles(
-      entries.map(entry => entry.reference),
-    );
-    entries.forEach((entry, index) => {
-      const info = stats[index].isPresent ? stats[index] : null;
-      links.set(entry.itemId, {
-        ...entry,
-        info,
-        locationKey: info?.locationKey ?? entry.locationKey,
-      });
-    });
-    onProgress((batchIndex + 1) / batches.length);
-  }
-  return links;
 }
 
 async function findLiveIds(

@@ -3,8 +3,9 @@ import { splitIntoBatches } from '@/catalog/bulkSql';
 import type { Catalog, Database } from '@/catalog/catalog';
 import { loadItemsWithTombstones } from '@/catalog/catalogItems';
 import type { CatalogChange } from '@/catalog/changes';
+import { selectItemIds } from '@/catalog/itemSelects';
 import { getRecords, listRecords } from '@/catalog/records';
-import { itemIndex, itemMerges, printIndex } from '@/catalog/schema';
+import { itemMerges, printIndex } from '@/catalog/schema';
 import type { CatalogItem } from '@/catalog/types';
 import type { ProgressListener } from './progress';
 
@@ -12,16 +13,14 @@ import type { ProgressListener } from './progress';
 export interface Snapshot {
   takenAtMs: number;
   libraries: Library[];
+  /** In name order, in which a restore also fills the sorted indexes fastest. */
   items: CatalogItem[];
   tags: Tag[];
   prints: PrintRecord[];
 }
 
-async function listIds(
-  db: Database,
-  table: typeof itemIndex | typeof printIndex,
-): Promise<string[]> {
-  const rows = await db.select({ id: table.id }).from(table);
+async function listPrintIds(db: Database): Promise<string[]> {
+  const rows = await db.select({ id: printIndex.id }).from(printIndex);
   return rows.map(row => row.id);
 }
 
@@ -71,11 +70,13 @@ export async function takeSnapshot(
   const changes: CatalogChange[] = [];
   const unsubscribe = catalog.subscribe(change => changes.push(change));
   try {
-    const printIds = await catalog.read(db => listIds(db, printIndex));
+    const printIds = await catalog.read(listPrintIds);
     for (const batch of splitIntoBatches(printIds)) {
       await catalog.read(db => readPrints(db, batch));
     }
-    const itemIds = await catalog.read(db => listIds(db, itemIndex));
+    const itemIds = await catalog.read(db =>
+      selectItemIds(db, undefined, 'name'),
+    );
     for (const batch of splitIntoBatches(itemIds)) {
       await catalog.read(db => readItems(db, batch));
       onProgress(itemById.size / itemIds.length);

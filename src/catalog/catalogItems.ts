@@ -19,7 +19,7 @@ const isPrintedColumn: SQL<boolean> =
     Boolean,
   );
 
-/** Returns the records with their device-local state, tombstones included, in no particular order. */
+/** Returns the records with their device-local state, tombstones included, in the order of itemIds. */
 export function loadItemsWithTombstones(
   db: Database,
   itemIds: readonly string[],
@@ -35,13 +35,16 @@ export function loadItemsWithTombstones(
       .innerJoin(itemFiles, eq(itemFiles.itemId, items.id))
       .leftJoin(grants, eq(grants.id, itemFiles.grantId))
       .where(isInList(items.id, batch));
-    return rows.map(({ record, file, isPrinted }) => ({
-      ...(record as Item),
-      status: getStatus(file),
-      isPrinted,
-      isAnalysisPending: file.isQueued && !file.isMissing,
-      file,
-    }));
+    const itemById = indexById(
+      rows.map(({ record, file, isPrinted }) => ({
+        ...(record as Item),
+        status: getStatus(file),
+        isPrinted,
+        isAnalysisPending: file.isQueued && !file.isMissing,
+        file,
+      })),
+    );
+    return batch.flatMap(itemId => itemById.get(itemId) ?? []);
   });
 }
 
@@ -50,9 +53,6 @@ export async function loadItems(
   db: Database,
   itemIds: readonly string[],
 ): Promise<CatalogItem[]> {
-  const itemById = indexById(await loadItemsWithTombstones(db, itemIds));
-  return itemIds.flatMap(itemId => {
-    const item = itemById.get(itemId);
-    return item && !item.deleted ? [item] : [];
-  });
+  const catalogItems = await loadItemsWithTombstones(db, itemIds);
+  return catalogItems.filter(item => !item.deleted);
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { isInList } from './bulkSql';
 import type { Database } from './catalog';
 import { selectFiles } from './itemFiles';
@@ -16,21 +16,14 @@ export interface MissingFile {
   isAnalyzed: boolean;
 }
 
-/** Returns the next page of live, linked items in ID order. */
-export function listLinkedFiles(
-  db: Database,
-  afterItemId: string,
-  limit: number,
-): Promise<ItemFile[]> {
-  return selectFiles(
-    db,
-    and(
-      gt(itemFiles.itemId, afterItemId),
-      isNotNull(itemFiles.grantId),
-      sql`exists (select 1 from ${itemIndex} where ${itemIndex.id} = ${itemFiles.itemId})`,
-    ),
-    limit,
-  );
+/** Returns the IDs of the live, linked items, ordered by grant and path. */
+export async function listLinkedItemIds(db: Database): Promise<string[]> {
+  const [[json]] = await db.values<[string]>(sql`
+    select json_group_array(${itemFiles.itemId} order by ${itemFiles.grantId}, ${itemFiles.relativePath})
+    from ${itemFiles}
+    where ${itemFiles.grantId} is not null
+      and exists (select 1 from ${itemIndex} where ${itemIndex.id} = ${itemFiles.itemId})`);
+  return JSON.parse(json);
 }
 
 /** Returns the linked items and tombstones whose size is among fileSizes, or was never observed. */

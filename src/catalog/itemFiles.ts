@@ -30,18 +30,17 @@ export const itemFileColumn: SQL<ItemFile> = sql`json_object(
   'thumbnailHash', ${itemFiles.thumbnailHash}
 )`.mapWith((json: string): ItemFile => JSON.parse(json));
 
+/** The files are ordered by grant and path, the order in which statFiles is fastest. */
 export async function selectFiles(
   db: Database,
   condition: SQL | undefined,
-  limit = -1,
 ): Promise<ItemFile[]> {
   const rows = await db
     .select({ file: itemFileColumn })
     .from(itemFiles)
     .leftJoin(grants, eq(grants.id, itemFiles.grantId))
     .where(condition)
-    .orderBy(itemFiles.itemId)
-    .limit(limit);
+    .orderBy(itemFiles.grantId, itemFiles.relativePath, itemFiles.itemId);
   return rows.map(row => row.file);
 }
 

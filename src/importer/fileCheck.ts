@@ -1,6 +1,6 @@
 import { splitIntoBatches } from '@/catalog/bulkSql';
 import type { Transaction } from '@/catalog/catalog';
-import { listLinkedFiles } from '@/catalog/fileQueries';
+import { listLinkedItemIds } from '@/catalog/fileQueries';
 import { replaceBookmark } from '@/catalog/grants';
 import {
   createObservation,
@@ -163,21 +163,15 @@ async function commitChangedFiles(
 /** Checks every live item, a batch at a time, so that other queries run in between. */
 export async function checkAllFiles(context: ImporterContext): Promise<void> {
   const changedFindings: Finding[] = [];
-  let afterItemId = '';
-  for (;;) {
-    const files = await context.catalog.read(db =>
-      listLinkedFiles(db, afterItemId, STAT_BATCH_SIZE),
-    );
-    if (files.length === 0) {
-      break;
-    }
+  const itemIds = await context.catalog.read(listLinkedItemIds);
+  for (const batch of splitIntoBatches(itemIds, STAT_BATCH_SIZE)) {
+    const files = await context.catalog.read(db => getItemFiles(db, batch));
     const findings = await collectFindings(context, files);
     changedFindings.push(...findings.filter(finding => finding.changedInfo));
     await commitFindings(
       context,
       findings.filter(finding => !finding.changedInfo),
     );
-    afterItemId = files[files.length - 1].itemId;
   }
   if (changedFindings.length > 0) {
     await commitChangedFiles(context, changedFindings);

@@ -56,7 +56,10 @@ export function getNumberedName(fileName: string, copyNumber: number): string {
 
 /** Access to the files that the user picked. Failures reject with FileAccessError. */
 export interface FileAccess {
-  /** Returns one result per reference, in order. */
+  /**
+   * Returns one result per reference, in order. Pass neighbors together: a call resolves a bookmark
+   * once for a run of references, and lists each cloud directory that it needs.
+   */
   statFiles(references: FileReference[]): Promise<FileStat[]>;
   /** Lists every file below the directory, recursively and unfiltered. */
   listFiles(directoryBookmark: string): Promise<ListedFile[]>;

@@ -32,6 +32,18 @@ describe('JSON', () => {
     ]);
   });
 
+  it('lists the items in name order', async () => {
+    const names = ['Clip', 'gear 2', 'Gear 10', 'hook', 'Knob', 'vase'];
+    await device.addRecords(
+      'item',
+      names.map(name => buildItem({ name })).reverse(),
+    );
+
+    const { items } = JSON.parse(await device.exportText());
+
+    expect(items.map(item => item.name)).toEqual(names);
+  });
+
   it('omits a deleted item and its prints', async () => {
     const deleted = buildItem({ deleted: true });
     await device.addRecords('tag', [buildTag()]);

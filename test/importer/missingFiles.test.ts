@@ -38,6 +38,22 @@ describe('check', () => {
     expect(await getStatusesAfterCheck()).toEqual(['missing', 'ok']);
   });
 
+  it('stats the files of one grant and directory in succession', async () => {
+    const paths = ['a/1.stl', 'a/2.stl', 'a/3.stl', 'b/1.stl', 'b/2.stl'];
+    device.writeFiles(
+      Object.fromEntries(paths.map(path => [`/More/${path}`, path])),
+    );
+    await device.importDirectory('/More');
+    const statFiles = jest.spyOn(device.fileAccess, 'statFiles');
+    await checkAllFiles(device);
+    const [references] = statFiles.mock.calls[0];
+    expect(references.map(reference => reference.relativePath)).toEqual([
+      'gear.stl',
+      'hook.stl',
+      ...paths,
+    ]);
+  });
+
   it('marks the files of a revoked grant missing', async () => {
     device.fileSystem.revokeAccess('/Models');
     expect(await getStatusesAfterCheck()).toEqual(['missing', 'missing']);
