@@ -6,6 +6,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+import { formatLicenseText } from './licenseText';
 
 const OUTPUT_DIRECTORY = 'src/generated';
 /** Packages that run on the server or at build time, and so are not part of the app. */
@@ -27,15 +28,6 @@ function readManifest(directory: string): Manifest {
   return JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8'));
 }
 
-/** Joins the lines of each paragraph, which are wrapped for a wider screen than a phone's. */
-function reflowText(text: string): string {
-  return text
-    .trim()
-    .split(/\n\s*\n/)
-    .map(paragraph => paragraph.trim().replace(/\s+/g, ' '))
-    .join('\n\n');
-}
-
 function collectLicenses(parentDirectory: string): void {
   for (const name of Object.keys(
     readManifest(parentDirectory).dependencies ?? {},
@@ -51,7 +43,7 @@ function collectLicenses(parentDirectory: string): void {
       /^licen[cs]e([.-]|$)/i.test(entry),
     );
     const text = fileName
-      ? reflowText(readFileSync(join(directory, fileName), 'utf8'))
+      ? formatLicenseText(readFileSync(join(directory, fileName), 'utf8'))
       : `Distributed under the ${license} license.`;
     licenseByName.set(name, { name, version, license, text });
     collectLicenses(directory);
