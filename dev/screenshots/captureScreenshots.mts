@@ -8,6 +8,7 @@ import { isPreviewOnlyProblem } from './previewOnlyProblems.ts';
 import type { Scene } from './scene.ts';
 import {
   applyDisplay,
+  applyFontScale,
   applyVariant,
   isTabletVariant,
   VARIANTS,
@@ -83,6 +84,7 @@ async function runCapture(
   await applyDisplay(app.page, firstVariant);
   try {
     await app.openUrl(`${server.url}?device=${deviceName}${copyQuery}`);
+    await applyFontScale(app.page, firstVariant);
     await scene.show(app, { isTablet: isTabletVariant(firstVariant) });
   } catch (error) {
     app.problems.push({ level: 'failure', text: String(error) });

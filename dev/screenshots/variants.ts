@@ -18,6 +18,11 @@ export const VARIANTS = {
     colorScheme: 'light',
     fontScale: 1,
   },
+  'phone-landscape-dark': {
+    viewport: { width: VIEWPORTS.phone.height, height: VIEWPORTS.phone.width },
+    colorScheme: 'dark',
+    fontScale: 1,
+  },
   'large-text-dark': {
     viewport: VIEWPORTS.phone,
     colorScheme: 'dark',
@@ -64,7 +69,7 @@ async function scaleText(page: Page, fontScale: number): Promise<void> {
 }
 
 export function isTabletVariant({ viewport }: Variant): boolean {
-  return viewport.width >= VIEWPORTS.narrowTablet.width;
+  return Math.min(viewport.width, viewport.height) > VIEWPORTS.phone.width;
 }
 
 export async function applyDisplay(
@@ -75,18 +80,28 @@ export async function applyDisplay(
   await page.emulateMedia({ colorScheme: variant.colorScheme });
 }
 
-/** Switches the open app to variant and waits for its animations. */
-export async function applyVariant(
+/** Makes the open app lay out for the variant's fontScale; scaleText then sizes the text. */
+export async function applyFontScale(
   page: Page,
   variant: Variant,
 ): Promise<void> {
-  await applyDisplay(page, variant);
   if (variant.fontScale !== 1) {
     await page.evaluate(fontScale => {
       document.body.dataset.fontScale = String(fontScale);
       visualViewport!.dispatchEvent(new Event('resize'));
     }, variant.fontScale);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+  }
+}
+
+/** Switches the open app to variant and waits for its animations. */
+export async function applyVariant(
+  page: Page,
+  variant: Variant,
+): Promise<void> {
+  await applyDisplay(page, variant);
+  await applyFontScale(page, variant);
+  if (variant.fontScale !== 1) {
     await scaleText(page, variant.fontScale);
   }
   await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -10,27 +10,13 @@ import {
   liftCard,
   movePointerTo,
   openScope,
-  openTab,
-  swipeLeft,
 } from '../../driver/browseFlows';
 import {
   finishImport,
-  goBack,
   importDirectory,
   openImportSheet,
 } from '../../driver/flows';
 import type { Scene } from '../scene';
-
-async function searchFor(
-  app: AppDriver,
-  isTablet: boolean,
-  searchText: string,
-): Promise<void> {
-  if (!isTablet) {
-    await openTab(app, 'Search');
-  }
-  await app.getField('Search models').fill(searchText);
-}
 
 async function selectTwoCards(app: AppDriver): Promise<void> {
   await openScope(app, 'Printer parts');
@@ -54,38 +40,6 @@ async function breakDatabase(
 }
 
 export const scenes: Scene[] = [
-  {
-    name: 'libraries-empty',
-    catalog: 'empty',
-    show: app => app.getText('No libraries yet').waitFor(),
-  },
-  {
-    name: 'libraries',
-    catalog: 'sample',
-    show: app => getScopeRow(app, 'Workshop').waitFor(),
-  },
-  {
-    name: 'library-editor',
-    catalog: 'sample',
-    async show(app) {
-      await app.getButton('New library').click();
-      await app.getField('Name').fill('Robot arm');
-      await getOption(app, 'robot').click();
-    },
-  },
-  {
-    name: 'library-deletion',
-    catalog: 'sample',
-    async show(app) {
-      await swipeLeft(app, getScopeRow(app, 'Workshop'));
-      await app.getButton('Keep models in Unfiled').waitFor();
-    },
-  },
-  {
-    name: 'library-order',
-    catalog: 'sample',
-    show: app => app.getButton('Edit libraries').click(),
-  },
   {
     name: 'grid',
     catalog: 'sample',
@@ -130,7 +84,8 @@ export const scenes: Scene[] = [
   {
     name: 'grid-empty-unfiled',
     catalog: 'empty',
-    async show(app, { isTablet }) {
+    isTransient: true,
+    async show(app) {
       await createLibrary(app, 'Parts');
       await app.writeFiles({ '/Models/Spacer.stl': createBoxStl() });
       await openImportSheet(app);
@@ -138,10 +93,6 @@ export const scenes: Scene[] = [
       await app.answerPicker(['/Models/Spacer.stl']);
       await app.getButton('Files').click();
       await finishImport(app);
-      if (!isTablet) {
-        await goBack(app);
-      }
-      await openScope(app, 'Unfiled');
       await chooseGridOption(app, 'Select');
       await getCard(app, 'Spacer').click();
       await app.getButton('Delete').click();
@@ -260,45 +211,6 @@ export const scenes: Scene[] = [
       await openScope(app, 'Printer parts');
       await liftCard(app, 'Impeller');
       await movePointerTo(app, app.page.getByRole('checkbox').first());
-    },
-  },
-  {
-    name: 'search-start',
-    catalog: 'sample',
-    show: (app, { isTablet }) => searchFor(app, isTablet, ''),
-  },
-  {
-    name: 'search-results',
-    catalog: 'sample',
-    async show(app, { isTablet }) {
-      await searchFor(app, isTablet, 'ca');
-      await app.getText(/results?$/).waitFor();
-    },
-  },
-  {
-    name: 'search-no-results',
-    catalog: 'sample',
-    async show(app, { isTablet }) {
-      await searchFor(app, isTablet, 'dragon');
-      await app.getText('No results').waitFor();
-    },
-  },
-  {
-    name: 'tags-empty',
-    catalog: 'empty',
-    show: app => app.getButton('Tags').click(),
-  },
-  {
-    name: 'tags',
-    catalog: 'sample',
-    show: app => app.getButton('Tags').click(),
-  },
-  {
-    name: 'tag-editor',
-    catalog: 'sample',
-    async show(app) {
-      await app.getButton('Tags').click();
-      await app.getButton(/^PETG/).click();
     },
   },
 ];
