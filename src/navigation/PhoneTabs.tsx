@@ -9,7 +9,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '@/components/common';
+import { AppText, useToastClearance } from '@/components/common';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
@@ -47,6 +47,8 @@ export function PhoneTabs() {
   const { fontScale } = useWindowDimensions();
   const labelHeight =
     TEXT_STYLES.micro.lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+  const barHeight = TAB_ICON_AREA_HEIGHT + labelHeight;
+  useToastClearance(barHeight);
   return (
     <Tabs.Navigator
       safeAreaInsets={{ left: 0, right: 0 }}
@@ -61,7 +63,7 @@ export function PhoneTabs() {
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
-          height: TAB_ICON_AREA_HEIGHT + labelHeight + insets.bottom,
+          height: barHeight + insets.bottom,
           paddingTop: 2,
         },
       }}

@@ -3,6 +3,7 @@ import Box from 'lucide-react-native/icons/box';
 import { useWindowDimensions, View } from 'react-native';
 import { StatusMessage } from '@/components/common';
 import { ItemDetail } from '@/components/detail/ItemDetail';
+import { useLocationDetails } from '@/components/grid/useLocationDetails';
 import { BrowseColumn } from '@/components/tablet/BrowseColumn';
 import { Sidebar } from '@/components/tablet/Sidebar';
 import { useBackHandler } from '@/hooks/useBackHandler';
@@ -31,10 +32,10 @@ export function TabletColumns() {
   const detailItemId = useBrowseState(state => state.detailItemId);
   const isSearching = useBrowseState(state => state.searchText.trim() !== '');
   const isCatalogEmpty = useLibraryOverview().overview?.isEmpty ?? false;
+  const isScopeEmpty = useLocationDetails(location).itemCount === 0;
 
   const hasSidebar = hasThreeColumns || detailItemId === null;
-  const hasDetail =
-    detailItemId !== null || (hasThreeColumns && !isCatalogEmpty);
+  const hasDetail = detailItemId !== null || (hasThreeColumns && !isScopeEmpty);
   const detailWidth = width >= 1240 ? 400 : 360;
   const browseWidth =
     width - (hasSidebar ? SIDEBAR_WIDTH : 0) - (hasDetail ? detailWidth : 0);

@@ -28,7 +28,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
   // Messages get the regular header back, also when a live model fails in full screen.
   const isFullScreen = isFullScreenChosen && isLive;
   const exitFullScreen = () => setIsFullScreenChosen(false);
-  const close = () => navigation.goBack();
+  const closeViewer = () => navigation.goBack();
 
   useCheckFile(itemId);
   useBackHandler(isFullScreen, exitFullScreen);
@@ -39,7 +39,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
         <ScreenHeader
           title={item?.name}
           leading={
-            <IconButton icon={X} label="Close preview" onPress={close} />
+            <IconButton icon={X} label="Close preview" onPress={closeViewer} />
           }
           trailing={
             item &&
@@ -71,7 +71,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
         <StatusMessage
           icon={PackageX}
           title="This model is no longer in your catalog"
-          action={{ label: 'Go back', onPress: close }}
+          action={{ label: 'Go back', onPress: closeViewer }}
         />
       )}
       {item === undefined && isError && (
@@ -80,7 +80,7 @@ export function ViewerScreen({ route, navigation }: AppScreenProps<'Viewer'>) {
       {item && isFullScreen && (
         <FullScreenHeader
           title={item.name}
-          onClose={close}
+          onClose={closeViewer}
           onExitFullScreen={exitFullScreen}
         />
       )}

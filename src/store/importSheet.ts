@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { ItemScope } from '@/catalog/types';
 import type { PickedDocument } from '@/platform/documentPicker';
 
 export interface ImportSheetOptions {
@@ -11,9 +12,20 @@ export interface ImportSheetOptions {
 type ImportSheetView =
   { kind: 'setup'; options: ImportSheetOptions } | { kind: 'run' };
 
-export const useImportSheetStore = create<{ view: ImportSheetView | null }>(
-  () => ({ view: null }),
-);
+interface ImportSheetState {
+  view: ImportSheetView | null;
+  /** The list that holds the items of the latest run. */
+  destinationScope: ItemScope;
+}
+
+export const useImportSheetStore = create<ImportSheetState>(() => ({
+  view: null,
+  destinationScope: { kind: 'all' },
+}));
+
+export function setImportDestination(destinationScope: ItemScope): void {
+  useImportSheetStore.setState({ destinationScope });
+}
 
 /** Opens the sheet to start an import. Callable outside React. */
 export function openImportSheet(options: ImportSheetOptions = {}): void {

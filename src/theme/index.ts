@@ -1,3 +1,4 @@
 export { createThemedStyles } from './createThemedStyles';
 export { PaletteProvider, usePalette } from './PaletteProvider';
 export * from './tokens';
+export { useHasLargeText } from './useHasLargeText';

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { startEntityPublisher } from '@/automation/entityPublisher';
 import { listenForRequests } from '@/automation/requestListener';
 import type { Destination, RequestResult } from '@/automation/runRequest';
-import { showToast } from '@/components/common';
 import { DEFAULT_LIBRARY_ICON_NAME } from '@/components/libraries/libraryIcons';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
@@ -10,6 +9,7 @@ import { openConvertSheet } from '@/store/convertSheet';
 import { openImportSheet } from '@/store/importSheet';
 import { openLibraryEditor } from '@/store/libraryEditor';
 import { closeOpenSheets } from '@/store/openSheets';
+import { showToast } from '@/store/toast';
 
 /** Runs links, Siri and Shortcuts actions and incoming files, and shows where each one leads. */
 export function AutomationListener() {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { showToast } from '@/components/common';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
+import { showToast } from '@/store/toast';
 
 /** Runs a due backup at launch and on every return to the foreground. */
 export function AutomaticBackup() {

@@ -9,7 +9,6 @@ import {
   ListRow,
   readPickResult,
   RowGroup,
-  showToast,
   ProgressRow,
 } from '@/components/common';
 import { useAppRuntime } from '@/hooks/useAppRuntime';
@@ -17,6 +16,7 @@ import { useBackupProgress } from '@/hooks/useBackup';
 import { useToday } from '@/hooks/useToday';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
 import { useSettings } from '@/store/settings';
+import { showToast } from '@/store/toast';
 import { formatCalendarDate, toCalendarDate } from '@/utils/calendarDate';
 
 const OUTCOME_TOASTS = {

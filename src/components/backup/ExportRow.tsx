@@ -4,14 +4,10 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import type { ExportFormat } from '@/backup/exportFile';
-import {
-  ActionMenu,
-  readPickResult,
-  showToast,
-  ProgressRow,
-} from '@/components/common';
+import { ActionMenu, readPickResult, ProgressRow } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useExportCatalog } from '@/hooks/useBackup';
+import { showToast } from '@/store/toast';
 
 const ROWS = {
   json: {

@@ -6,9 +6,8 @@ import {
   RADIUS,
   SIZE,
   SPACE,
-  usePalette,
 } from '@/theme';
-import { AppText } from './AppText';
+import { PillContent } from './PillContent';
 import { Touchable } from './Touchable';
 
 interface ChoiceChipProps {
@@ -35,12 +34,11 @@ export function ChoiceChip({
   isSelected,
   isHighlighted = isSelected,
   isAccented,
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   dotColor,
   accessibilityLabel = label,
 }: ChoiceChipProps) {
-  const palette = usePalette();
   const styles = useStyles();
   const restingColor = isAccented ? 'accent' : 'text';
   const color = isHighlighted ? 'onAccentTint' : restingColor;
@@ -54,23 +52,15 @@ export function ChoiceChip({
       style={styles.target}
     >
       <View style={[styles.pill, isHighlighted && styles.selected]}>
-        {Icon && <Icon size={15} color={palette[color]} />}
         {dotColor !== undefined && (
           <View style={[styles.dot, { backgroundColor: dotColor }]} />
         )}
-        {label !== undefined && (
-          <AppText
-            variant="label"
-            color={color}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {label}
-          </AppText>
-        )}
-        {TrailingIcon && (
-          <TrailingIcon size={15} color={palette.secondaryText} />
-        )}
+        <PillContent
+          label={label}
+          color={color}
+          icon={icon}
+          trailingIcon={trailingIcon}
+        />
       </View>
     </Touchable>
   );
@@ -89,6 +79,7 @@ const useStyles = createThemedStyles(palette => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: palette.border,
@@ -99,5 +90,4 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: getPaletteTint('accent'),
   },
   dot: { width: 9, height: 9, borderRadius: RADIUS.pill },
-  label: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { createThemedStyles, RADIUS, SIZE, SPACE } from '@/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { useToastClearance } from './useToastClearance';
 
 /** The bottom padding that keeps a list's last row clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = SIZE.button + 2 * SPACE.xxl;
@@ -8,6 +9,7 @@ export function FloatingButton(
   props: Pick<ActionButtonProps, 'label' | 'icon' | 'onPress'>,
 ) {
   const styles = useStyles();
+  useToastClearance(SIZE.button + SPACE.lg);
   return <ActionButton {...props} style={styles.button} />;
 }
 

@@ -1,13 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, SPACE, usePalette, type ColorName } from '@/theme';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  SPACE,
+  useHasLargeText,
+  usePalette,
+  type ColorName,
+} from '@/theme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const LARGE_FONT_SCALE = 1.3;
 const SHORT_VALUE_LENGTH = 5;
 
 export interface ListRowProps extends Pick<
@@ -52,10 +57,10 @@ export function ListRow({
 }: ListRowProps) {
   const palette = usePalette();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   // At a large text size, a long value beside the title would break the title's words.
   const isValueBelow =
-    fontScale > LARGE_FONT_SCALE && (value?.length ?? 0) > SHORT_VALUE_LENGTH;
+    hasLargeText && (value?.length ?? 0) > SHORT_VALUE_LENGTH;
   const valueText = value !== undefined && (
     <AppText
       color="secondaryText"

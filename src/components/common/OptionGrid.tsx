@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE, SPACE } from '@/theme';
 import { GroupHeading } from './GroupHeading';
 import { Touchable } from './Touchable';
@@ -13,7 +13,7 @@ interface OptionGridProps<Value extends string> {
   renderOption(value: Value, isSelected: boolean): ReactNode;
 }
 
-/** A single choice among icons or swatches, six to a row. */
+/** A single choice among icons or swatches, six to a row, or twelve in a wide sheet. */
 export function OptionGrid<Value extends string>({
   label,
   values,
@@ -21,6 +21,7 @@ export function OptionGrid<Value extends string>({
   onChange,
   renderOption,
 }: OptionGridProps<Value>) {
+  const isWide = useWindowDimensions().width >= SIZE.readableWidth;
   return (
     <View style={styles.field}>
       <GroupHeading>{label}</GroupHeading>
@@ -32,7 +33,7 @@ export function OptionGrid<Value extends string>({
             aria-label={value}
             aria-checked={value === selectedValue}
             onPress={() => onChange(value)}
-            style={styles.option}
+            style={[styles.option, isWide && styles.narrowOption]}
           >
             {renderOption(value, value === selectedValue)}
           </Touchable>
@@ -51,4 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  narrowOption: { width: '8.33%' },
 });

@@ -1,11 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZE,
+  SPACE,
+  useHasLargeText,
+  usePalette,
+} from '@/theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-/** With larger text, the labels need the whole width. */
-const MAXIMUM_ICON_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -23,13 +27,13 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>) {
   const palette = usePalette();
   const styles = useStyles();
-  const hasIcons = useWindowDimensions().fontScale <= MAXIMUM_ICON_FONT_SCALE;
+  const hasIcons = !useHasLargeText();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(({ icon: Icon, ...option }) => {
         const isSelected = option.value === value;
-        const color = isSelected ? 'onAccent' : 'text';
+        const color = isSelected ? 'accent' : 'text';
         return (
           <Touchable
             key={option.label}
@@ -69,9 +73,11 @@ const useStyles = createThemedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.md - 2,
+    borderWidth: 1,
+    borderColor: 'transparent',
   },
-  selected: { backgroundColor: palette.accent },
+  selected: { borderColor: palette.accent, backgroundColor: palette.surface },
   label: { flexShrink: 1 },
 }));

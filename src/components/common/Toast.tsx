@@ -4,12 +4,14 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import { runToastAction, useToastStore } from '@/store/toast';
 import {
   createThemedStyles,
   OPACITY,
   RADIUS,
   SIZE,
   SPACE,
+  useHasLargeText,
   usePalette,
 } from '@/theme';
 import { AppText } from './AppText';
@@ -21,26 +23,28 @@ const TONES = {
   error: { Icon: CircleAlert, color: 'danger' },
 } as const;
 
-export interface ToastProps {
-  message: string;
-  tone?: keyof typeof TONES;
-  action?: { label: string; onPress(): void };
-}
-
-export function Toast({ message, tone = 'success', action }: ToastProps) {
+/** Reads the store, because the notifier keeps its component mounted while it is hidden. */
+export function Toast() {
   const palette = usePalette();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const toast = useToastStore(state => state.toast);
+  if (!toast) {
+    return null;
+  }
+  const { message, tone = 'success', action } = toast;
   const { Icon, color } = TONES[tone];
-
   return (
-    <View role="status" style={styles.toast}>
-      <Icon size={20} color={palette[color]} />
-      <AppText style={styles.message}>{message}</AppText>
+    <View role="status" style={[styles.toast, hasLargeText && styles.wrapping]}>
+      {!hasLargeText && <Icon size={20} color={palette[color]} />}
+      <AppText style={[styles.message, hasLargeText && styles.fullWidth]}>
+        {message}
+      </AppText>
       {action && (
         // The notifier wraps the toast in a gesture-handler touchable, which cancels a core Pressable.
         <Pressable
           accessibilityRole="button"
-          onPress={action.onPress}
+          onPress={() => runToastAction(toast)}
           style={({ pressed }) => [styles.action, pressed && styles.pressed]}
         >
           <AppText variant="bodyStrong" color="accent">
@@ -57,7 +61,7 @@ const useStyles = createThemedStyles(palette => ({
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
@@ -65,7 +69,9 @@ const useStyles = createThemedStyles(palette => ({
     backgroundColor: palette.raised,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   message: { flex: 1, paddingVertical: SPACE.md },
+  fullWidth: { minWidth: '100%' },
   action: {
     minWidth: SIZE.touchTarget,
     minHeight: SIZE.touchTarget,

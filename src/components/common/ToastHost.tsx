@@ -1,123 +1,84 @@
 import { useEffect } from 'react';
 import {
   AccessibilityInfo,
-  Keyboard,
   StyleSheet,
   View,
   type ViewProps,
 } from 'react-native';
 import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
-import { useLayout } from '@/hooks/useLayout';
+import { useBottomBarsHeight } from '@/store/bottomBars';
+import {
+  clearToast,
+  runToastAction,
+  useToastStore,
+  type ToastMessage,
+} from '@/store/toast';
 import { SIZE, SPACE } from '@/theme';
-import { Toast, type ToastProps } from './Toast';
+import { Toast } from './Toast';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
-/** Clears the tab bar and the floating button or selection bar above it. */
-const PHONE_CLEARANCE = 144;
-/** Clears the selection bar or a screen's footer. */
-const TABLET_CLEARANCE = 88;
+/** Clears the button at the bottom of a form or a sheet. */
+const MINIMUM_CLEARANCE = 80;
 
-const useCurrentToast = create<{ toast: ToastProps | null }>(() => ({
-  toast: null,
-}));
-
-const useToastOffset = create<number>(() => 0);
-
-/** Raises toasts by `offset` points while a bar of that height sits above the tab bar. */
-export function setToastOffset(offset: number): void {
-  useToastOffset.setState(offset, true);
-}
-
-/** Shows a brief message in place of the current one. Callable outside React. */
-export function showToast(toast: ToastProps): void {
-  useCurrentToast.setState({ toast });
-}
-
-function clearToast(toast: ToastProps): void {
-  if (useCurrentToast.getState().toast === toast) {
-    useCurrentToast.setState({ toast: null });
-  }
-}
-
-function getDurationMs({ action, tone }: ToastProps): number {
+function getDurationMs({ action, tone }: ToastMessage): number {
   return action || tone === 'error' || tone === 'warning'
     ? LONG_DURATION_MS
     : SHORT_DURATION_MS;
 }
 
-function runAction(toast: ToastProps): void {
-  clearToast(toast);
-  toast.action?.onPress();
-}
-
 /** The notifier makes the toast one accessibility element, so activating it runs the action. */
-function getAccessibilityProps(toast: ToastProps): ViewProps {
+function getAccessibilityProps(toast: ToastMessage): ViewProps {
   return {
     accessible: true,
     accessibilityActions: [{ name: 'activate', label: toast.action?.label }],
-    onAccessibilityAction: () => runAction(toast),
+    onAccessibilityAction: () => runToastAction(toast),
   };
 }
 
-/** The notifier keeps its component mounted off screen, so the content comes from the store. */
-function CurrentToast() {
-  const toast = useCurrentToast(state => state.toast);
-  if (!toast) {
-    return null;
-  }
-  const { action } = toast;
-  const dismissingAction = action && {
-    label: action.label,
-    onPress: () => runAction(toast),
-  };
-  return <Toast {...toast} action={dismissingAction} />;
+function presentToast(toast: ToastMessage): void {
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  Notifier.showNotification({
+    Component: Toast,
+    duration: getDurationMs(toast),
+    showAnimationDuration: 220,
+    hideAnimationDuration: 120,
+    swipeEnabled: false,
+    containerStyle: translateY => [
+      styles.container,
+      {
+        // A toast that slid in would cross the tab bar and take a tap meant for it.
+        transform: [{ translateY: 0 }],
+        opacity: translateY.interpolate({
+          inputRange: [-SIZE.touchTarget, 0],
+          outputRange: [0, 1],
+          extrapolate: 'clamp',
+        }),
+      },
+    ],
+    containerProps: getAccessibilityProps(toast),
+    onHidden: () => clearToast(toast),
+  });
 }
 
+/** Shows the current toast just above the keyboard or the focused screen's bottom bars. */
 export function ToastHost() {
-  const toast = useCurrentToast(state => state.toast);
-  const bottomInset = useSafeAreaInsets().bottom;
-  const clearance = useLayout() === 'tabs' ? PHONE_CLEARANCE : TABLET_CLEARANCE;
-  const offset = useToastOffset();
+  const toast = useToastStore(state => state.toast);
+  const coveredHeight = Math.max(useKeyboardHeight(), useBottomBarsHeight());
+  const bottom =
+    useSafeAreaInsets().bottom +
+    Math.max(coveredHeight + SPACE.md, MINIMUM_CLEARANCE);
 
   useEffect(() => {
-    if (!toast) {
-      return;
+    if (toast) {
+      presentToast(toast);
     }
-    const keyboardHeight = Keyboard.isVisible()
-      ? (Keyboard.metrics()?.height ?? 0)
-      : 0;
-    // On Android, keyboardHeight excludes the navigation bar below the keyboard.
-    const bottom = bottomInset + Math.max(keyboardHeight + SPACE.sm, clearance);
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    Notifier.showNotification({
-      Component: CurrentToast,
-      duration: getDurationMs(toast),
-      showAnimationDuration: 220,
-      hideAnimationDuration: 120,
-      swipeEnabled: false,
-      containerStyle: translateY => [
-        styles.container,
-        {
-          bottom,
-          // A toast that slid in would cross the tab bar and take a tap meant for it.
-          transform: [{ translateY: 0 }],
-          opacity: translateY.interpolate({
-            inputRange: [-SIZE.touchTarget, 0],
-            outputRange: [0, 1],
-            extrapolate: 'clamp',
-          }),
-        },
-      ],
-      containerProps: getAccessibilityProps(toast),
-      onHidden: () => clearToast(toast),
-    });
-  }, [toast, bottomInset, clearance]);
+  }, [toast]);
 
   return (
-    <View style={[styles.host, { bottom: offset }]}>
+    <View testID="toast-host" style={[styles.host, { bottom }]}>
       <NotifierRoot />
     </View>
   );
@@ -134,6 +95,7 @@ const styles = StyleSheet.create({
   container: {
     position: 'absolute',
     top: 'auto',
+    bottom: 0,
     left: 'auto',
     maxWidth: 480,
     alignSelf: 'center',

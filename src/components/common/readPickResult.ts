@@ -1,5 +1,5 @@
 import type { PickResult } from '@/platform/documentPicker';
-import { showToast } from './ToastHost';
+import { showToast } from '@/store/toast';
 
 const WARNINGS = {
   refused:

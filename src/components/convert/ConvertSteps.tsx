@@ -1,7 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import type { ConversionFormat } from '@contracts/analysis';
-import { formatByteCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import { ActionButton, NoticeBanner, RowGroup } from '@/components/common';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
@@ -32,10 +31,7 @@ export function ConvertSteps({ item, requestedFormat }: ConvertStepsProps) {
   return (
     <>
       <RowGroup>
-        <ItemSummaryRow
-          item={item}
-          subtitle={`${item.format.toUpperCase()} · ${formatByteCount(item.fileSize)}`}
-        />
+        <ItemSummaryRow item={item} />
       </RowGroup>
       {state.phase === 'converting' && (
         <ConversionProgress

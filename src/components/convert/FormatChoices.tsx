@@ -1,12 +1,9 @@
 import Box from 'lucide-react-native/icons/box';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import type { ConversionFormat } from '@contracts/analysis';
 import type { CatalogItem } from '@/catalog/types';
-import { ListRow, RowGroup } from '@/components/common';
+import { ListRow, RadioMark, RowGroup } from '@/components/common';
 import { isFormatAvailable } from '@/conversion/conversionRules';
-import { usePalette } from '@/theme';
 
 const CHOICES = [
   {
@@ -32,7 +29,6 @@ export function FormatChoices({
   selectedFormat,
   onSelect,
 }: FormatChoicesProps) {
-  const palette = usePalette();
   return (
     <RowGroup footnote="This makes a new file at the same size and full detail. The original stays as it is.">
       {CHOICES.map(({ format, icon, purpose }) => {
@@ -52,13 +48,7 @@ export function FormatChoices({
                 : 'This model is too detailed for this format.'
             }
             isDisabled={!isAvailable}
-            trailing={
-              isSelected ? (
-                <CircleCheck size={22} color={palette.accent} />
-              ) : (
-                <Circle size={22} color={palette.secondaryText} />
-              )
-            }
+            trailing={<RadioMark isChecked={isSelected} />}
             onPress={() => onSelect(format)}
           />
         );

@@ -1,7 +1,6 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { ActivityIndicator } from 'react-native';
-import { formatByteCount } from '@contracts/formatting';
 import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
 import {
@@ -10,13 +9,13 @@ import {
   readPickResult,
   RowGroup,
   Sheet,
-  showToast,
 } from '@/components/common';
 import { UploadCopySection } from '@/components/sync/UploadCopySection';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useCopyToDirectory } from '@/hooks/useFileCopies';
 import type { PickedDocument } from '@/platform/documentPicker';
 import { updateSettings, useSettings } from '@/store/settings';
+import { showToast } from '@/store/toast';
 import { usePalette } from '@/theme';
 import { ItemSummaryRow } from './ItemSummaryRow';
 
@@ -68,10 +67,7 @@ export function CloudCopySheet({ item, onClose }: CloudCopySheetProps) {
       onClose={onClose}
     >
       <RowGroup>
-        <ItemSummaryRow
-          item={item}
-          subtitle={`${item.format.toUpperCase()} · ${formatByteCount(item.fileSize)}`}
-        />
+        <ItemSummaryRow item={item} />
       </RowGroup>
       <RowGroup>
         {lastDirectory && (

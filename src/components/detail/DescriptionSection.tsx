@@ -42,7 +42,7 @@ export function DescriptionSection({ item }: { item: CatalogItem }) {
   const hasOwnText =
     (item.isDescriptionEdited || isModified) && inputProps.value !== '';
 
-  function regenerate() {
+  function replaceDescription() {
     discardDraft();
     regenerateDescription.mutate(item.id);
   }
@@ -72,7 +72,9 @@ export function DescriptionSection({ item }: { item: CatalogItem }) {
               icon={RotateCw}
               label={state === 'none' ? 'Generate' : 'Regenerate'}
               isBusy={state === 'pending'}
-              onPress={hasOwnText ? () => setIsConfirming(true) : regenerate}
+              onPress={
+                hasOwnText ? () => setIsConfirming(true) : replaceDescription
+              }
             />
           )}
         </View>
@@ -82,7 +84,11 @@ export function DescriptionSection({ item }: { item: CatalogItem }) {
           title="Replace your description?"
           message="A new description takes the place of the text you wrote."
           actions={[
-            { label: 'Replace', variant: 'destructive', onPress: regenerate },
+            {
+              label: 'Replace',
+              variant: 'destructive',
+              onPress: replaceDescription,
+            },
           ]}
           onClose={() => setIsConfirming(false)}
         />

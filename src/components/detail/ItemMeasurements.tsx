@@ -7,7 +7,7 @@ import { UnmeasuredNotice } from './UnmeasuredNotice';
 const UNITLESS_FORMATS: ModelFormat[] = ['stl', 'obj', 'ply', 'abc'];
 const SMALLEST_PLAUSIBLE_LENGTH_MM = 2;
 
-function getRemark(
+function getFootnote(
   { metadata, format }: CatalogItem,
   longestSideMm: number,
 ): string | undefined {
@@ -35,7 +35,7 @@ export function ItemMeasurements({ item }: { item: CatalogItem }) {
       surfaceAreaMm2={item.surfaceArea}
       isVolumeApproximate={item.isVolumeApproximate}
       densityGcm3={item.densityGcm3}
-      remark={getRemark(item, Math.max(dimX, dimY, dimZ))}
+      remark={getFootnote(item, Math.max(dimX, dimY, dimZ))}
       onDensityChange={densityGcm3 =>
         editItem.mutate({ itemId: item.id, patch: { densityGcm3 } })
       }

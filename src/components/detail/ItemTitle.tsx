@@ -1,9 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatCount, formatByteCount } from '@contracts/formatting';
+import { formatCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import { AppText, StarRatingInput, Touchable } from '@/components/common';
+import { describeFile } from '@/components/items/itemLabels';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useEditItem } from '@/hooks/useItems';
 import { SIZE, SPACE, usePalette } from '@/theme';
@@ -12,12 +13,10 @@ import { NameInput } from './NameInput';
 
 const LONG_NAME_LENGTH = 40;
 
-function describeFile({ format, fileSize, partCount }: CatalogItem): string {
-  const facts = [format.toUpperCase(), formatByteCount(fileSize)];
-  if (partCount > 0) {
-    facts.push(formatCount(partCount, 'part'));
-  }
-  return facts.join(' · ');
+function describeFileAndParts(item: CatalogItem): string {
+  return item.partCount > 0
+    ? `${describeFile(item)} · ${formatCount(item.partCount, 'part')}`
+    : describeFile(item);
 }
 
 /** The editable name, the file's facts and the overall rating. */
@@ -58,7 +57,7 @@ export function ItemTitle({ item }: { item: CatalogItem }) {
       )}
       <View style={styles.factsRow}>
         <AppText variant="caption" color="secondaryText" isTabular>
-          {describeFile(item)}
+          {describeFileAndParts(item)}
         </AppText>
         <View style={styles.rating}>
           <StarRatingInput

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common';
 
 /** Below this window width, three cells fit in one row only with smaller figures. */
@@ -13,7 +13,7 @@ export function MeasurementCell({
 }) {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <View accessible>
+    <View accessible style={styles.cell}>
       <AppText variant="caption" color="secondaryText">
         {label}
       </AppText>
@@ -23,3 +23,5 @@ export function MeasurementCell({
     </View>
   );
 }
+
+const styles = StyleSheet.create({ cell: { flexGrow: 1 } });

@@ -1,14 +1,17 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet } from 'react-native';
-import { formatCount, formatByteCount } from '@contracts/formatting';
+import { formatCount } from '@contracts/formatting';
 import type { DuplicateGroup } from '@/catalog/duplicates';
 import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
-import { ActionButton, ListRow, RowGroup } from '@/components/common';
+import {
+  ActionButton,
+  ListRow,
+  RadioMark,
+  RowGroup,
+} from '@/components/common';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
 import { useLibraries } from '@/hooks/useLibraries';
-import { SIZE, SPACE, usePalette } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 import { formatParentPath } from '@/utils/displayPath';
 
 interface DuplicateCardProps {
@@ -24,7 +27,6 @@ export function DuplicateCard({
   onChoose,
   onMerge,
 }: DuplicateCardProps) {
-  const palette = usePalette();
   const { data: libraries } = useLibraries();
   const keptItem = items.find(item => item.id === keptItemId) ?? items[0];
 
@@ -42,22 +44,13 @@ export function DuplicateCard({
 
   return (
     <RowGroup style={styles.card}>
-      <ItemSummaryRow
-        item={keptItem}
-        subtitle={`${keptItem.format.toUpperCase()} · ${formatByteCount(keptItem.fileSize)}`}
-      />
+      <ItemSummaryRow item={keptItem} />
       {items.map(item => (
         <ListRow
           key={item.id}
           role="radio"
           aria-checked={item === keptItem}
-          leading={
-            item === keptItem ? (
-              <CircleCheck size={22} color={palette.accent} />
-            ) : (
-              <Circle size={22} color={palette.secondaryText} />
-            )
-          }
+          leading={<RadioMark isChecked={item === keptItem} />}
           title={getFileName(item.file.displayPath)}
           subtitle={`${formatParentPath(item.file.displayPath)}\n${describeCopy(item)}`}
           hasChevron={false}

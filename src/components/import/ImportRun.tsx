@@ -1,5 +1,4 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInteger } from '@contracts/formatting';
@@ -10,13 +9,12 @@ import {
   ListRow,
   RowGroup,
 } from '@/components/common';
-import { getLibraryIcon } from '@/components/libraries/libraryIcons';
+import { useLocationDetails } from '@/components/grid/useLocationDetails';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useImporter } from '@/hooks/useImport';
-import { useLibraries } from '@/hooks/useLibraries';
 import type { ImportState } from '@/importer/importState';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { openImportSheet } from '@/store/importSheet';
+import { openImportSheet, useImportSheetStore } from '@/store/importSheet';
 import { SPACE } from '@/theme';
 import { FileList } from './FileList';
 import { listFileReports, previewFileNames } from './fileReports';
@@ -33,7 +31,13 @@ interface ImportRunProps {
 export function ImportRun({ state, onClose }: ImportRunProps) {
   const importer = useImporter();
   const { openItem, openScope } = useAppNavigation();
-  const library = useLibraries().data?.find(({ id }) => id === state.libraryId);
+  const scope = useImportSheetStore(store => store.destinationScope);
+  const {
+    title: destinationTitle,
+    icon: destinationIcon,
+    library,
+    isDeleted,
+  } = useLocationDetails({ scope });
   const [openReportTitle, setOpenReportTitle] = useState<string | null>(null);
   const reports = listFileReports(state);
   const openReport = reports.find(report => report.title === openReportTitle);
@@ -44,9 +48,7 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
 
   function openDestination() {
     onClose();
-    openScope(
-      library ? { kind: 'library', libraryId: library.id } : { kind: 'all' },
-    );
+    openScope(isDeleted ? { kind: 'all' } : scope);
   }
 
   function openReportedItem(itemId: string) {
@@ -95,10 +97,10 @@ export function ImportRun({ state, onClose }: ImportRunProps) {
       <RunNotices state={state} />
       {(isActive || hasItems || reports.length > 0) && (
         <RowGroup>
-          {(isActive || state.addedCount > 0) && (
+          {(isActive || state.addedCount > 0) && !isDeleted && (
             <ListRow
-              icon={library ? getLibraryIcon(library.icon) : LayoutGrid}
-              title={library?.name ?? 'All items'}
+              icon={destinationIcon}
+              title={destinationTitle}
               subtitle={
                 state.sourceName === null
                   ? undefined

@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, type PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   AppText,
   IconTile,
   LinearProgress,
-  setToastOffset,
   Touchable,
+  useToastClearance,
 } from '@/components/common';
 import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles, SIZE, SPACE, type ColorName } from '@/theme';
@@ -36,7 +36,8 @@ export function ProgressStrip({
   const { bottom } = useSafeAreaInsets();
   // On a phone the tab bar is below the strip, and covers the inset.
   const paddingBottom = useLayout() === 'tabs' ? 0 : bottom;
-  useEffect(() => () => setToastOffset(0), []);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height);
 
   const content = (
     <>
@@ -59,7 +60,9 @@ export function ProgressStrip({
 
   return (
     <View
-      onLayout={event => setToastOffset(event.nativeEvent.layout.height)}
+      onLayout={event =>
+        setHeight(event.nativeEvent.layout.height - paddingBottom)
+      }
       style={[styles.strip, { paddingBottom }]}
     >
       {onPress ? (

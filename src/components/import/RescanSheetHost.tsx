@@ -27,15 +27,10 @@ export function RescanSheetHost() {
 
   function importNewFiles() {
     closeRescanSheet();
-    // Each file carries the library of its directory; the destination only decides where Done leads.
-    const [{ libraryId }] = newFiles;
-    const hasOneLibrary = newFiles.every(file => file.libraryId === libraryId);
+    // Each file carries the library of its directory.
     startImport({
       source: { kind: 'rescan', newFiles },
-      destination: {
-        kind: 'existing',
-        libraryId: hasOneLibrary ? libraryId : null,
-      },
+      destination: { kind: 'existing', libraryId: null },
     });
   }
 

@@ -1,8 +1,8 @@
 import { formatCount } from '@contracts/formatting';
-import { showToast } from '@/components/common';
 import { useRescan } from '@/hooks/useFileLinks';
 import type { RescanResult } from '@/importer/rescan';
 import { useRescanStore } from '@/store/rescan';
+import { showToast } from '@/store/toast';
 
 function showResult(result: RescanResult): void {
   const { newFiles, relinkedCount, unreachableDirectoryNames } = result;

@@ -9,8 +9,9 @@ import { DEFAULT_LIBRARY_ICON_NAME } from '@/components/libraries/libraryIcons';
 import { useCatalogMutation } from '@/hooks/useCatalogMutation';
 import { useImporter } from '@/hooks/useImport';
 import type { ImportSource } from '@/importer/planImport';
-import { showImportRun } from '@/store/importSheet';
+import { setImportDestination, showImportRun } from '@/store/importSheet';
 import { useSettings } from '@/store/settings';
+import { getDestinationScope } from './destinationScope';
 
 /** A null libraryId is Unfiled. A blank name stands for the picked directory's name. */
 export type Destination =
@@ -64,6 +65,7 @@ export function useStartImport(): (choice: ImportChoice) => void {
       libraryId,
       densityGcm3,
     });
+    setImportDestination(getDestinationScope(choice.source, libraryId));
     showImportRun();
     await run;
     const { addedCount, remainingCount } = importer.state.getState();

@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatByteCount } from '@contracts/formatting';
 import type { CatalogItem } from '@/catalog/types';
 import type { PillProps } from './Pill';
 
@@ -48,4 +49,9 @@ export function describeItem(item: CatalogItem): string {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** Returns e.g. "STL · 1.2 MB". */
+export function describeFile({ format, fileSize }: CatalogItem): string {
+  return `${format.toUpperCase()} · ${formatByteCount(fileSize)}`;
 }

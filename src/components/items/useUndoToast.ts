@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { Undo } from '@/catalog/types';
-import { showToast } from '@/components/common';
 import { useUndo } from '@/hooks/useItems';
+import { showToast } from '@/store/toast';
 
 /** Returns a function that reports a finished edit and offers to revert it. */
 export function useUndoToast(): (message: string, undo: Undo) => void {

@@ -1,11 +1,11 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { CatalogError } from '@/catalog/errors';
-import { showToast } from '@/components/common';
 import { createAppRuntime, type AppRuntime } from '@/hooks/appRuntime';
 import { AppRuntimeProvider } from '@/hooks/AppRuntimeProvider';
 import type { Services } from '@/platform/services';
 import { loadSettings, persistSettings } from '@/store/settings';
+import { showToast } from '@/store/toast';
 import { createThemedStyles, usePalette } from '@/theme';
 import { FatalMessage } from './FatalMessage';
 

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useForm } from 'react-hook-form';
 import { libraryInputSchema } from '@/catalog/inputs';
-import { ActionButton, FormInput, Sheet } from '@/components/common';
+import { EditorSheet } from '@/components/common';
 import { useCreateLibrary, useUpdateLibrary } from '@/hooks/useLibraries';
 import type { LibraryEditorRequest } from '@/store/libraryEditor';
 import { LibraryIconPicker } from './LibraryIconPicker';
@@ -18,7 +18,7 @@ export function LibraryEditorSheet({
 }: LibraryEditorSheetProps) {
   const createLibrary = useCreateLibrary();
   const updateLibrary = useUpdateLibrary();
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(libraryInputSchema),
     defaultValues: {
       name: library?.name ?? initialName,
@@ -38,20 +38,16 @@ export function LibraryEditorSheet({
   });
 
   return (
-    <Sheet
-      title={library ? 'Edit library' : 'New library'}
-      hasUnsavedInput={formState.dirtyFields.name}
+    <EditorSheet
+      noun="library"
+      isNew={!library}
+      control={control}
+      nameField="name"
+      namePlaceholder="Printer parts, Minis, Scans…"
+      isSaving={createLibrary.isPending || updateLibrary.isPending}
+      onSave={saveLibrary}
       onClose={onClose}
     >
-      <FormInput
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="Printer parts, Minis, Scans…"
-        autoFocus={!library}
-        enterKeyHint="done"
-        onSubmitEditing={saveLibrary}
-      />
       <Controller
         control={control}
         name="icon"
@@ -59,11 +55,6 @@ export function LibraryEditorSheet({
           <LibraryIconPicker iconName={field.value} onChange={field.onChange} />
         )}
       />
-      <ActionButton
-        label={library ? 'Save' : 'Create library'}
-        isBusy={createLibrary.isPending || updateLibrary.isPending}
-        onPress={saveLibrary}
-      />
-    </Sheet>
+    </EditorSheet>
   );
 }

@@ -5,7 +5,12 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { libraryInputSchema } from '@/catalog/inputs';
-import { ActionButton, FormInput, ListRow } from '@/components/common';
+import {
+  ActionButton,
+  ButtonRow,
+  FormInput,
+  ListRow,
+} from '@/components/common';
 import { useCreateLibrary } from '@/hooks/useLibraries';
 import { SPACE } from '@/theme';
 import { DEFAULT_LIBRARY_ICON_NAME } from './libraryIcons';
@@ -58,26 +63,24 @@ export function NewLibraryRow({
         enterKeyHint="done"
         onSubmitEditing={saveLibrary}
       />
-      <View style={styles.buttons}>
+      <ButtonRow>
         <ActionButton
           variant="secondary"
           label="Cancel"
-          style={styles.button}
+
           onPress={collapseRow}
         />
         <ActionButton
           label="Create"
           isBusy={createLibrary.isPending}
-          style={styles.button}
+
           onPress={saveLibrary}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.md, padding: 14 },
-  buttons: { flexDirection: 'row', gap: SPACE.md },
-  button: { flex: 1 },
 });

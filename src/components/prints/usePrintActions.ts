@@ -1,11 +1,11 @@
 import type { PrintFormValues } from '@contracts/printForm';
-import { showToast } from '@/components/common';
 import { useUndoToast } from '@/components/items/useUndoToast';
 import {
   useCreatePrint,
   useDeletePrint,
   useUpdatePrint,
 } from '@/hooks/usePrints';
+import { showToast } from '@/store/toast';
 
 interface PrintActions {
   /** Updates the print with printId, or creates one when printId is undefined. */

@@ -2,7 +2,6 @@ import FolderSearch from 'lucide-react-native/icons/folder-search';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { formatByteCount } from '@contracts/formatting';
 import { wasLocatedHere } from '@/catalog/itemFiles';
 import type { CatalogItem } from '@/catalog/types';
 import {
@@ -51,10 +50,7 @@ export function MissingFileDetails({
   return (
     <>
       <RowGroup>
-        <ItemSummaryRow
-          item={item}
-          subtitle={`${formatName} · ${formatByteCount(item.fileSize)}`}
-        />
+        <ItemSummaryRow item={item} />
         <FactRow
           label="Last known location"
           value={formatPath(item.file.displayPath)}

@@ -6,6 +6,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useToastClearance } from '@/components/common';
 import { useBulkEdit } from '@/components/items/useBulkEdit';
 import { LibraryPickerSheet } from '@/components/libraries/LibraryPickerSheet';
 import { TagPickerSheet } from '@/components/tags/TagPickerSheet';
@@ -30,9 +31,15 @@ export function SelectionBar() {
   const { areAllFavorites = false, sharedTagIds = [] } =
     useItemSummary(itemIds).data ?? {};
   const closePicker = () => setOpenPicker(null);
+  const [height, setHeight] = useState(0);
+  useToastClearance(height + SPACE.md);
 
   return (
-    <View role="toolbar" style={[styles.bar, { bottom }]}>
+    <View
+      role="toolbar"
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { bottom }]}
+    >
       <SelectionBarButton
         icon={Tag}
         label="Tag"
@@ -68,7 +75,7 @@ export function SelectionBar() {
           editItems(
             itemIds,
             { kind: 'delete' },
-            `Deleted ${models} from the catalog. Your files are untouched.`,
+            `Deleted ${models}. Your files are untouched.`,
           )
         }
       />

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
-import { ConfirmationDialog, ListRow, showToast } from '@/components/common';
+import { ConfirmationDialog, ListRow } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
+import { showToast } from '@/store/toast';
 import { requestIdentity } from './requestIdentity';
 
 export function DeleteSyncedDataRow() {

@@ -4,12 +4,12 @@ import {
   ListRow,
   readPickResult,
   RowGroup,
-  showToast,
   ProgressRow,
 } from '@/components/common';
 import { useServices } from '@/hooks/useAppRuntime';
 import { useSyncMutation, useSyncState } from '@/hooks/useSync';
 import type { PickedDocument } from '@/platform/documentPicker';
+import { showToast } from '@/store/toast';
 import { CancelTransferButton } from './CancelTransferButton';
 
 /** Offers a missing item's uploaded copy. Empty when there is none, or while sync is off. */

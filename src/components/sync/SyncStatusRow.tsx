@@ -37,7 +37,7 @@ function describeDetails(state: SyncState, nowMs: number): string {
   if (status === 'syncing' && progress) {
     return describeProgress(progress);
   }
-  const situation = [
+  const statusSentences = [
     status === 'offline' && 'You’re offline.',
     status === 'failed' && failureMessage,
     status !== 'syncing' &&
@@ -48,7 +48,7 @@ function describeDetails(state: SyncState, nowMs: number): string {
     lastSyncAtMs === null
       ? 'Not synced yet'
       : `Last synced ${formatRelative(lastSyncAtMs, nowMs)}`;
-  return `${situation.filter(Boolean).join(' ')}\n${lastSync}`.trim();
+  return `${statusSentences.filter(Boolean).join(' ')}\n${lastSync}`.trim();
 }
 
 export function SyncStatusRow() {

@@ -1,8 +1,8 @@
-import { showToast } from '@/components/common';
 import type {
   CloudIdentity,
   IdentityProvider,
 } from '@/platform/identityProvider';
+import { showToast } from '@/store/toast';
 
 /** Shows the system sheet. Returns null when it grants no identity, and tells the user why. */
 export async function requestIdentity(

@@ -4,7 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { tagInputSchema } from '@/catalog/inputs';
 import { isTagNameTaken } from '@/catalog/tags';
 import type { TagSummary } from '@/catalog/types';
-import { ActionButton, FormInput, Sheet } from '@/components/common';
+import { EditorSheet } from '@/components/common';
 import { useCreateTag, useTags, useUpdateTag } from '@/hooks/useTags';
 import { TagColorPicker } from './TagColorPicker';
 import { suggestTagColor } from './tagColors';
@@ -26,7 +26,7 @@ export function TagEditorSheet({
   const { data: tags = [] } = useTags();
   const createTag = useCreateTag();
   const updateTag = useUpdateTag();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(tagInputSchema),
     defaultValues: {
       name: tag?.name ?? '',
@@ -50,21 +50,17 @@ export function TagEditorSheet({
   });
 
   return (
-    <Sheet
-      title={tag ? 'Edit tag' : 'New tag'}
-      hasUnsavedInput={formState.dirtyFields.name}
+    <EditorSheet
+      noun="tag"
+      isNew={!tag}
+      control={control}
+      nameField="name"
+      namePlaceholder="PETG, Gift, To print…"
+      isSaving={createTag.isPending || updateTag.isPending}
+      onSave={saveTag}
+      onDelete={onDelete}
       onClose={onClose}
     >
-      <FormInput
-        control={control}
-        name="name"
-        label="Name"
-        placeholder="PETG, Gift, To print…"
-        autoFocus={!tag}
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={saveTag}
-      />
       <Controller
         control={control}
         name="color"
@@ -72,18 +68,6 @@ export function TagEditorSheet({
           <TagColorPicker color={field.value} onChange={field.onChange} />
         )}
       />
-      <ActionButton
-        label={tag ? 'Save' : 'Create tag'}
-        isBusy={createTag.isPending || updateTag.isPending}
-        onPress={saveTag}
-      />
-      {onDelete && (
-        <ActionButton
-          variant="plainDestructive"
-          label="Delete tag"
-          onPress={onDelete}
-        />
-      )}
-    </Sheet>
+    </EditorSheet>
   );
 }

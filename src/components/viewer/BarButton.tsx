@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { AppText, Touchable } from '@/components/common';
-import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import { PillContent, Touchable } from '@/components/common';
+import { createThemedStyles, RADIUS, SIZE, SPACE } from '@/theme';
 
 interface BarButtonProps {
   label: string;
@@ -16,12 +16,11 @@ interface BarButtonProps {
 export function BarButton({
   label,
   accessibilityLabel = label,
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   isSelected,
   onPress,
 }: BarButtonProps) {
-  const palette = usePalette();
   const styles = useStyles();
   const color = isSelected ? 'onAccent' : 'text';
 
@@ -33,16 +32,13 @@ export function BarButton({
       onPress={() => onPress()}
       style={[styles.button, isSelected && styles.selected]}
     >
-      {Icon && <Icon size={17} color={palette[color]} />}
-      <AppText
-        variant="label"
+      <PillContent
+        label={label}
         color={color}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {label}
-      </AppText>
-      {TrailingIcon && <TrailingIcon size={15} color={palette.secondaryText} />}
+        icon={icon}
+        iconSize={17}
+        trailingIcon={trailingIcon}
+      />
     </Touchable>
   );
 }
@@ -58,5 +54,4 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.pill,
   },
   selected: { backgroundColor: palette.accent },
-  label: { flexShrink: 1 },
 }));

@@ -42,7 +42,7 @@ export function LiveModel({
   isCompact = false,
   onLoaded,
   onCaptureChange,
-  ...remedies
+  ...recoveryActions
 }: LiveModelProps) {
   const { WebHost } = useServices();
   const [viewport, setViewport] = useState<Viewport | null>(null);
@@ -71,7 +71,9 @@ export function LiveModel({
   }, [isReady, session]);
 
   if (state.status === 'failed') {
-    return <ViewerFailureMessage failure={state.failure} {...remedies} />;
+    return (
+      <ViewerFailureMessage failure={state.failure} {...recoveryActions} />
+    );
   }
   return (
     <View
@@ -96,7 +98,10 @@ export function LiveModel({
       )}
       {state.status === 'cancelled' && (
         <StageCard title="Loading was canceled">
-          <ActionButton label="Load preview" onPress={remedies.onRetry} />
+          <ActionButton
+            label="Load preview"
+            onPress={recoveryActions.onRetry}
+          />
         </StageCard>
       )}
       {isReady && analysis && viewport && (

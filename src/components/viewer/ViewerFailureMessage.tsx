@@ -19,7 +19,7 @@ interface FailureDescription {
   icon: LucideIcon;
   title: string;
   message: string;
-  remedy: 'retry' | 'locate' | 'close';
+  recoveryAction: 'retry' | 'locate' | 'close';
   chapterId?: ChapterId;
 }
 
@@ -31,7 +31,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'This file can’t be shown',
         message: getModelErrorText(failure.code),
         chapterId: 'importing',
-        remedy: 'close',
+        recoveryAction: 'close',
       };
     case 'noGeometry':
       return {
@@ -39,7 +39,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'No 3D model in this file',
         message:
           'It was sliced for a printer and holds only print instructions. Open the original project to see the model.',
-        remedy: 'close',
+        recoveryAction: 'close',
       };
     case 'missing':
       return {
@@ -47,7 +47,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'File not found',
         message:
           'It was moved or deleted, or Meshfolio no longer has access to it.',
-        remedy: 'locate',
+        recoveryAction: 'locate',
         chapterId: 'missing-files',
       };
     case 'readFailed':
@@ -56,7 +56,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'Couldn’t read the file',
         message:
           'If it’s in a cloud drive, check your connection and try again.',
-        remedy: 'retry',
+        recoveryAction: 'retry',
       };
     case 'graphicsLost':
       return {
@@ -64,7 +64,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'The 3D view was interrupted',
         message:
           'This device’s graphics stopped drawing it. Your file is unchanged.',
-        remedy: 'retry',
+        recoveryAction: 'retry',
       };
     case 'terminated':
       return {
@@ -72,7 +72,7 @@ function describeFailure(failure: ViewerFailure): FailureDescription {
         title: 'The preview stopped',
         message:
           'This device may be low on memory. Close other apps and try again.',
-        remedy: 'retry',
+        recoveryAction: 'retry',
       };
   }
 }
@@ -83,7 +83,7 @@ export function ViewerFailureMessage({
   onLocateFile,
   onClose,
 }: ViewerFailureMessageProps) {
-  const { remedy, ...description } = describeFailure(failure);
+  const { recoveryAction, ...description } = describeFailure(failure);
   const actions = {
     retry: onRetry && { label: 'Try again', onPress: onRetry },
     locate: onLocateFile && { label: 'Find file', onPress: onLocateFile },
@@ -93,7 +93,7 @@ export function ViewerFailureMessage({
     <StatusMessage
       {...description}
       iconColor="warning"
-      action={actions[remedy] ?? actions.retry}
+      action={actions[recoveryAction] ?? actions.retry}
     />
   );
 }

@@ -4,14 +4,10 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import type { CatalogItem } from '@/catalog/types';
-import {
-  ActionMenu,
-  IconButton,
-  showToast,
-  type MenuAction,
-} from '@/components/common';
+import { ActionMenu, IconButton, type MenuAction } from '@/components/common';
 import type { CaptureThumbnail } from '@/engineClient/viewerSession';
 import { useChooseThumbnail } from '@/hooks/useChooseThumbnail';
+import { showToast } from '@/store/toast';
 
 interface ViewerMenuButtonProps {
   item: CatalogItem;
@@ -40,7 +36,7 @@ export function ViewerMenuButton({
   if (item.isThumbnailCustom) {
     actions.push({
       label: 'Restore automatic thumbnail',
-      description: 'Goes back to the picture that Meshfolio chooses.',
+      description: 'Goes back to the picture that Meshfolio chooses',
       icon: Undo2,
       onPress: () => saveThumbnail('automatic'),
     });

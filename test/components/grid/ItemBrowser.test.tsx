@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import {
   act,
   cleanup,
@@ -31,7 +32,9 @@ async function renderGrid() {
   render(
     <GestureHandlerRootView>
       <AppRuntimeProvider runtime={runtime}>
-        <ItemBrowser query={QUERY} />
+        <NavigationContainer>
+          <ItemBrowser query={QUERY} />
+        </NavigationContainer>
       </AppRuntimeProvider>
     </GestureHandlerRootView>,
   );

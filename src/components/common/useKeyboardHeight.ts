@@ -1,0 +1,19 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard } from 'react-native';
+
+function subscribeToKeyboard(onChange: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => subscriptions.forEach(subscription => subscription.remove());
+}
+
+function getKeyboardHeight(): number {
+  return Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
+/** Returns 0 while the keyboard is hidden. On Android, the height excludes the navigation bar. */
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
+}
