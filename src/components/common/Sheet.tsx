@@ -20,7 +20,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { registerOpenSheet } from '@/store/openSheets';
 import { createThemedStyles, SIZE, SPACE } from '@/theme';
 import { AppText } from './AppText';
-import { ConfirmationDialog } from './ConfirmationDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 export const IsInSheetContext = createContext(false);
 
@@ -150,12 +150,8 @@ export function Sheet({
         </BottomSheetScrollView>
       </BottomSheetModal>
       {isDiscardPending && (
-        <ConfirmationDialog
-          title="Discard changes?"
-          cancelLabel="Keep editing"
-          actions={[
-            { label: 'Discard', variant: 'destructive', onPress: onClose },
-          ]}
+        <DiscardDialog
+          onDiscard={onClose}
           onClose={() => setIsDiscardPending(false)}
         />
       )}

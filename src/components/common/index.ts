@@ -7,6 +7,7 @@ export * from './CaptionBar';
 export * from './ChipGroup';
 export * from './ChoiceChip';
 export * from './ConfirmationDialog';
+export * from './DiscardDialog';
 export * from './EditorSheet';
 export * from './FieldError';
 export * from './FloatingButton';

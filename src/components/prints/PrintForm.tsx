@@ -11,7 +11,7 @@ import {
 import type { CatalogItem } from '@/catalog/types';
 import {
   ActionButton,
-  ConfirmationDialog,
+  DiscardDialog,
   FormInput,
   IconButton,
   RowGroup,
@@ -138,13 +138,8 @@ export function PrintForm({
         multiline
       />
       {isConfirmingDiscard && (
-        <ConfirmationDialog
-          title="Discard your changes?"
-          message="What you entered hasn’t been saved."
-          actions={[
-            { label: 'Discard', variant: 'destructive', onPress: onClose },
-          ]}
-          cancelLabel="Keep editing"
+        <DiscardDialog
+          onDiscard={onClose}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -43,6 +43,8 @@ function describeDetails(state: SyncState, nowMs: number): string {
     status !== 'syncing' &&
       pendingCount > 0 &&
       describePendingCount(pendingCount),
+    state.hasSkippedRecords &&
+      'Update Meshfolio to get the latest changes from your other devices.',
   ];
   const lastSync =
     lastSyncAtMs === null
@@ -55,13 +57,14 @@ export function SyncStatusRow() {
   const { clock } = useServices();
   const state = useSyncState(current => current);
   const status = getSyncStatus(state);
-  const { progress, rejectedEntries } = state;
-  const hasRejections = status === 'upToDate' && rejectedEntries.length > 0;
+  const { progress, rejectedEntries, hasSkippedRecords } = state;
+  const isIncomplete =
+    status === 'upToDate' && (rejectedEntries.length > 0 || hasSkippedRecords);
 
   return (
     <ProgressRow
       {...STATUS_ICONS[status]}
-      title={hasRejections ? 'Mostly up to date' : STATUS_TITLES[status]}
+      title={isIncomplete ? 'Mostly up to date' : STATUS_TITLES[status]}
       subtitle={describeDetails(state, clock.getNowMs())}
       fraction={
         progress && progress.phase !== 'download' && progress.totalCount > 1
