@@ -209,7 +209,7 @@ export const scenes: Scene[] = [
     isTransient: true,
     async show(app) {
       await openScope(app, 'Printer parts');
-      await liftCard(app, 'Impeller');
+      await liftCard(app, 'Calibration cube');
       await movePointerTo(app, app.page.getByRole('checkbox').first());
     },
   },

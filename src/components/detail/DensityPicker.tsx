@@ -101,6 +101,7 @@ const useStyles = createThemedStyles(palette => ({
     height: 'auto',
     minHeight: SIZE.touchTarget,
     paddingHorizontal: 14,
+    paddingVertical: SPACE.xs,
   },
   optionText: { ...TEXT_STYLES.body, color: palette.text },
   selectedText: { ...TEXT_STYLES.bodyStrong, color: palette.accent },

@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 2,
   },
-  status: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.md },
+  status: { paddingLeft: SPACE.md, paddingVertical: SPACE.md },
 });

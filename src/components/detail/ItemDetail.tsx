@@ -15,7 +15,7 @@ const HEADER_TITLE_OFFSET = 280;
 
 interface ItemDetailProps {
   itemId: string;
-  /** Omits the header's surface, for a tablet's detail column. */
+  /** For a tablet's detail column, whose header gets a surface only with its title. */
   isColumn?: boolean;
   /** Shows the back button. */
   onBack?(): void;
@@ -44,7 +44,7 @@ export function ItemDetail({
       header={
         <ScreenHeader
           title={hasHeaderTitle ? item?.name : undefined}
-          isTransparent={isColumn}
+          isTransparent={isColumn && !hasHeaderTitle}
           onBack={onBack}
           trailing={
             item && (

@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { AppText } from '@/components/common';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
-import { createThemedStyles, RADIUS, SPACE } from '@/theme';
+import { createThemedStyles, RADIUS, SPACE, useHasLargeText } from '@/theme';
 import {
   dragPoint,
   useDragState,
@@ -17,6 +17,7 @@ import {
 } from './dragState';
 
 const CARD_WIDTH = 136;
+const LARGE_TEXT_CARD_WIDTH = 240;
 /** The card hangs below the finger, so that it never covers the chips. */
 const FINGER_GAP = 22;
 
@@ -30,6 +31,7 @@ function getHint(target: DropTarget | null): string {
 /** The copy of a card that follows the finger. */
 export function LiftedCard({ drag }: { drag: Drag }) {
   const styles = useStyles();
+  const cardWidth = useHasLargeText() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
   const target = useDragState(state => state.target);
   const layerRef = useRef<View>(null);
   const layer = useSharedValue({ x: 0, y: 0, width: 0 });
@@ -44,10 +46,10 @@ export function LiftedCard({ drag }: { drag: Drag }) {
 
   const animatedStyle = useAnimatedStyle(() => {
     const { x, y, width } = layer.get();
-    const centeredX = dragPoint.get().x - x - CARD_WIDTH / 2;
+    const centeredX = dragPoint.get().x - x - cardWidth / 2;
     return {
       transform: [
-        { translateX: Math.min(width - CARD_WIDTH, Math.max(0, centeredX)) },
+        { translateX: Math.min(width - cardWidth, Math.max(0, centeredX)) },
         { translateY: dragPoint.get().y - y + FINGER_GAP },
         { scale: scale.get() },
         { rotate: '-3deg' },
@@ -61,7 +63,7 @@ export function LiftedCard({ drag }: { drag: Drag }) {
       collapsable={false}
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
-      <Animated.View style={[styles.card, animatedStyle]}>
+      <Animated.View style={[styles.card, { width: cardWidth }, animatedStyle]}>
         <ItemThumbnail item={drag.item} style={styles.thumbnail} />
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={1}>
@@ -85,7 +87,6 @@ export function LiftedCard({ drag }: { drag: Drag }) {
 const useStyles = createThemedStyles(palette => ({
   layer: { pointerEvents: 'none' },
   card: {
-    width: CARD_WIDTH,
     borderRadius: RADIUS.lg,
     borderWidth: 2,
     borderColor: palette.accent,

@@ -1,3 +1,5 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListX from 'lucide-react-native/icons/list-x';
 import { formatInteger } from '@contracts/formatting';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
@@ -6,6 +8,7 @@ import { ActionButton, IconButton, ScreenHeader } from '@/components/common';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useItemCount } from '@/hooks/useItems';
 import { endSelection, startSelection, useSelection } from '@/store/selection';
+import { useHasLargeText } from '@/theme';
 import { useSelectMatching } from './useSelectMatching';
 
 interface SelectionHeaderProps {
@@ -25,7 +28,16 @@ export function SelectionHeader({
   const selectAll = useSelectMatching(itemIds =>
     startSelection(listKey, itemIds),
   );
+  const hasLargeText = useHasLargeText();
   useBackHandler(useIsFocused(), endSelection);
+  const toggle =
+    selectedCount < itemCount
+      ? {
+          label: 'Select all',
+          icon: ListChecks,
+          onPress: () => selectAll(query),
+        }
+      : { label: 'Clear', icon: ListX, onPress: () => startSelection(listKey) };
 
   return (
     <ScreenHeader
@@ -39,17 +51,13 @@ export function SelectionHeader({
         <IconButton icon={X} label="Stop selecting" onPress={endSelection} />
       }
       trailing={
-        selectedCount < itemCount ? (
-          <ActionButton
-            variant="plain"
-            label="Select all"
-            onPress={() => selectAll(query)}
-          />
+        hasLargeText ? (
+          <IconButton {...toggle} color="accent" />
         ) : (
           <ActionButton
             variant="plain"
-            label="Clear"
-            onPress={() => startSelection(listKey)}
+            label={toggle.label}
+            onPress={toggle.onPress}
           />
         )
       }
