@@ -10,7 +10,7 @@ import {
   type AnalysisQueue,
 } from '@/importer/analysisQueue';
 import type { ImporterContext } from '@/importer/context';
-import { describeError } from '@/importer/errorMessages';
+import { describeError, describeKnownError } from '@/importer/errorMessages';
 import { createFileMonitor, type FileMonitor } from '@/importer/fileMonitor';
 import { createImporter, type Importer } from '@/importer/importer';
 import type { Services } from '@/platform/services';
@@ -32,6 +32,8 @@ export interface AppRuntime {
   backupScheduler: BackupScheduler;
   /** Shows the user a sentence that explains error. */
   reportError(error: unknown): void;
+  /** For work that the user did not ask for, and so cannot retry: shows only a known cause. */
+  reportBackgroundError(error: unknown): void;
 }
 
 function createQueryClient(reportError: (error: unknown) => void): QueryClient {
@@ -49,16 +51,29 @@ export async function createAppRuntime(
   { onError }: { onError: (message: string) => void },
 ): Promise<AppRuntime> {
   const reportError = (error: unknown) => onError(describeError(error));
+  const reportBackgroundError = (error: unknown) => {
+    const message = describeKnownError(error);
+    if (message) {
+      onError(message);
+    }
+  };
   const catalog = await openCatalog(services);
   const queryClient = createQueryClient(reportError);
   const importerContext = { ...services, catalog };
-  const analysisQueue = createAnalysisQueue(importerContext, reportError);
+  const analysisQueue = createAnalysisQueue(
+    importerContext,
+    reportBackgroundError,
+  );
   const { syncApi } = services;
   return {
     services,
     catalog,
     queryClient,
-    cacheUpdater: createCacheUpdater(catalog, queryClient, reportError),
+    cacheUpdater: createCacheUpdater(
+      catalog,
+      queryClient,
+      reportBackgroundError,
+    ),
     importerContext,
     importer: createImporter(importerContext, analysisQueue),
     analysisQueue,
@@ -67,13 +82,16 @@ export async function createAppRuntime(
       syncApi && (await SyncClient.open(catalog, { ...services, syncApi })),
     backupScheduler: createBackupScheduler({ ...services, catalog }),
     reportError,
+    reportBackgroundError,
   };
 }
 
 /** Starts the background work; returns the function that ends it. */
 export function startAppRuntime(runtime: AppRuntime): () => void {
-  const { analysisQueue, cacheUpdater, fileMonitor, reportError } = runtime;
-  const checkFiles = () => fileMonitor.requestCheck().catch(reportError);
+  const { analysisQueue, cacheUpdater, fileMonitor, reportBackgroundError } =
+    runtime;
+  const checkFiles = () =>
+    fileMonitor.requestCheck().catch(reportBackgroundError);
 
   const foregroundSubscription = AppState.addEventListener('change', status => {
     runtime.syncClient?.setForeground(status === 'active');

@@ -20,15 +20,25 @@ type StoppableMutation<Variables, Result> = Mutation<Variables, Result> & {
 
 /** Checks the item's file on mount, and moves the item to the front of the analysis queue. */
 export function useCheckFile(itemId: string): void {
-  const { importerContext, analysisQueue, cacheUpdater, reportError } =
-    useAppRuntime();
+  const {
+    importerContext,
+    analysisQueue,
+    cacheUpdater,
+    reportBackgroundError,
+  } = useAppRuntime();
   useEffect(() => {
     checkItemFile(importerContext, itemId).then(
       cacheUpdater.flushChanges,
-      reportError,
+      reportBackgroundError,
     );
     analysisQueue.prioritizeItems([itemId]);
-  }, [analysisQueue, cacheUpdater, importerContext, itemId, reportError]);
+  }, [
+    analysisQueue,
+    cacheUpdater,
+    importerContext,
+    itemId,
+    reportBackgroundError,
+  ]);
 }
 
 export function useLocateFile(): Mutation<LocateRequest, LocateResult> {

@@ -54,8 +54,8 @@ export function isStorageFullError(error: unknown): boolean {
   );
 }
 
-/** Returns the sentence that the user sees for a failed action. */
-export function describeError(error: unknown): string {
+/** Returns the sentence that names the cause of error, or null when the cause is unknown. */
+export function describeKnownError(error: unknown): string | null {
   if (isStorageFullError(error)) {
     return FILE_MESSAGES.storageFull;
   }
@@ -74,5 +74,10 @@ export function describeError(error: unknown): string {
   if (error instanceof ZodError) {
     return error.issues[0].message;
   }
-  return 'That didn’t work. Please try again.';
+  return null;
+}
+
+/** Returns the sentence that the user sees for a failed action. */
+export function describeError(error: unknown): string {
+  return describeKnownError(error) ?? 'That didn’t work. Please try again.';
 }
