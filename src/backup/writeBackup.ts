@@ -112,7 +112,6 @@ export async function writeBackup(
       fileName,
     );
     const copy = { bookmark, relativePath };
-    // An iOS bookmark follows its directory into the trash, where a write still succeeds.
     const [stat] = await fileAccess.statFiles([copy]);
     if (!stat.isPresent) {
       throw new FileAccessError('notFound', `${relativePath} is absent`);

@@ -134,7 +134,7 @@ it('replaces a stale bookmark', async () => {
   expect(useSettings.getState().backupDirectoryBookmark).toBe('refreshed');
 });
 
-it('fails when the directory is in the trash', async () => {
+it('fails when the written file is absent', async () => {
   device.fileAccess.statFiles = async () => [{ isPresent: false }];
 
   expect(await scheduler.runBackup()).toBe('failed');

@@ -44,6 +44,13 @@ async function copyUnderUnusedName(
         directoryBookmark,
         getNumberedName(fileName, copyNumber),
       );
+      // An iOS bookmark follows its directory into the trash, where a write still succeeds.
+      if (isInTrash(file)) {
+        throw new FileAccessError(
+          'notFound',
+          `the directory of fileName "${fileName}" is in the trash`,
+        );
+      }
       return { ...toFileInfo(file, file.name), relativePath: file.name };
     } catch (error) {
       if (getRejectionCode(error) !== 'alreadyExists') {

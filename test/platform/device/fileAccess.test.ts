@@ -96,6 +96,15 @@ describe('copyIntoDirectory', () => {
     },
   );
 
+  it('fails when the directory is in the trash', async () => {
+    native.copyIntoDirectory.mockResolvedValueOnce(
+      buildIosFile('/Drive/.Trash/Copies/a.stl'),
+    );
+    await expect(
+      fileAccess.copyIntoDirectory('cache/a', '', 'a.stl'),
+    ).rejects.toMatchObject({ code: 'notFound' });
+  });
+
   it('does not retry after another failure', async () => {
     native.copyIntoDirectory.mockRejectedValueOnce(
       createRejection('storageFull'),
