@@ -40,9 +40,15 @@ export async function writeExportFile(
   const privatePath = `cache/${createUuid()}/${fileName}`;
   const reportWriting = scaleProgress(onProgress, 0.5, 1);
   let chunkCount = 0;
-  for (const chunk of SERIALIZERS[format](snapshot)) {
-    await privateStorage.appendFile(privatePath, chunk, 'utf8');
-    reportWriting(Math.min(1, (++chunkCount * BATCH_SIZE) / itemCount));
+  try {
+    for (const chunk of SERIALIZERS[format](snapshot)) {
+      await privateStorage.appendFile(privatePath, chunk, 'utf8');
+      reportWriting(Math.min(1, (++chunkCount * BATCH_SIZE) / itemCount));
+    }
+  } catch (error) {
+    // The partial file would hold the last free space until the next launch.
+    await privateStorage.deletePath(privatePath);
+    throw error;
   }
   return { privatePath, fileName, itemCount };
 }

@@ -37,12 +37,9 @@ export function useExportCatalog(
         setFraction,
       );
       if (directory) {
-        await services.fileAccess.copyIntoDirectory(
-          privatePath,
-          directory.bookmark,
-          fileName,
-        );
-        await services.privateStorage.deletePath(privatePath);
+        await services.fileAccess
+          .copyIntoDirectory(privatePath, directory.bookmark, fileName)
+          .finally(() => services.privateStorage.deletePath(privatePath));
       } else {
         await services.shareSheet.shareFile(privatePath);
       }

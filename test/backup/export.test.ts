@@ -18,6 +18,22 @@ beforeEach(async () => {
   device = await createBackupDevice();
 });
 
+it('leaves no partial file when the storage fills', async () => {
+  await device.addRecords('item', [buildItem()]);
+  const { privateStorage, fileSystem } = device;
+  const appendFile = privateStorage.appendFile.bind(privateStorage);
+  privateStorage.appendFile = async (...parameters) => {
+    await appendFile(...parameters);
+    fileSystem.isStorageFull = true;
+  };
+
+  await expect(device.exportText()).rejects.toMatchObject({
+    code: 'storageFull',
+  });
+
+  expect(privateStorage.blobs.size).toBe(0);
+});
+
 describe('JSON', () => {
   it("has the spec's keys", async () => {
     await device.addRecords('item', [buildItem()]);
