@@ -9,7 +9,7 @@ export const VIEWPORTS = {
   tablet: { width: 1280, height: 860 },
 };
 
-const ACTION_TIMEOUT_MS = 45_000;
+export const ACTION_TIMEOUT_MS = 45_000;
 
 /** Drives one preview device: the app as a user sees it, and the system around it. */
 export class AppDriver {

@@ -68,7 +68,8 @@ export async function chooseGridOption(
 }
 
 export async function waitForSheetToClose(app: AppDriver): Promise<void> {
-  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  // A closing sheet overlaps the one that replaces it.
+  await app.page.getByRole('dialog').first().waitFor({ state: 'hidden' });
 }
 
 export async function createLibrary(

@@ -19,7 +19,7 @@ it('searches from a link that starts the app', async () => {
   const app = await openAppWithHook();
   await launchWithLink(app, 'meshfolio://search?query=hook');
   await expect(getCard(app, 'Wall hook')).toBeVisible();
-  expect(await app.getField('Search models').inputValue()).toBe('hook');
+  await expect(app.getField('Search models')).toHaveValue('hook');
 });
 
 it('opens an item from an intent', async () => {
@@ -54,7 +54,7 @@ it('prefills the print form from a link', async () => {
     app,
     'meshfolio://log-print?item=Wall+hook&printer=P1&filament=PETG&quality=4',
   );
-  expect(await app.getField('Filament').inputValue()).toBe('PETG');
+  await expect(app.getField('Filament')).toHaveValue('PETG');
 });
 
 it('creates a library from a link once the user confirms', async () => {

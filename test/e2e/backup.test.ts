@@ -1,15 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  getCard,
-  listCardNames,
-  openScope,
-  openTab,
-} from '../../dev/driver/browseFlows';
-import {
-  chooseItemAction,
-  importDirectory,
-  openItem,
-} from '../../dev/driver/flows';
+import { getCard, openScope, openTab } from '../../dev/driver/browseFlows';
+import { importDirectory, openItem } from '../../dev/driver/flows';
 import {
   chooseBackupDirectory,
   exportCatalog,
@@ -20,6 +11,7 @@ import {
 import { enableSync, syncNow } from '../../dev/driver/syncFlows';
 import { createBoxStl } from '../support/modelFiles';
 import { openApp } from './support/app';
+import { deleteOpenItem } from './support/deleteOpenItem';
 
 const DAY_MS = 86_400_000;
 
@@ -43,8 +35,7 @@ async function deleteItems(app, names) {
   await openTab(app, 'Libraries');
   for (const name of names) {
     await openItem(app, name);
-    await chooseItemAction(app, 'Delete from catalog');
-    await expect(getCard(app, name)).toBeHidden();
+    await deleteOpenItem(app, name);
   }
   await openSettings(app);
 }
@@ -58,8 +49,7 @@ it('acceptance check 10: a restored export brings back deleted items without dup
   await restoreBackup(app, path);
 
   await openTab(app, 'Libraries');
-  await expect(getCard(app, 'a')).toBeVisible();
-  expect(await listCardNames(app)).toEqual(names);
+  await expect(app).toShowCards(names);
 });
 
 it('restores deleted items on both devices when sync is on', async () => {
@@ -82,8 +72,7 @@ it('restores deleted items on both devices when sync is on', async () => {
   }
   await openScope(second, 'All items');
   for (const app of [first, second]) {
-    await expect(getCard(app, 'a')).toBeVisible();
-    expect(await listCardNames(app)).toEqual(names);
+    await expect(app).toShowCards(names);
   }
 });
 

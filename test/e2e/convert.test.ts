@@ -19,8 +19,8 @@ const EXPECTED_MEASUREMENTS = {
   isClosed: true,
 };
 
-async function openSourceItem() {
-  const app = await openApp();
+async function openSourceItem(appOptions = {}) {
+  const app = await openApp(appOptions);
   await app.writeFiles({
     [SOURCE_PATH]: writeDae(CONCAVE_PRISM),
     '/Downloads/clip.stl': 'An older export',
@@ -30,24 +30,24 @@ async function openSourceItem() {
   return app;
 }
 
-it('saves an STL file beside one of the same name, and adds it to the catalog', async () => {
+const getSheet = app => app.page.getByRole('dialog', { name: 'Convert' });
+
+it('shares a USDZ file with the measurements of its source', async () => {
   const app = await openSourceItem();
 
-  await startConversion(app, 'STL');
-  await saveConvertedFile(app, '/Downloads');
-  await app.getButton('Add to catalog').click();
-  await finishImport(app);
+  await startConversion(app, 'USDZ');
+  const [download] = await Promise.all([
+    app.page.waitForEvent('download'),
+    getSheet(app).getByRole('button', { name: 'Share' }).click(),
+  ]);
 
-  expect(String(await app.readFile('/Downloads/clip.stl'))).toBe(
-    'An older export',
-  );
+  expect(download.suggestedFilename()).toBe('clip.usdz');
   expect(
-    await measureScene('stl', await app.readFile('/Downloads/clip 2.stl')),
+    await measureScene('usdz', await readFile(await download.path())),
   ).toMatchObject(EXPECTED_MEASUREMENTS);
-  await openItem(app, 'clip 2');
 });
 
-it('shares a USDZ file after a canceled attempt', async () => {
+it('converts after a canceled attempt', async () => {
   const app = await openSourceItem();
   const releaseFileReads = await holdFileReads(app);
   await startConversion(app, 'USDZ');
@@ -55,14 +55,10 @@ it('shares a USDZ file after a canceled attempt', async () => {
   await releaseFileReads();
 
   await app.getButton('Convert to USDZ').click();
-  const [download] = await Promise.all([
-    app.page.waitForEvent('download'),
-    app.page.getByRole('dialog').getByRole('button', { name: 'Share' }).click(),
-  ]);
+  await saveConvertedFile(app, '/Downloads');
 
-  expect(download.suggestedFilename()).toBe('clip.usdz');
   expect(
-    await measureScene('usdz', await readFile(await download.path())),
+    await measureScene('usdz', await app.readFile('/Downloads/clip.usdz')),
   ).toMatchObject(EXPECTED_MEASUREMENTS);
 });
 
@@ -73,4 +69,37 @@ it('says that the device is out of storage', async () => {
   await startConversion(app, 'STL');
 
   await expect(app.getText(/out of storage/)).toBeVisible();
+});
+
+describe('an STL file that is saved beside one of the same name', () => {
+  let app;
+
+  beforeAll(async () => {
+    app = await openSourceItem({ isShared: true });
+    await startConversion(app, 'STL');
+    await saveConvertedFile(app, '/Downloads');
+  });
+
+  it('leaves the existing file unchanged', async () => {
+    expect(String(await app.readFile('/Downloads/clip.stl'))).toBe(
+      'An older export',
+    );
+  });
+
+  it('has the measurements of its source', async () => {
+    expect(
+      await measureScene('stl', await app.readFile('/Downloads/clip 2.stl')),
+    ).toMatchObject(EXPECTED_MEASUREMENTS);
+  });
+
+  it('can be added to the catalog', async () => {
+    await app.getButton('Add to catalog').click();
+    // The closing sheet has a Done button too.
+    await getSheet(app).waitFor({ state: 'hidden' });
+    await finishImport(app);
+
+    await openItem(app, 'clip 2');
+
+    await expect(app.getButton('Rename clip 2')).toBeVisible();
+  });
 });

@@ -3,8 +3,8 @@ import {
   getCard,
   getOption,
   liftCard,
-  listCardNames,
   openTab,
+  waitForSheetToClose,
 } from '../../dev/driver/browseFlows';
 import { goBack, logPrint, openItem } from '../../dev/driver/flows';
 import { openWorkshop } from './support/workshop';
@@ -20,14 +20,14 @@ it('restores many deleted items with Undo', async () => {
 
   await app.getText('Undo').click();
 
-  await expect(getCard(app, 'hook')).toBeVisible();
-  expect(await listCardNames(app)).toHaveLength(4);
+  await expect(app).toShowCards(['bracket', 'hook', 'part 2', 'part 10']);
 });
 
 it('moves selected search results to a new library', async () => {
   const app = await openWorkshop();
   await openTab(app, 'Search');
   await app.getField('Search models').fill('part');
+  await app.getText('2 results').waitFor();
   await app.getButton('Select').click();
   await getCard(app, 'part 10').click();
 
@@ -42,31 +42,48 @@ it('moves selected search results to a new library', async () => {
   ).toBeVisible();
 });
 
-it('stacks a subdirectory, and opens the stack into its parts in natural order', async () => {
-  const app = await openWorkshop();
-  await app.getButton('Sort by Date added').click();
-  await getOption(app, /^Name/).click();
-  await chooseGridOption(app, 'Stack by folder');
-  await expect(getCard(app, 'part 2')).toBeHidden();
+describe('stacking by directory', () => {
+  let app;
 
-  await getCard(app, 'Arm').click();
+  beforeAll(async () => {
+    app = await openWorkshop({ isShared: true });
+    await app.getButton('Sort by Date added').click();
+    await getOption(app, /^Name/).click();
+    await waitForSheetToClose(app);
+    await chooseGridOption(app, 'Stack by folder');
+  });
 
-  await expect(getCard(app, 'part 2')).toBeVisible();
-  expect(await listCardNames(app)).toEqual(['part 2', 'part 10']);
+  it('shows each directory as one card', async () => {
+    await expect(app).toShowCards(['Arm', 'Models']);
+  });
+
+  it('opens a stack into its parts, in natural order', async () => {
+    await getCard(app, 'Arm').click();
+
+    await expect(app).toShowCards(['part 2', 'part 10']);
+  });
 });
 
-it('combines the format and "Not yet printed" filters', async () => {
-  const app = await openWorkshop();
-  await openItem(app, 'bracket');
-  await logPrint(app, { printer: 'P1', filament: 'PETG', quality: 4 });
-  await goBack(app);
-  await expect(getCard(app, 'bracket').getByText('Printed')).toBeVisible();
+describe('an item with a logged print', () => {
+  let app;
 
-  await app.getButton('Filters').click();
-  await getOption(app, 'STL').click();
-  await getOption(app, 'Not yet printed').click();
-  await app.getButton('Show 2 models').click();
+  beforeAll(async () => {
+    app = await openWorkshop({ isShared: true });
+    await openItem(app, 'bracket');
+    await logPrint(app, { printer: 'P1', filament: 'PETG', quality: 4 });
+    await goBack(app);
+  });
 
-  await expect(getCard(app, 'bracket')).toBeHidden();
-  expect((await listCardNames(app)).sort()).toEqual(['part 10', 'part 2']);
+  it('has a Printed badge', async () => {
+    await expect(getCard(app, 'bracket').getByText('Printed')).toBeVisible();
+  });
+
+  it('is left out by "Not yet printed" combined with its format', async () => {
+    await app.getButton('Filters').click();
+    await getOption(app, 'STL').click();
+    await getOption(app, 'Not yet printed').click();
+    await app.getButton('Show 2 models').click();
+
+    await expect(app).toShowCards(['part 2', 'part 10']);
+  });
 });

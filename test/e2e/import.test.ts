@@ -1,9 +1,4 @@
-import {
-  getCard,
-  getOption,
-  getScopeRow,
-  listCardNames,
-} from '../../dev/driver/browseFlows';
+import { getCard, getOption, getScopeRow } from '../../dev/driver/browseFlows';
 import {
   blockFileReads,
   finishImport,
@@ -53,7 +48,7 @@ it('acceptance check 2: imports nested STL files into a new library and lists th
   for (const name of ['base', 'left', 'right']) {
     await expect(getCard(app, name).getByTestId('thumbnail')).toBeVisible();
   }
-  expect(await listCardNames(app)).toHaveLength(3);
+  await expect(app).toShowCards(['base', 'left', 'right']);
 });
 
 it('lists a file that was picked alone as a duplicate when its directory is imported', async () => {

@@ -6,6 +6,7 @@ import {
   createRepeatedObjectThreeMf,
   createSlicerProjectThreeMf,
 } from '../support/modelFiles';
+import { deleteOpenItem } from './support/deleteOpenItem';
 import { openModel } from './support/openModel';
 
 it('acceptance check 3: shows the dimensions, volume and PLA weight of a 20 mm cube', async () => {
@@ -41,8 +42,7 @@ it('acceptance check 12: deletes the record and leaves the file', async () => {
 
 it('brings a deleted item back on Undo', async () => {
   const app = await openModel();
-  await chooseItemAction(app, 'Delete from catalog');
-  await getCard(app, 'cube').waitFor({ state: 'hidden' });
+  await deleteOpenItem(app, 'cube');
 
   await app.getText('Undo').click();
 
@@ -85,22 +85,19 @@ it('keeps notes that are still being typed when the user leaves', async () => {
   await goBack(app);
   await openItem(app, 'cube');
 
-  await expect(
-    app.getField('Notes').filter({ hasText: 'No supports' }),
-  ).toBeVisible();
+  await expect(app.getField('Notes')).toHaveValue('No supports');
 });
 
 it('replaces an edited description only after a confirmation', async () => {
   const app = await openModel();
+  await app.getText('Made on your device').waitFor();
   const generatedText = await app.getField('Description').inputValue();
   await app.getField('Description').fill('My own words');
 
   await app.getButton('Regenerate').click();
   await app.getButton('Replace').click();
 
-  await expect(
-    app.getField('Description').filter({ hasText: generatedText }),
-  ).toBeVisible();
+  await expect(app.getField('Description')).toHaveValue(generatedText);
   await expect(app.getText('Made on your device')).toBeVisible();
 });
 

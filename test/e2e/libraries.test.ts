@@ -59,5 +59,6 @@ it('asks before discarding a typed library name', async () => {
   await app.getButton('Close sheet').click({ position: { x: 20, y: 20 } });
   await app.getButton('Keep editing').click();
 
-  expect(await app.getField('Name').inputValue()).toBe('Minis');
+  await expect(app.page.getByRole('alertdialog')).toBeHidden();
+  await expect(app.getField('Name')).toHaveValue('Minis');
 });

@@ -43,8 +43,8 @@ it('prefills the printer and filament of the last print', async () => {
 
   await app.getButton('Log print').click();
 
-  expect(await app.getField('Printer').inputValue()).toBe('P1');
-  expect(await app.getField('Filament').inputValue()).toBe('PETG');
+  await expect(app.getField('Printer')).toHaveValue('P1');
+  await expect(app.getField('Filament')).toHaveValue('PETG');
 });
 
 it('keeps an edited date in a time zone west of UTC', async () => {

@@ -3,10 +3,11 @@ import { launchChromium } from '../../dev/chromium';
 import { createCube, createTorus } from '../engine/fixtures/meshes';
 import { writeBinaryStl } from '../engine/fixtures/stlFiles';
 import { writeThreeMf } from '../engine/fixtures/threeMfFiles';
-import { findRegions, isClay } from './support/pixels';
 import { dragFingers } from './support/touches';
+import { findModelRegions } from './support/viewerPixels';
 
 const PAGE_URL = 'https://meshfolio.invalid/';
+const PAGE_AREA = { x: 0, y: 0, width: 390, height: 700 };
 const CUBE_STL = writeBinaryStl(createCube());
 
 let browser;
@@ -25,7 +26,7 @@ async function previewFile(
   readChunk = (offset, end) => bytes.toString('base64', offset, end),
 ) {
   page = await browser.newPage({
-    viewport: { width: 390, height: 700 },
+    viewport: { width: PAGE_AREA.width, height: PAGE_AREA.height },
     hasTouch: true,
   });
   await page.exposeFunction('replyToMessage', ({ type, offset, byteCount }) =>
@@ -63,17 +64,17 @@ it('draws both copies in a 3MF', async () => {
       '1 0 0 0 1 0 0 0 1 60 0 0',
     ]),
   );
-  expect(findRegions(await page.screenshot(), isClay)).toHaveLength(2);
+  expect(await findModelRegions({ page }, PAGE_AREA)).toHaveLength(2);
 });
 
 it('rotates the model with one finger', async () => {
   await previewFile('ring.stl', writeBinaryStl(createTorus(24, 12)));
-  const [before] = findRegions(await page.screenshot(), isClay);
+  const [before] = await findModelRegions({ page }, PAGE_AREA);
   await dragFingers(page, [
     [195, 300],
     [195, 230],
   ]);
-  const [after] = findRegions(await page.screenshot(), isClay);
+  const [after] = await findModelRegions({ page }, PAGE_AREA);
   expect(after.height).toBeLessThan(0.7 * before.height);
 });
 

@@ -1,6 +1,4 @@
-import { getCard } from '../../dev/driver/browseFlows';
 import {
-  chooseItemAction,
   finishImport,
   goBack,
   logPrint,
@@ -8,6 +6,7 @@ import {
   startRescan,
 } from '../../dev/driver/flows';
 import { createBoxStl } from '../support/modelFiles';
+import { deleteOpenItem } from './support/deleteOpenItem';
 import { openModel } from './support/openModel';
 
 it('offers a new file and adds it to the library of its directory', async () => {
@@ -39,8 +38,7 @@ it('follows a renamed file and keeps its prints', async () => {
 
 it('does not offer a file that was deleted from the catalog', async () => {
   const app = await openModel();
-  await chooseItemAction(app, 'Delete from catalog');
-  await getCard(app, 'cube').waitFor({ state: 'hidden' });
+  await deleteOpenItem(app, 'cube');
 
   await startRescan(app);
 

@@ -6,6 +6,10 @@ import {
   waitForSheetToClose,
 } from '../../dev/driver/browseFlows';
 import {
+  saveConvertedFile,
+  startConversion,
+} from '../../dev/driver/convertFlows';
+import {
   chooseItemAction,
   goBack,
   importDirectory,
@@ -25,6 +29,7 @@ import {
   createTruncatedStl,
 } from '../support/modelFiles';
 import { openApp } from './support/app';
+import { deleteOpenItem } from './support/deleteOpenItem';
 
 // The copy and the conversion are saved here, under names that source files already have.
 const DIRECTORY = '/Parts';
@@ -59,12 +64,8 @@ async function readAndCopyItem(app) {
   await app.getButton('Choose folder').click();
   await waitForSheetToClose(app);
 
-  await chooseItemAction(app, 'Convert');
-  await getOption(app, /^STL/).click();
-  await app.getButton('Convert to STL').click();
-  await app.answerPicker([DIRECTORY]);
-  await app.getButton('Save to folder').click();
-  await app.getText(/^Saved to/).waitFor();
+  await startConversion(app, 'STL');
+  await saveConvertedFile(app, DIRECTORY);
   await app.getButton('Done').click();
 }
 
@@ -102,7 +103,7 @@ it('leaves every source file byte-identical after all of the app’s actions', a
   await app.page.getByTestId('entry').filter({ hasText: '3MF' }).click();
   await readAndCopyItem(app);
   await editItem(app);
-  await chooseItemAction(app, 'Delete from catalog');
+  await deleteOpenItem(app, 'Twins');
   await rescanAndMerge(app);
   const exportPath = await backUpAndExport(app);
   await deleteLibraryWithItems(app);

@@ -23,8 +23,8 @@ import { openApp } from './support/app';
 const SIGN_IN_BANNER = 'Sign in to your cloud account to sync';
 
 /** Ends on the Libraries screen. */
-async function openSyncedApp(account = randomUUID()) {
-  const app = await openApp({ query: { account } });
+async function openSyncedApp(account = randomUUID(), appOptions = {}) {
+  const app = await openApp({ query: { account }, ...appOptions });
   await openTab(app, 'Settings');
   await enableSync(app);
   await openTab(app, 'Libraries');
@@ -46,63 +46,102 @@ it('acceptance check 9: a library created on one device appears on the other wit
 
   await createLibrary(first, 'Parts');
 
-  // Nobody touches the second device: its periodic pull has to find the library.
+  // The second device gets no input, so only its periodic pull can fetch the library.
   await getScopeRow(second, 'Parts').waitFor({ timeout: 60_000 });
   await expect(getScopeRow(second, 'Parts')).toBeVisible();
 });
 
-it('says "Sync pending" offline, and sends the edit on reconnect', async () => {
-  const app = await openSyncedApp();
-  await app.setOffline(true);
-  await createLibrary(app, 'Gifts');
-  await expect(app.getText('Sync pending').first()).toBeVisible();
+describe('an edit made offline', () => {
+  let app;
 
-  const push = waitForPush(app, 'Gifts');
-  await app.setOffline(false);
+  beforeAll(async () => {
+    app = await openSyncedApp(randomUUID(), { isShared: true });
+    await app.setOffline(true);
+    await createLibrary(app, 'Gifts');
+  });
 
-  expect((await push).status()).toBe(200);
-  await expect(app.getText('Sync pending').first()).toBeHidden();
+  it('shows "Sync pending"', async () => {
+    await expect(app.getText('Sync pending').first()).toBeVisible();
+  });
+
+  it('is pushed on reconnect', async () => {
+    const push = waitForPush(app, 'Gifts');
+    await app.setOffline(false);
+
+    expect((await push).status()).toBe(200);
+    await expect(app.getText('Sync pending').first()).toBeHidden();
+  });
 });
 
-it("shows another device's item with its thumbnail, and downloads its uploaded copy", async () => {
+describe('an item with an uploaded copy, on a second device', () => {
   const account = randomUUID();
   const cube = createBoxStl();
-  const first = await openSyncedApp(account);
-  await first.writeFiles({ '/Models/cube.stl': cube });
-  await importDirectory(first, '/Models', 'Parts');
-  await first.waitForAnalysis();
-  await openItem(first, 'cube');
-  await chooseItemAction(first, 'Copy to cloud folder');
-  const push = waitForPush(first, '"uploadedCopyHash":"');
-  await first.getButton(/^Upload copy/).click();
-  await push;
+  let second;
 
-  const second = await openSyncedApp(account);
-  await openScope(second, 'Missing files');
-  await expect(getCard(second, 'cube').getByTestId('thumbnail')).toBeVisible();
-  await openItem(second, 'cube');
-  await expect(second.getText('20 × 20 × 20 mm')).toBeVisible();
-  await second.getButton('Find file').click();
-  await second.writeFiles({ '/Saved/notes.txt': '' });
-  await second.answerPicker(['/Saved']);
-  await second.getButton(/^Download copy/).click();
+  beforeAll(async () => {
+    const first = await openSyncedApp(account, { isShared: true });
+    await first.writeFiles({ '/Models/cube.stl': cube });
+    await importDirectory(first, '/Models', 'Parts');
+    await first.waitForAnalysis();
+    await openItem(first, 'cube');
+    await chooseItemAction(first, 'Copy to cloud folder');
+    const push = waitForPush(first, '"uploadedCopyHash":"');
+    await first.getButton(/^Upload copy/).click();
+    await push;
+  });
 
-  await expect(second.getText('File found')).toBeVisible();
-  expect(await second.readFile('/Saved/cube.stl')).toEqual(Buffer.from(cube));
+  beforeEach(async () => {
+    second = await openSyncedApp(account);
+    await openScope(second, 'Missing files');
+  });
+
+  it('has its thumbnail', async () => {
+    await expect(
+      getCard(second, 'cube').getByTestId('thumbnail'),
+    ).toBeVisible();
+  });
+
+  it('has its measurements', async () => {
+    await openItem(second, 'cube');
+
+    await expect(second.getText('20 × 20 × 20 mm')).toBeVisible();
+  });
+
+  it('is linked by downloading the copy', async () => {
+    await openItem(second, 'cube');
+    await second.getButton('Find file').click();
+    await second.writeFiles({ '/Saved/notes.txt': '' });
+    await second.answerPicker(['/Saved']);
+
+    await second.getButton(/^Download copy/).click();
+
+    await expect(second.getText('File found')).toBeVisible();
+    expect(await second.readFile('/Saved/cube.stl')).toEqual(cube);
+  });
 });
 
-it('pauses under another cloud account, and asks before uploading to it', async () => {
-  const app = await openSyncedApp();
-  await createLibrary(app, 'Tools');
-  await switchCloudAccount(app, randomUUID());
-  await expect(app.getText(SIGN_IN_BANNER).first()).toBeVisible();
+describe('after a switch to another cloud account', () => {
+  let app;
 
-  await app.getButton('Sign in').click();
-  await expect(app.getText('Sync with a different account?')).toBeVisible();
-  const push = waitForPush(app, 'Tools');
-  await app.getButton('Upload to this account').click();
+  beforeAll(async () => {
+    app = await openSyncedApp(randomUUID(), { isShared: true });
+    await createLibrary(app, 'Tools');
+    await switchCloudAccount(app, randomUUID());
+  });
 
-  expect((await push).status()).toBe(200);
+  it('pauses', async () => {
+    await expect(app.getText(SIGN_IN_BANNER).first()).toBeVisible();
+  });
+
+  it('uploads to that account once the user confirms', async () => {
+    await app.getButton('Sign in').click();
+    await expect(app.getText('Sync with a different account?')).toBeVisible();
+
+    const push = waitForPush(app, 'Tools');
+    await app.getButton('Upload to this account').click();
+
+    expect((await push).status()).toBe(200);
+  });
 });
 
 it('pauses the other device after "Delete synced data"', async () => {

@@ -1,11 +1,5 @@
 import { VIEWPORTS } from '../../dev/driver/appDriver';
-import {
-  getCard,
-  getOption,
-  getScopeRow,
-  listCardNames,
-  waitForSheetToClose,
-} from '../../dev/driver/browseFlows';
+import { getCard, getScopeRow } from '../../dev/driver/browseFlows';
 import { goBack, importDirectory, openItem } from '../../dev/driver/flows';
 import { openApp } from './support/app';
 import { openWorkshop } from './support/workshop';
@@ -18,24 +12,7 @@ it('shows libraries, toolbar search results and the detail side by side', async 
   await openItem(app, 'hook');
 
   await expect(getScopeRow(app, 'Workshop')).toBeVisible();
-  expect(await listCardNames(app)).toEqual(['hook']);
-});
-
-it('keeps the open item and its library through rotation and split view', async () => {
-  const app = await openWorkshop({ viewport: 'tablet' });
-  await openItem(app, 'hook');
-
-  await app.page.setViewportSize(VIEWPORTS.narrowTablet);
-  await expect(getScopeRow(app, 'Workshop')).toBeHidden();
-  await app.page.setViewportSize(VIEWPORTS.phone);
-  await expect(app.getButton('Back')).toBeVisible();
-  await expect(app.getButton('Rename hook')).toBeVisible();
-  await app.page.setViewportSize(VIEWPORTS.tablet);
-
-  await expect(
-    app.page.getByRole('heading', { name: 'Workshop' }),
-  ).toBeVisible();
-  await expect(app.getButton('Rename hook')).toBeVisible();
+  await expect(app).toShowCards(['hook']);
 });
 
 it('keeps the scroll position when the columns become tabs', async () => {
@@ -49,9 +26,6 @@ it('keeps the scroll position when the columns become tabs', async () => {
     ),
   );
   await importDirectory(app, '/Models', 'Parts');
-  await app.getButton('Sort by Date added').click();
-  await getOption(app, /^Name/).click();
-  await waitForSheetToClose(app);
   await getCard(app, 'part 0').hover();
   await app.page.mouse.wheel(0, 2000);
   await openItem(app, 'part 25');
@@ -61,4 +35,48 @@ it('keeps the scroll position when the columns become tabs', async () => {
 
   await expect(getCard(app, 'part 25')).toBeVisible();
   await expect(getCard(app, 'part 0')).toBeHidden();
+});
+
+describe('resizing the window with an item open', () => {
+  let app;
+
+  async function resizeToPhone() {
+    await app.page.setViewportSize(VIEWPORTS.phone);
+    await app.getButton('Back').waitFor();
+  }
+
+  async function resizeToTablet() {
+    await app.page.setViewportSize(VIEWPORTS.tablet);
+    await getScopeRow(app, 'Workshop').waitFor();
+  }
+
+  beforeAll(async () => {
+    app = await openWorkshop({ viewport: 'tablet', isShared: true });
+    await openItem(app, 'hook');
+  });
+
+  beforeEach(resizeToTablet);
+
+  it('hides the sidebar when only two columns fit', async () => {
+    await app.page.setViewportSize(VIEWPORTS.narrowTablet);
+
+    await expect(getScopeRow(app, 'Workshop')).toBeHidden();
+  });
+
+  it('keeps the item open when the columns become tabs', async () => {
+    await resizeToPhone();
+
+    await expect(app.getButton('Rename hook')).toBeVisible();
+  });
+
+  it('keeps the item and its library open when the tabs become columns', async () => {
+    await resizeToPhone();
+
+    await resizeToTablet();
+
+    await expect(
+      app.page.getByRole('heading', { name: 'Workshop' }),
+    ).toBeVisible();
+    await expect(app.getButton('Rename hook')).toBeVisible();
+  });
 });

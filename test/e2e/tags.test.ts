@@ -1,17 +1,32 @@
+import { VIEWPORTS } from '../../dev/driver/appDriver';
 import {
   createTag,
   dragCardToTag,
-  getCard,
   getOption,
   liftCard,
-  listCardNames,
   movePointerTo,
   openTab,
 } from '../../dev/driver/browseFlows';
 import { openItem } from '../../dev/driver/flows';
-import { VIEWPORTS } from '../../dev/driver/appDriver';
 import { openApp } from './support/app';
 import { openWorkshop } from './support/workshop';
+
+/** Holds the pointer at the right edge of the chip row until the row has scrolled to its end. */
+async function holdAtEndOfChips(app) {
+  const { y, height } = await app.getButton('Filters').boundingBox();
+  await app.page.mouse.move(VIEWPORTS.phone.width - 20, y + height / 2, {
+    steps: 4,
+  });
+  await app.getText('Create a tag').waitFor();
+  await app.page.waitForFunction(
+    chip => {
+      let row = chip;
+      while (row.scrollLeft === 0) row = row.parentElement;
+      return row.scrollLeft + row.clientWidth >= row.scrollWidth - 1;
+    },
+    await app.getButton('New tag').elementHandle(),
+  );
+}
 
 it('acceptance check 7: searching "calib" lists the item that was dragged onto "Calibration"', async () => {
   const app = await openWorkshop();
@@ -22,28 +37,23 @@ it('acceptance check 7: searching "calib" lists the item that was dragged onto "
   await app.getField('Search models').pressSequentially('calib');
 
   await expect(app.getText('Tag: Calibration')).toBeVisible();
-  expect(await listCardNames(app)).toEqual(['hook']);
+  await expect(app).toShowCards(['hook']);
 });
 
-it('scrolls the chips while a card is held at the edge, and tags it on the drop', async () => {
+it('drops a card on an off-screen chip by holding it at the edge', async () => {
   const app = await openWorkshop();
   await createTag(app, 'A tag with a very long name');
   await createTag(app, 'Zinc');
   await app.getButton('Filters').scrollIntoViewIfNeeded();
-  const { y, height } = await app.getButton('Filters').boundingBox();
 
   await liftCard(app, 'bracket');
-  await app.page.mouse.move(VIEWPORTS.phone.width - 20, y + height / 2, {
-    steps: 4,
-  });
-  await app.getText('Create a tag').waitFor();
+  await holdAtEndOfChips(app);
   await movePointerTo(app, getOption(app, 'Zinc'));
   await app.getText('Add “Zinc”').waitFor();
   await app.page.mouse.up();
 
   await getOption(app, 'Zinc').click();
-  await expect(getCard(app, 'hook')).toBeHidden();
-  expect(await listCardNames(app)).toEqual(['bracket']);
+  await expect(app).toShowCards(['bracket']);
 });
 
 it('refuses a second tag with the same name', async () => {

@@ -1,4 +1,4 @@
-import { getOption } from '../../dev/driver/browseFlows';
+import { getOption, waitForSheetToClose } from '../../dev/driver/browseFlows';
 import { goBack, importDirectory, openItem } from '../../dev/driver/flows';
 import {
   getLiveModel,
@@ -14,7 +14,7 @@ import {
   createTruncatedStl,
 } from '../support/modelFiles';
 import { openApp } from './support/app';
-import { countPixels, findRegions, isClay, isGreen } from './support/pixels';
+import { countPixels, isClay, isGreen } from './support/pixels';
 import { captureModelArea, findModelRegions } from './support/viewerPixels';
 
 const FILES = {
@@ -78,16 +78,27 @@ it('acceptance check 5: in full screen, wireframe shows edges and toggling again
   expect((await captureModelArea(app)).equals(shadedPng)).toBe(true);
 });
 
-it('shows one plate of a project, or all of them', async () => {
+async function openSecondPlate() {
   await openItem(app, 'Box');
   await app.getButton(/^Plate 2 · Lid/).click();
+  await getLiveModel(app).waitFor();
+}
+
+it('shows only the plate that was opened', async () => {
+  await openSecondPlate();
+
   await expect(app.getText('60 × 40 × 2 mm · 2 parts in all')).toBeVisible();
   expect(await findModelRegions(app)).toHaveLength(1);
+});
+
+it('shows all plates on request', async () => {
+  await openSecondPlate();
 
   await app.getButton(/^Choose plate/).click();
   await getOption(app, 'All plates').click();
+  await waitForSheetToClose(app);
+
   await expect(app.getText('140 × 40 × 10 mm · 2 parts')).toBeVisible();
-  await expect(app.page.getByRole('dialog')).toBeHidden();
   expect(await findModelRegions(app)).toHaveLength(2);
 });
 
@@ -107,7 +118,7 @@ it('replaces the thumbnail with the live model in the same position', async () =
   expect(Math.max(...offsets)).toBeLessThanOrEqual(2);
 });
 
-it('loads the model on request after loading was cancelled', async () => {
+it('loads the model on request after loading was canceled', async () => {
   await openItem(app, 'Cube');
   const releaseReads = await holdFileReads(app);
   await app.getButton('Open preview').click();
@@ -121,22 +132,20 @@ it('loads the model on request after loading was cancelled', async () => {
 
 /** Chooses from the viewer's menu, and returns the aspect ratio of the model in the new thumbnail. */
 async function chooseThumbnail(label) {
-  const getSource = () =>
-    app.getButton('Open preview').locator('img').getAttribute('src');
-  const previousSource = await getSource();
+  const stage = app.getButton('Open preview');
+  const previousSource = await stage.locator('img').getAttribute('src');
+  const newImage = app.page.locator(`img:not([src="${previousSource}"])`);
   await openLivePreview(app);
   await app.getButton('Top view').click();
   await app.getButton('Preview options').click();
   await app.getButton(label).click();
   await app.page
     .getByTestId('viewer-poster')
-    .locator(`img:not([src="${previousSource}"])`)
+    .locator(newImage)
     .waitFor({ state: 'attached' });
   await app.getButton('Close preview').click();
-  const [model] = findRegions(
-    await app.getButton('Open preview').screenshot(),
-    isClay,
-  );
+  await stage.locator(newImage).waitFor({ state: 'attached' });
+  const [model] = await findModelRegions(app, await stage.boundingBox());
   return model.width / model.height;
 }
 
@@ -151,22 +160,34 @@ it('restores the automatic thumbnail, whatever the current view', async () => {
   expect(await chooseThumbnail(/^Restore automatic/)).toBeLessThan(2);
 });
 
-it('recovers from a lost WebGL context and from a terminated WebView', async () => {
+async function retryPreview() {
+  await app.getButton('Try again').click();
+  await getLiveModel(app).waitFor();
+}
+
+it('recovers from a lost WebGL context', async () => {
   await openItem(app, 'Cube');
   await openLivePreview(app);
   await loseViewerContext(app);
   await expect(app.getText('The 3D view was interrupted')).toBeVisible();
-  await app.getButton('Try again').click();
-  await getLiveModel(app).waitFor();
 
-  await getViewerIframe(app).dispatchEvent('terminate');
-  await expect(app.getText('The preview stopped')).toBeVisible();
-  await app.getButton('Try again').click();
-  await getLiveModel(app).waitFor();
+  await retryPreview();
+
   expect(await findModelRegions(app)).toHaveLength(1);
 });
 
-it('leads to the resolver when the file is gone', async () => {
+it('recovers from a terminated WebView', async () => {
+  await openItem(app, 'Cube');
+  await openLivePreview(app);
+  await getViewerIframe(app).dispatchEvent('terminate');
+  await expect(app.getText('The preview stopped')).toBeVisible();
+
+  await retryPreview();
+
+  expect(await findModelRegions(app)).toHaveLength(1);
+});
+
+it('leads to the resolver when the file was deleted', async () => {
   await openItem(app, 'Moved');
   await app.deletePath('/Models/Moved.stl');
   await app.getButton('Open preview').click();
@@ -184,13 +205,18 @@ it('names the cause when the file can no longer be read', async () => {
   await expect(app.getText(/^This file ends too early/).last()).toBeVisible();
 });
 
-it('shows the thumbnail and offers Convert for a format without a live preview', async () => {
-  await openItem(app, 'Wedge');
-  await app.getButton('Open preview').click();
+describe('a format without a live preview', () => {
+  beforeEach(async () => {
+    await openItem(app, 'Wedge');
+    await app.getButton('Open preview').click();
+    await app.getText('Preview not available for this format').waitFor();
+  });
 
-  await expect(
-    app.getText('Preview not available for this format'),
-  ).toBeVisible();
-  await expect(app.getButton('Convert')).toBeVisible();
-  expect(await findModelRegions(app)).toHaveLength(1);
+  it('shows the thumbnail', async () => {
+    expect(await findModelRegions(app)).toHaveLength(1);
+  });
+
+  it('offers Convert', async () => {
+    await expect(app.getButton('Convert')).toBeVisible();
+  });
 });

@@ -105,6 +105,7 @@ it('leaves no page or worker behind when it closes', async () => {
   const worker = app.page.workers().at(-1);
   await Promise.all([
     worker.waitForEvent('close'),
+    app.page.waitForEvent('framedetached'),
     app.getButton('Close preview').click(),
   ]);
   expect(countResources()).toEqual([frameCount - 1, workerCount - 1]);

@@ -1,5 +1,7 @@
 import { PNG } from 'pngjs';
 
+const MIN_REGION_SIZE = 40;
+
 /** The default clay color under any light: warm, and neither gray nor saturated. */
 export function isClay(red, green, blue, alpha) {
   return alpha > 200 && red > green && green > blue && red - blue > 15;
@@ -9,7 +11,7 @@ export function isGreen(red, green, blue, alpha) {
   return alpha > 200 && green > red + 25 && green > blue + 15;
 }
 
-/** Returns the connected regions of matching pixels, largest first, without specks. */
+/** Returns the connected regions of matching pixels, largest first, of more than MIN_REGION_SIZE pixels. */
 export function findRegions(pngBytes, isMatch) {
   const { width, height, data } = PNG.sync.read(pngBytes);
   const isUnvisited = Uint8Array.from({ length: width * height }, (_, index) =>
@@ -52,7 +54,7 @@ export function findRegions(pngBytes, isMatch) {
     (value, index) => value && regions.push(fillRegion(index)),
   );
   return regions
-    .filter(region => region.pixelCount > 40)
+    .filter(region => region.pixelCount > MIN_REGION_SIZE)
     .sort((first, second) => second.pixelCount - first.pixelCount);
 }
 

@@ -4,7 +4,7 @@ import { findRegions, isClay } from './pixels';
 export const MODEL_AREA = { x: 0, y: 180, width: 390, height: 480 };
 
 /** Returns a screenshot of the model once two in a row are equal, that is, once it is at rest. */
-export async function captureModelArea({ page }) {
+export async function captureModelArea({ page }, area = MODEL_AREA) {
   let previousPng = null;
   for (;;) {
     // A change takes one frame in the app and one in the engine page.
@@ -13,12 +13,16 @@ export async function captureModelArea({ page }) {
         'new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))',
       );
     }
-    const png = await page.screenshot({ clip: MODEL_AREA });
+    const png = await page.screenshot({ clip: area });
     if (previousPng?.equals(png)) return png;
     previousPng = png;
   }
 }
 
-export async function findModelRegions(app) {
-  return findRegions(await captureModelArea(app), isClay);
+/** Waits until a model is drawn and at rest, and returns its regions. */
+export async function findModelRegions(app, area = MODEL_AREA) {
+  for (;;) {
+    const regions = findRegions(await captureModelArea(app, area), isClay);
+    if (regions.length > 0) return regions;
+  }
 }
