@@ -12,6 +12,7 @@ const SWC_TRANSFORM = ['@swc/jest', { jsc: { target: 'es2022' } }];
 
 const nodeProject = {
   testEnvironment: 'node',
+  resolver: '<rootDir>/test/support/nodeResolver.js',
   transform: {
     '\\.(m?js|tsx?)$': SWC_TRANSFORM,
   },
@@ -38,7 +39,7 @@ const SWC_PACKAGES = [
 // Babel is far slower than SWC, so it gets only the code with Flow types or worklets.
 const appProject = {
   preset: '@react-native/jest-preset',
-  resolver: '<rootDir>/test/support/jestResolver.js',
+  resolver: '<rootDir>/test/support/appResolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/support/setUpApp.js'],
   transform: {
     [`node_modules/(${SWC_PACKAGES.join('|')})/.+\\.m?js$`]: SWC_TRANSFORM,

@@ -25,7 +25,7 @@ const INERTIA_TIME_CONSTANT_MS = 280;
 /** In points per second. */
 const MINIMUM_INERTIA_SPEED = 12;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -41,7 +41,7 @@ export function rotatePose(pose: CameraPose, drag: ScreenVector): CameraPose {
   return {
     ...pose,
     azimuth: pose.azimuth - drag.x * RADIANS_PER_POINT,
-    elevation: clamp(
+    elevation: clampValue(
       pose.elevation + drag.y * RADIANS_PER_POINT,
       -Math.PI / 2,
       Math.PI / 2,
@@ -72,7 +72,7 @@ export function zoomPose(
   focus: ScreenVector,
   viewport: Viewport,
 ): CameraPose {
-  const distance = clamp(
+  const distance = clampValue(
     pose.distance / scale,
     MINIMUM_DISTANCE,
     MAXIMUM_DISTANCE,

@@ -3,7 +3,7 @@ import { formatInteger } from '../../contracts/formatting';
 import { forEachWorldBatch } from '../geometry/worldBatches';
 import { getInstancedTriangleCount, type Model } from '../model';
 import { renderDepthViews, type DepthView } from './depthView';
-import { capitalize } from './phrases';
+import { capitalizePhrase } from './phrases';
 import { findIslands, type Region } from './regions';
 import { describeShape } from './sentences';
 import { analyzeShape } from './shapeFeatures';
@@ -43,7 +43,7 @@ function selectTriangles(
   return selected.subarray(0, length);
 }
 
-/** Pieces that overlap or nearly touch form one island, so the file's partCount wins where it is higher. */
+/** Pieces that overlap or nearly touch form one island, so the file's partCount is used where it is higher. */
 function describePieces(
   triangles: Float32Array,
   view: DepthView,
@@ -112,5 +112,5 @@ export function describeModel(
     analyzeShape(views, volumeMm3),
     partCount,
   );
-  return [`${capitalize(subject)}.`, ...sentences].join(' ');
+  return [`${capitalizePhrase(subject)}.`, ...sentences].join(' ');
 }

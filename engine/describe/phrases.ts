@@ -25,7 +25,7 @@ export function joinPhrases(phrases: string[]): string {
     : `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`;
 }
 
-export function capitalize(text: string): string {
+export function capitalizePhrase(text: string): string {
   return text[0].toUpperCase() + text.slice(1);
 }
 
@@ -100,7 +100,11 @@ export function describeOpenings(openings: Openings): string[] {
 
 export function describeRecesses(cavity: Cavity): string {
   const adjective = cavity.isDeep ? 'deep ' : '';
-  return `${cavity.count === 1 ? `a ${adjective}recess` : `${cavity.count} ${adjective}recesses`} ${describeSide(cavity)}`;
+  const recesses =
+    cavity.count === 1
+      ? `a ${adjective}recess`
+      : `${cavity.count} ${adjective}recesses`;
+  return `${recesses} ${describeSide(cavity)}`;
 }
 
 export function describeSide({ axis, isOnHighSide }: Cavity): string {

@@ -1,7 +1,7 @@
 import { formatInteger } from '../../contracts/formatting';
 import {
   addArticle,
-  capitalize,
+  capitalizePhrase,
   describeOpenings,
   describeOutline,
   describeProjections,
@@ -14,7 +14,36 @@ import type { ShapeFeatures, ViewFeatures } from './shapeFeatures';
 
 type Proportion = 'flat' | 'long, flat' | 'long' | 'tall' | 'low' | null;
 
+interface Taper {
+  phrase: string;
+  matchesProfile(widthProfile: number[]): boolean;
+}
+
 const MIN_BASE_FRACTION = 0.3;
+
+/** The first that matches both side views applies. */
+const TAPERS: Taper[] = [
+  {
+    phrase: 'narrows toward the top',
+    matchesProfile: ([bottom, middle, top]) =>
+      top < 0.7 * bottom && middle < 1.1 * bottom && top < 1.05 * middle,
+  },
+  {
+    phrase: 'narrows toward the bottom',
+    matchesProfile: ([bottom, middle, top]) =>
+      bottom < 0.8 * top && bottom < middle && middle < 1.3 * top,
+  },
+  {
+    phrase: 'bulges in the middle',
+    matchesProfile: ([bottom, middle, top]) =>
+      middle > 1.15 * Math.max(bottom, top),
+  },
+  {
+    phrase: 'narrows in the middle',
+    matchesProfile: ([bottom, middle, top]) =>
+      middle < 0.7 * Math.min(bottom, top),
+  },
+];
 
 function classifyProportion({ dimensionsMm }: ShapeFeatures): Proportion {
   const [length, width, thickness] = [...dimensionsMm].sort((a, b) => b - a);
@@ -30,7 +59,7 @@ function isRadial({ outline }: ViewFeatures): boolean {
   return ['toothed', 'round', 'polygon'].includes(outline.kind);
 }
 
-/** Returns the view that says most: the face of a flat piece, else a distinctive outline, else the largest. */
+/** Returns the most informative view: the face of a flat piece, else a distinctive outline, else the largest. */
 function selectMainView(
   { views, dimensionsMm }: ShapeFeatures,
   isFlat: boolean,
@@ -90,15 +119,17 @@ function describeInterior(
   const cavities = views.flatMap(view => view.cavities).reverse();
   const isMostlyEmpty = (axes: number[]) =>
     solidFractions !== null && axes.every(axis => solidFractions[axis] < 0.5);
-  const mouth = cavities.find(({ axis, count, isDeep, areaFraction }) => {
+  const mainCavity = cavities.find(({ axis, count, isDeep, areaFraction }) => {
     const otherAxes = [0, 1, 2].filter(other => other !== axis);
     return (
       (isDeep && areaFraction > 0.5) ||
       (count === 1 && isMostlyEmpty(otherAxes))
     );
   });
-  if (mouth && !isFlat) {
-    return `It is hollow and open ${describeSide(mouth)}${mouth.count > 1 ? `, with ${mouth.count} compartments` : ''}.`;
+  if (mainCavity && !isFlat) {
+    const { count } = mainCavity;
+    const compartments = count > 1 ? `, with ${count} compartments` : '';
+    return `It is hollow and open ${describeSide(mainCavity)}${compartments}.`;
   }
   if (cavities.length > 2)
     return `It has recesses on ${cavities.length} sides.`;
@@ -124,7 +155,7 @@ function describeViews(views: ViewFeatures[]): string | null {
   const secondClause = second
     ? `, and ${second.viewName} through ${second.openings}`
     : '';
-  return `${capitalize(first.viewName)} you can see through ${first.openings}${secondClause}.`;
+  return `${capitalizePhrase(first.viewName)} you can see through ${first.openings}${secondClause}.`;
 }
 
 /** Names the outline from above where the adjectives do not. */
@@ -155,28 +186,10 @@ function describeTaper({
   widthProfiles,
   baseFraction,
 }: ShapeFeatures): string | null {
-  const holds = (
-    isTrue: (bottom: number, middle: number, top: number) => boolean,
-  ) =>
-    widthProfiles.every(([bottom, middle, top]) => isTrue(bottom, middle, top));
-  if (
-    holds(
-      (bottom, middle, top) =>
-        top < 0.7 * bottom && middle < 1.1 * bottom && top < 1.05 * middle,
-    )
-  )
-    return 'narrows toward the top';
-  if (
-    holds(
-      (bottom, middle, top) =>
-        bottom < 0.8 * top && bottom < middle && middle < 1.3 * top,
-    )
-  )
-    return 'narrows toward the bottom';
-  if (holds((bottom, middle, top) => middle > 1.15 * Math.max(bottom, top)))
-    return 'bulges in the middle';
-  if (holds((bottom, middle, top) => middle < 0.7 * Math.min(bottom, top)))
-    return 'narrows in the middle';
+  const taper = TAPERS.find(({ matchesProfile }) =>
+    widthProfiles.every(matchesProfile),
+  );
+  if (taper) return taper.phrase;
   const isPointed =
     baseFraction < 0.02 &&
     widthProfiles.some(([bottom, , top]) => bottom < 0.65 * top);
@@ -206,6 +219,18 @@ function describeStance({
   if (footCount > 1)
     return footCount <= 6 ? `stands on ${footCount} feet` : null;
   return baseFraction > MIN_BASE_FRACTION ? 'stands on a flat base' : null;
+}
+
+function formatSubject(
+  adjectives: string,
+  noun: string,
+  details: string[],
+): string {
+  if (details.length === 0) {
+    return addArticle(`${adjectives || 'compact'} ${noun}`);
+  }
+  const head = adjectives ? `${adjectives} ${noun}` : noun;
+  return `${addArticle(head)} with ${joinPhrases(details)}`;
 }
 
 /** Returns a noun phrase for the shape, and further sentences about it. */
@@ -249,7 +274,7 @@ export function describeShape(
   ].filter(trait => trait !== null);
 
   return {
-    subject: `${addArticle([adjectives || (details.length === 0 && 'compact'), noun].filter(Boolean).join(' '))}${details.length > 0 ? ` with ${joinPhrases(details)}` : ''}`,
+    subject: formatSubject(adjectives, noun, details),
     sentences: [
       describeInterior(shape, isFlat),
       describeViews(

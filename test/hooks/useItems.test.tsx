@@ -23,12 +23,14 @@ beforeEach(async () => {
 
 afterEach(() => runtime.queryClient.clear());
 
-function wrapper({ children }) {
+function TestProvider({ children }) {
   return <AppRuntimeProvider runtime={runtime}>{children}</AppRuntimeProvider>;
 }
 
 it('loads the next page although a refetch is in flight', async () => {
-  const { result } = renderHook(() => useItemList(ALL_BY_NAME), { wrapper });
+  const { result } = renderHook(() => useItemList(ALL_BY_NAME), {
+    wrapper: TestProvider,
+  });
   await waitFor(
     () => expect(result.current.hasNextPage).toBe(true),
     WAIT_OPTIONS,
@@ -44,7 +46,7 @@ it('loads the next page although a refetch is in flight', async () => {
 });
 
 it('shows the cause of a failed edit', async () => {
-  const { result } = renderHook(useEditItem, { wrapper });
+  const { result } = renderHook(useEditItem, { wrapper: TestProvider });
   jest
     .spyOn(runtime.services.sqlDriver, 'executeSql')
     .mockRejectedValue(new Error('database or disk is full'));

@@ -1,4 +1,4 @@
-/** Declares getViewPosition(), which places a vertex of an instanced geometry in view space. */
+/** Declares getViewPosition(), which transforms a vertex of an instanced geometry to view space. */
 export const INSTANCED_VERTEX_HEADER = /* glsl */ `
   uniform mat4 viewMatrix;
   uniform mat4 projectionMatrix;

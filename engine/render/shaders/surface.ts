@@ -120,7 +120,7 @@ export const SURFACE_SHADER: ShaderSource = {
       #else
         vec3 srgb = surfaceColor;
       #endif
-      // Pure black and pure white would vanish on the dark and the light theme.
+      // Pure black and pure white would be invisible on the dark and the light theme.
       vec3 albedo = mix(vec3(0.03), vec3(0.92), pow(clamp(srgb, 0.0, 1.0), vec3(2.2)));
 
       // The key light weakens with distance, which gives flat faces a gradient.
