@@ -55,7 +55,6 @@ export async function openPreviewDevice(
     await openMap('private'),
   );
   const sqlDriver = await PersistentDatabase.open(await openMap('database'));
-  const feedbackKinds: string[] = [];
   const clock = {
     offsetMs: 0,
     getNowMs: (): number => Date.now() + clock.offsetMs,
@@ -63,7 +62,6 @@ export async function openPreviewDevice(
 
   return {
     fileSystem,
-    feedbackKinds,
     async saveState(): Promise<void> {
       await sqlDriver.saveCommittedState();
       await waitForPendingWrites();
@@ -87,9 +85,7 @@ export async function openPreviewDevice(
       },
       ...createPreviewSyncServices(privateStorage),
       connectivity: { subscribe: subscribeToConnectivity },
-      haptics: {
-        triggerFeedback: (kind: string) => void feedbackKinds.push(kind),
-      },
+      haptics: { triggerFeedback: () => {} },
       splashScreen: { hideSplash: async () => {} },
     },
   };

@@ -31,7 +31,7 @@ export async function queryDatabase(
   }
 }
 
-/** Returns a DATABASE_URL whose tables live in the schema, and whose connections bear its name. */
+/** Returns a DATABASE_URL with schemaName as its search_path and application_name. */
 export async function openSchema(schemaName: string): Promise<string> {
   await queryDatabase(BASE_URL, `CREATE SCHEMA IF NOT EXISTS ${schemaName}`);
   const url = new URL(BASE_URL);

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { dropSchema, openSchema } from './postgres';
 import { startTestIssuer, type TestIssuer } from './testIssuer';
 
-/** What a sync server needs around it. Several servers can share one environment. */
+/** A sync server's issuer, database schema and media directory. Several servers can share one environment. */
 export interface ServerEnvironment {
   issuer: TestIssuer;
   variables: Record<
