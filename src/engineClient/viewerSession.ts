@@ -38,7 +38,7 @@ export type ViewerFailure =
 export type ViewerState =
   | { status: 'loading'; fraction: number }
   | { status: 'ready'; scene: ViewerScene; camera: CameraController }
-  | { status: 'cancelled' }
+  | { status: 'canceled' }
   | { status: 'failed'; failure: ViewerFailure };
 
 /** analysis is set as soon as the file is measured, also when drawing then fails. */
@@ -153,7 +153,7 @@ export class ViewerSession {
   }
 
   cancel(): void {
-    this.finish({ status: 'cancelled' });
+    this.finish({ status: 'canceled' });
   }
 
   private showScene(scene: ViewerScene | null): void {

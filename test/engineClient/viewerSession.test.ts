@@ -66,13 +66,13 @@ it('reports the progress of reading', async () => {
   expect(getState()).toEqual({ status: 'loading', fraction: 0.45 });
 });
 
-it('stays cancelled after the aborted load rejects', async () => {
+it('stays canceled after the aborted load rejects', async () => {
   const { session, getState } = createSession({ loadModel: loadUntilAborted });
   const opening = session.open({});
   await setImmediate();
   session.cancel();
   await opening;
-  expect(getState()).toEqual({ status: 'cancelled' });
+  expect(getState()).toEqual({ status: 'canceled' });
 });
 
 it("releases the worker's copy of the model once it is drawn", async () => {

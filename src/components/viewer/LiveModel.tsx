@@ -80,7 +80,7 @@ export function LiveModel({
       style={styles.stage}
       onLayout={event => setViewport(event.nativeEvent.layout)}
     >
-      {state.status !== 'cancelled' && (
+      {state.status !== 'canceled' && (
         <View aria-hidden testID="viewer-engine" style={styles.engine}>
           <EngineHost
             WebHost={WebHost}
@@ -96,7 +96,7 @@ export function LiveModel({
           onCancel={() => session.cancel()}
         />
       )}
-      {state.status === 'cancelled' && (
+      {state.status === 'canceled' && (
         <StageCard title="Loading was canceled">
           <ActionButton
             label="Load preview"
