@@ -1,15 +1,13 @@
 import { ModelFormatError } from '../../../contracts/analysis';
-import { BinaryCursor, type NumberType } from '../../io/binaryCursor';
 import { ArrayBuilder } from '../../io/arrayBuilder';
-import { isWordByte, TextCursor } from '../../io/textCursor';
+import { TextCursor } from '../../io/textCursor';
 import type { Model } from '../../model';
 import { normalizeColors } from '../scene/colors';
 import type { MeshAttribute, PolygonMesh } from '../scene/polygonMesh';
 import { buildSingleMeshModel } from '../scene/sceneBuilder';
 import { unrollStrip } from '../scene/triangulate';
+import { openPlyBody, type PlyBody } from './plyBody';
 import { readPlyHeader, type PlyElement } from './plyHeader';
-
-type ValueReader = (type: NumberType) => number;
 
 /** The properties of one element that a model needs. */
 interface ElementData {
@@ -28,18 +26,6 @@ const COLOR_NAMES = [
 const INDEX_LIST_NAME = /^vertex_ind(ex|ices)$/;
 const STRIP_SEPARATOR = -1;
 
-function createTextReader(cursor: TextCursor): ValueReader {
-  return () => {
-    cursor.skipWhitespace();
-    const start = cursor.offset;
-    const value = cursor.readNumber();
-    if (!Number.isNaN(value) && !isWordByte(cursor.peekByte())) return value;
-    if (/nan|inf/i.test(cursor.readWhile(isWordByte))) return NaN;
-    cursor.offset = start;
-    throw cursor.createError('a number');
-  };
-}
-
 /** Returns the index of the property for each name, or none unless all are present. */
 function findColumns({ properties }: PlyElement, names: RegExp[]): number[] {
   const columns = names.map(pattern =>
@@ -48,38 +34,59 @@ function findColumns({ properties }: PlyElement, names: RegExp[]): number[] {
   return columns.includes(-1) ? [] : columns;
 }
 
-function readElement(element: PlyElement, readValue: ValueReader): ElementData {
+/** Makes it safe to allocate for rowCount, which a damaged header may overstate by any amount. */
+function checkRowCount(
+  { name, rowCount, properties }: PlyElement,
+  body: PlyBody,
+): void {
+  const minRowSize = properties.reduce(
+    (size, { type, lengthType }) => size + body.getMinSize(lengthType ?? type),
+    0,
+  );
+  if (rowCount * minRowSize > body.remainingByteCount) {
+    throw new ModelFormatError(
+      'truncatedFile',
+      `Element "${name}" with rowCount ${rowCount} does not fit in the rest of the file`,
+    );
+  }
+}
+
+function readElement(element: PlyElement, body: PlyBody): ElementData {
+  checkRowCount(element, body);
   const { properties, rowCount } = element;
   const positionColumns = findColumns(element, POSITION_NAMES);
   const colorColumns = findColumns(element, COLOR_NAMES);
-  const [indexColumn] = findColumns(element, [INDEX_LIST_NAME]);
-  // The lists grow with the data, since rowCount may be wrong by any amount.
-  const positions = new ArrayBuilder(Float64Array);
-  const colors = new ArrayBuilder(Float32Array);
-  const listLengths = new ArrayBuilder(Int32Array);
-  const listIndices = new ArrayBuilder(Int32Array);
+  const indexColumn = properties.findIndex(
+    ({ name, lengthType }) => lengthType && INDEX_LIST_NAME.test(name),
+  );
+  const positions = new Float64Array(rowCount * positionColumns.length);
+  const colors = new Float32Array(rowCount * colorColumns.length);
+  const listLengths = new Int32Array(indexColumn < 0 ? 0 : rowCount);
+  // Most faces are triangles.
+  const listIndices = new ArrayBuilder(Int32Array, listLengths.length * 3);
 
   const row = new Float64Array(properties.length);
   for (let rowIndex = 0; rowIndex < rowCount && row.length > 0; rowIndex++) {
     for (let column = 0; column < properties.length; column++) {
       const { type, lengthType } = properties[column];
-      row[column] = readValue(lengthType ?? type);
-      if (!lengthType) continue;
-      if (column === indexColumn) listLengths.push(row[column]);
-      for (let index = 0; index < row[column]; index++) {
-        const value = readValue(type);
+      if (!lengthType) {
+        row[column] = body.readNumber(type);
+        continue;
+      }
+      const length = body.readNumber(lengthType);
+      if (column === indexColumn) listLengths[rowIndex] = length;
+      for (let index = 0; index < length; index++) {
+        const value = body.readNumber(type);
         if (column === indexColumn) listIndices.push(value);
       }
     }
-    for (const column of positionColumns) positions.push(row[column]);
-    for (const column of colorColumns) colors.push(row[column]);
+    body.finishRow?.();
+    for (let axis = 0; axis < positionColumns.length; axis++)
+      positions[rowIndex * 3 + axis] = row[positionColumns[axis]];
+    for (let channel = 0; channel < colorColumns.length; channel++)
+      colors[rowIndex * 3 + channel] = row[colorColumns[channel]];
   }
-  return {
-    positions: positions.finish(),
-    colors: colors.finish(),
-    listLengths: listLengths.finish(),
-    listIndices: listIndices.finish(),
-  };
+  return { positions, colors, listLengths, listIndices: listIndices.finish() };
 }
 
 function getColors(
@@ -113,19 +120,11 @@ function getStripFaces({
 export function readPly(bytes: Uint8Array): Model {
   const text = new TextCursor(bytes);
   const { encoding, elements } = readPlyHeader(text);
-  const binary = new BinaryCursor(
-    bytes,
-    text.offset,
-    encoding === 'binary_little_endian',
-  );
-  const readValue: ValueReader =
-    encoding === 'ascii'
-      ? createTextReader(text)
-      : type => binary.readNumber(type);
+  const body = openPlyBody(text, encoding);
 
   const dataByName = new Map<string, ElementData>();
   for (const element of elements) {
-    const data = readElement(element, readValue);
+    const data = readElement(element, body);
     if (
       element.name === 'face' &&
       data.listLengths.length !== element.rowCount

@@ -1,5 +1,4 @@
 import { BufferAttribute } from 'three';
-import { reindexVertices } from '../../geometry/reindexVertices';
 import type { Mesh } from '../../model';
 import { toColorByte } from './colors';
 import { getOrCreate } from './getOrCreate';
@@ -8,7 +7,7 @@ import { triangulateFaces, type Triangulation } from './triangulateFaces';
 
 /** The face, vertex and corner that each output vertex comes from. */
 interface VertexSources {
-  vertex: Int32Array | Uint32Array;
+  vertex: Uint32Array;
   face?: Uint32Array;
   corner?: Uint32Array;
 }
@@ -37,11 +36,22 @@ function shareVertices(
   mesh: PolygonMesh,
   { corners }: Triangulation,
 ): [VertexSources, Uint32Array] {
-  const { indices, sourceVertices } = reindexVertices(
-    corners.map(corner => mesh.vertexIndices[corner]),
-    mesh.positions.length / 3,
+  const { positions, vertexIndices } = mesh;
+  const outputIndices = new Int32Array(positions.length / 3).fill(-1);
+  const sourceVertices = new Uint32Array(
+    Math.min(outputIndices.length, corners.length),
   );
-  return [{ vertex: sourceVertices }, indices];
+  const indices = new Uint32Array(corners.length);
+  let outputCount = 0;
+  for (let index = 0; index < corners.length; index++) {
+    const vertex = vertexIndices[corners[index]];
+    if (outputIndices[vertex] < 0) {
+      sourceVertices[outputCount] = vertex;
+      outputIndices[vertex] = outputCount++;
+    }
+    indices[index] = outputIndices[vertex];
+  }
+  return [{ vertex: sourceVertices.subarray(0, outputCount) }, indices];
 }
 
 /** Returns one output vertex per corner, for attributes that differ between a vertex's faces. */

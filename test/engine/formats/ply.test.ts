@@ -59,6 +59,24 @@ it('reads triangle strips', async () => {
   expect((await measureScene('ply', text)).surfaceAreaMm2).toBe(4);
 });
 
+it('ignores values that a row has beyond the header’s properties', async () => {
+  const text = writeTextPly(
+    `element vertex 2\n${POSITION_PROPERTIES}`,
+    '0 0 0 255\n1 2 3 255',
+  );
+  expect((await measureScene('ply', text)).dimensionsMm).toEqual([1, 2, 3]);
+});
+
+it('reads single-digit values up to the last byte', async () => {
+  const text = writeTextPly(
+    `element vertex 4\n${POSITION_PROPERTIES}`,
+    SQUARE_ROWS,
+  );
+  expect((await measureScene('ply', text.trimEnd())).dimensionsMm).toEqual([
+    2, 2, 0,
+  ]);
+});
+
 it('refuses a header that promises more rows than the file holds', async () => {
   const text = writeTextPly(
     `element vertex 4000000000\n${POSITION_PROPERTIES}`,
