@@ -75,18 +75,12 @@ export function listPlacements(document: ColladaDocument): Placement[] {
     );
   }
 
+  /** instancedNodes holds the target of each <instance_node> on the way to node. */
   function addNode(
     node: Element,
     parentTransform: Matrix4,
-    ancestors: Element[],
+    instancedNodes: Element[],
   ): void {
-    if (ancestors.includes(node)) {
-      throw new ModelFormatError(
-        'componentCycle',
-        `Node "${node.getAttribute('id')}" contains itself`,
-      );
-    }
-    checkNestingDepth(ancestors.length);
     checkInstanceCount(++nodeCount);
     const instances = listChildren(
       node,
@@ -108,14 +102,26 @@ export function listPlacements(document: ColladaDocument): Placement[] {
     const transform = multiplyMatrices([parentTransform, ...matrices]);
     for (const instance of instances) addInstance(instance, transform);
     for (const child of children) {
-      addNode(
-        child.localName === 'node'
-          ? child
-          : document.getTarget(child, 'url', 'node'),
-        transform,
-        [...ancestors, node],
+      if (child.localName === 'node') addNode(child, transform, instancedNodes);
+      else addInstancedNode(child, transform, instancedNodes);
+    }
+  }
+
+  /** Only these count toward the nesting limit; a chain of joints can be much deeper. */
+  function addInstancedNode(
+    instance: Element,
+    transform: Matrix4,
+    instancedNodes: Element[],
+  ): void {
+    const node = document.getTarget(instance, 'url', 'node');
+    if (instancedNodes.includes(node)) {
+      throw new ModelFormatError(
+        'componentCycle',
+        `Node "${node.getAttribute('id')}" contains itself`,
       );
     }
+    checkNestingDepth(instancedNodes.length);
+    addNode(node, transform, [...instancedNodes, node]);
   }
 
   const { root } = document;

@@ -1,3 +1,4 @@
+import type { Vector3 } from 'three';
 import { ModelFormatError } from '../../../contracts/analysis';
 import { triangulatePolygon, unrollStrip } from '../scene/triangulate';
 import {
@@ -10,6 +11,7 @@ import {
   readNumbers,
   type ColladaDocument,
 } from './colladaDocument';
+import { readPositions, replacePositions } from './colladaPositions';
 
 const FACE_PRIMITIVES = [
   'triangles',
@@ -149,37 +151,39 @@ function convertPrimitive(
   return triangles;
 }
 
+function listFacePrimitives(mesh: Element | undefined): Element[] {
+  return listChildren(mesh, ...FACE_PRIMITIVES).filter(primitive =>
+    findInput(primitive, 'VERTEX'),
+  );
+}
+
+/** False for a spline, and for a mesh that is empty or has only lines. */
+export function hasFaces(geometry: Element): boolean {
+  return listFacePrimitives(findChild(geometry, 'mesh')).some(primitive =>
+    primitive.querySelector('p'),
+  );
+}
+
 /**
  * Rewrites a <mesh> to hold only <triangles> and the sources that they use. ColladaLoader skips
  * strips, fans and polygons with holes, and splits concave quadrilaterals wrongly.
+ * Returns the origin that the positions are then relative to.
  */
 export function convertToTriangles(
   mesh: Element,
   document: ColladaDocument,
-): void {
+): Vector3 {
   const vertices = findChild(mesh, 'vertices');
   const positionSource = document.getTarget(
     findInput(vertices, 'POSITION'),
     'source',
     'source',
   );
-  const stride =
-    findChild(positionSource, 'technique_common', 'accessor')?.getAttribute(
-      'stride',
-    ) ?? '3';
-  if (stride !== '3')
-    throw new ModelFormatError(
-      'unsupportedVariant',
-      `Positions have stride ${stride}`,
-    );
-  const floatArray = findChild(positionSource, 'float_array');
-  const positions = readNumbers(floatArray);
-  // ColladaLoader would stop reading each number at a decimal comma.
-  floatArray?.replaceChildren(floatArray.textContent.replaceAll(',', '.'));
+  const positions = readPositions(positionSource);
 
-  const primitives = listChildren(mesh, ...FACE_PRIMITIVES)
-    .filter(primitive => findInput(primitive, 'VERTEX'))
-    .map(primitive => convertPrimitive(primitive, positions));
+  const primitives = listFacePrimitives(mesh).map(primitive =>
+    convertPrimitive(primitive, positions),
+  );
   const vertexInputs = ['POSITION', 'COLOR'].flatMap(
     semantic => findInput(vertices, semantic) ?? [],
   );
@@ -192,4 +196,5 @@ export function convertToTriangles(
     sourceUrls.includes(`#${source.getAttribute('id')}`),
   );
   mesh.replaceChildren(...sources, vertices!, ...primitives);
+  return replacePositions(positionSource, positions);
 }

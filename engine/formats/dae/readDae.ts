@@ -1,4 +1,4 @@
-import { Mesh as LoaderMesh } from 'three';
+import { Matrix4, Mesh as LoaderMesh } from 'three';
 import { ColladaLoader } from 'three/addons/loaders/ColladaLoader.js';
 import { ModelFormatError } from '../../../contracts/analysis';
 import type { Model } from '../../model';
@@ -7,7 +7,7 @@ import { convertLoaderMesh } from '../scene/loaderMesh';
 import { SceneBuilder, type UpAxis } from '../scene/sceneBuilder';
 import { ColladaDocument, findChild, listChildren } from './colladaDocument';
 import { listPlacements, type Placement } from './colladaPlacements';
-import { convertToTriangles } from './colladaPrimitives';
+import { convertToTriangles, hasFaces } from './colladaPrimitives';
 
 const UP_AXES = new Map<string | undefined, UpAxis>([
   ['X_UP', 'X'],
@@ -74,7 +74,6 @@ function normalizeDocument(
   });
   const geometries = [...idsByGeometry].map(([geometry, id]) => {
     const mesh = findChild(geometry, 'mesh')!;
-    convertToTriangles(mesh, document);
     return `<geometry id="${id}">${serializer.serializeToString(mesh)}</geometry>`;
   });
   const effects = [...idsByColor].map(
@@ -105,14 +104,20 @@ export function readDae(bytes: Uint8Array): Model {
       'The scene has a <brep> surface',
     );
   }
-  const placements = allPlacements.filter(({ geometry }) =>
-    findChild(geometry, 'mesh'),
-  );
+  const placements = allPlacements.filter(({ geometry }) => hasFaces(geometry));
   const distinctPlacements = [
     ...new Map(
       placements.map(placement => [placement.instance, placement]),
     ).values(),
   ];
+
+  const offsetsByGeometry = new Map<Element, Matrix4>();
+  for (const geometry of new Set(
+    placements.map(placement => placement.geometry),
+  )) {
+    const origin = convertToTriangles(findChild(geometry, 'mesh')!, document);
+    offsetsByGeometry.set(geometry, new Matrix4().setPosition(origin));
+  }
 
   const nodes = new ColladaLoader().parse(
     normalizeDocument(document, distinctPlacements),
@@ -129,7 +134,11 @@ export function readDae(bytes: Uint8Array): Model {
       ];
     }),
   );
-  for (const { instance, transform } of placements)
-    scene.addPart(geometriesByInstance.get(instance)!, transform);
+  for (const { geometry, instance, transform } of placements) {
+    scene.addPart(
+      geometriesByInstance.get(instance)!,
+      transform.multiply(offsetsByGeometry.get(geometry)!),
+    );
+  }
   return scene.buildModel();
 }

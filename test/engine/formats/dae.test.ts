@@ -56,6 +56,52 @@ it('combines the transforms of an instanced node and of the node that instances 
   expect((await measureScene('dae', file)).dimensionsMm).toEqual([20, 20, 30]);
 });
 
+it('reads positions through an accessor with an offset and an unnamed parameter', async () => {
+  const values = BOX.vertices.map(([x, y, z]) => `${x} 99 ${y} ${z}`);
+  const file = writeDae(BOX).replace(
+    /<float_array>.*<\/float_array>/,
+    `<float_array>99 ${values.join(' ')}</float_array>
+    <technique_common><accessor offset="1" stride="4">
+      <param name="X"/><param/><param name="Y"/><param name="Z"/>
+    </accessor></technique_common>`,
+  );
+  expect((await measureScene('dae', file)).dimensionsMm).toEqual([10, 20, 30]);
+});
+
+it.each([
+  ['no content', ''],
+  [
+    'an empty source',
+    `<source id="none"><float_array/><technique_common><accessor stride="0"/></technique_common></source>
+    <vertices><input semantic="POSITION" source="#none"/></vertices>
+    <triangles count="0">${VERTEX_INPUT}<p/></triangles>`,
+  ],
+])('skips a mesh with %s', async (_name, content) => {
+  const file = writeDae(BOX, {
+    libraries: `<library_geometries><geometry id="empty"><mesh>${content}</mesh></geometry></library_geometries>`,
+    nodes: `<node><instance_geometry url="#empty"/>${DAE_INSTANCE}</node>`,
+  });
+  expect((await measureScene('dae', file)).partCount).toBe(1);
+});
+
+it('keeps the size of a model that lies far from the origin', async () => {
+  const vertices = BOX.vertices.map(([x, y, z]): Point => [
+    x / 100 + 4_500_000,
+    y / 100,
+    z / 100,
+  ]);
+  expect(
+    (await measureScene('dae', writeDae({ ...BOX, vertices }))).dimensionsMm,
+  ).toEqual([0.1, 0.2, 0.3]);
+});
+
+it('reads a mesh at the end of a chain of 100 nodes', async () => {
+  const nodes = `${'<node>'.repeat(100)}${DAE_INSTANCE}${'</node>'.repeat(100)}`;
+  expect((await measureScene('dae', writeDae(BOX, { nodes }))).volumeCm3).toBe(
+    6,
+  );
+});
+
 it('keeps the shear of a matrix', async () => {
   const nodes = `<node><matrix>1 1 0 0 0 1 0 0 0 0 1 0 0 0 0 1</matrix>${DAE_INSTANCE}</node>`;
   expect(
