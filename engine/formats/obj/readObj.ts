@@ -13,6 +13,7 @@ import { buildSingleMeshModel } from '../scene/sceneBuilder';
 const COMMENT = '#'.charCodeAt(0);
 const BACKSLASH = '\\'.charCodeAt(0);
 const SLASH = '/'.charCodeAt(0);
+const UNKNOWN_WORDS = ['nan', '-nan', 'NaN', '-nan(ind)'];
 const SIGNATURE_SIZE = 16;
 
 /** Collects vertices and faces. Materials live in a separate file, so their statements are skipped. */
@@ -83,23 +84,28 @@ class ObjParser {
   }
 
   private readVertex(): void {
-    for (let axis = 0; axis < 3; axis++) this.positions.push(this.readNumber());
+    for (let axis = 0; axis < 3; axis++)
+      this.positions.push(this.readComponent(NaN));
     if (!this.findArgument()) return;
     // A single further number is a weight, which applies only to free-form geometry.
-    const red = this.readColorComponent();
+    const red = this.readComponent(0);
     if (!this.findArgument()) return;
     this.colors.push(red);
-    this.colors.push(this.readColorComponent());
-    this.colors.push(this.readColorComponent());
+    this.colors.push(this.readComponent(0));
+    this.colors.push(this.readComponent(0));
   }
 
-  /** Scanners write `nan` for a vertex that no photograph covers; it becomes black. */
-  private readColorComponent(): number {
+  /** Scanners write `nan` for a point without depth, and for a color that no photograph covers. */
+  private readComponent(unknownValue: number): number {
+    const { cursor } = this;
     this.findArgument();
-    const isUnknown = ['nan', '-nan', 'NaN'].some(word =>
-      this.skipKeyword(word),
-    );
-    return isUnknown ? 0 : this.readNumber();
+    const start = cursor.offset;
+    const value = cursor.readNumber();
+    if (!Number.isNaN(value) && !isWordByte(cursor.peekByte())) return value;
+    cursor.offset = start;
+    return UNKNOWN_WORDS.some(word => this.skipKeyword(word))
+      ? unknownValue
+      : this.readNumber();
   }
 
   private readFace(): void {

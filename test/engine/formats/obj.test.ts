@@ -22,6 +22,10 @@ it.each([
   ['negative indices', `${TRIANGLE_VERTICES}f -3 -2 -1\nv 9 9 9`],
   ['lines beside the faces', `${TRIANGLE_VERTICES}v 9 9 9\nf 1 2 3\nl 1 4`],
   [
+    'an unused vertex that is not a number',
+    `${TRIANGLE_VERTICES}v nan -nan(ind) NaN\nf 1 2 3`,
+  ],
+  [
     'an absent material library',
     `mtllib absent.mtl\nusemtl red\n${TRIANGLE_VERTICES}f 1 2 3`,
   ],
@@ -89,6 +93,12 @@ it('refuses a file that ends inside a face', async () => {
   expect(await getErrorCode('obj', `${TRIANGLE_VERTICES}f 1 2 3\nf 1 2`)).toBe(
     'truncatedFile',
   );
+});
+
+it('refuses a face whose vertex is not a number', async () => {
+  expect(
+    await getErrorCode('obj', `${TRIANGLE_VERTICES}v nan 0 0\nf 1 2 4`),
+  ).toBe('damagedFile');
 });
 
 it('refuses free-form surfaces', async () => {
