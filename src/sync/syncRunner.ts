@@ -10,6 +10,9 @@ import type { SyncSession } from './syncSession';
 import type { SyncStore } from './syncState';
 import { uploadThumbnails } from './uploadThumbnails';
 
+/** Smaller uploads show no progress, which would flash on every cycle while analysis runs. */
+const MIN_PROGRESS_TOTAL_COUNT = 20;
+
 /** Runs the steps that touch the checkpoint and the record queue, one at a time. */
 export class SyncRunner {
   private taskTail: Promise<unknown> = Promise.resolve();
@@ -93,7 +96,10 @@ export class SyncRunner {
       const totalCount =
         pendingCount > 0 ? Math.max(this.totalCounts[phase], pendingCount) : 0;
       this.totalCounts[phase] = totalCount;
-      if (phase === this.uploadPhase && totalCount > 0) {
+      if (
+        phase === this.uploadPhase &&
+        totalCount >= MIN_PROGRESS_TOTAL_COUNT
+      ) {
         const completedCount = totalCount - pendingCount;
         this.store.setState({
           progress: { phase, completedCount, totalCount },

@@ -145,6 +145,16 @@ describe('the queue', () => {
     await phone.sync();
     expect([...descriptions]).toEqual(['0/600', '500/600']);
   });
+
+  it('reports no progress for a few edits', async () => {
+    await saveTags(phone, 2);
+    const progressValues = new Set();
+    phone.client.store.subscribe(({ progress }) =>
+      progressValues.add(progress),
+    );
+    await phone.sync();
+    expect([...progressValues]).toEqual([null]);
+  });
 });
 
 describe('a rejected record', () => {
