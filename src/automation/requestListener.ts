@@ -1,3 +1,4 @@
+import { describeKnownError } from '@/importer/errorMessages';
 import type { IncomingRequests } from '@/platform/automation';
 import { InvalidRequestError } from './actions';
 import {
@@ -19,8 +20,12 @@ export function listenForRequests(
   { onResult, onError }: RequestHandlers,
 ): () => void {
   function reportError(error: unknown): void {
-    if (error instanceof InvalidRequestError) {
-      onError(error.message);
+    const message =
+      error instanceof InvalidRequestError
+        ? error.message
+        : describeKnownError(error);
+    if (message) {
+      onError(message);
     } else {
       console.warn('runRequest failed', error);
       onError('The shortcut or link didn’t work. Try it again.');

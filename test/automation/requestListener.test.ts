@@ -49,3 +49,15 @@ it('continues after an invalid request', async () => {
     'gear',
   ]);
 });
+
+it('names full storage as the cause of a failed intent', async () => {
+  context.catalog.write = () =>
+    Promise.reject(new Error('database or disk is full'));
+  incomingRequests.sendRequest({
+    kind: 'intent',
+    action: { type: 'createLibrary', name: 'Gifts' },
+  });
+  expect(await collectEvents(1)).toEqual([
+    expect.stringContaining('out of storage'),
+  ]);
+});
