@@ -89,10 +89,10 @@ export async function addItems(
   defaults: ItemDefaults,
 ): Promise<string[]> {
   const createdItems: Omit<Item, 'updatedAt'>[] = [];
-  const revivedFileById = new Map<string, NewFile>();
+  const undeletedFileById = new Map<string, NewFile>();
   const links = (await removeCatalogedFiles(tx, files)).map(file => {
     if (file.deletedItemId) {
-      revivedFileById.set(file.deletedItemId, file);
+      undeletedFileById.set(file.deletedItemId, file);
       return { ...file, itemId: file.deletedItemId };
     }
     const item = createItem(file, defaults);
@@ -101,11 +101,11 @@ export async function addItems(
   });
 
   await saveEdits(tx, 'item', createdItems);
-  await patchRecords(tx, 'item', [...revivedFileById.keys()], item => ({
+  await patchRecords(tx, 'item', [...undeletedFileById.keys()], item => ({
     deleted: false,
     mergedIntoId: null,
     createdAt: defaults.createdAt,
-    libraryId: revivedFileById.get(item.id)?.libraryId,
+    libraryId: undeletedFileById.get(item.id)?.libraryId,
   }));
   await linkFiles(tx, links);
   return links.map(link => link.itemId);

@@ -77,7 +77,7 @@ export async function planImport(
     );
   }
 
-  const revivedFiles = result.deletedFiles.map(({ itemId, file }) => ({
+  const undeletedFiles = result.deletedFiles.map(({ itemId, file }) => ({
     ...file,
     deletedItemId: itemId,
   }));
@@ -90,7 +90,7 @@ export async function planImport(
   return {
     newFiles: [
       ...result.newFiles,
-      ...revivedFiles,
+      ...undeletedFiles,
       ...(isRelinking ? [] : movedDeletedFiles),
     ],
     skippedFiles: [

@@ -231,11 +231,11 @@ export async function reconcileFiles<File extends FoundFile>(
     const fileSizes = [
       ...new Set(unownedFiles.map(file => file.info.fileSize)),
     ];
-    const suspects = await context.catalog.read(db =>
+    const sameSizeFiles = await context.catalog.read(db =>
       findLinkedFilesBySize(db, fileSizes),
     );
-    if (suspects.length > 0) {
-      await checkFiles(context, suspects);
+    if (sameSizeFiles.length > 0) {
+      await checkFiles(context, sameSizeFiles);
       unownedFiles = await reconcileByLocation(context, unownedFiles, result);
     }
     await reconcileByContent(context, unownedFiles, result, options);

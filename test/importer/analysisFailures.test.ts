@@ -58,7 +58,7 @@ describe('failures', () => {
     expect((await getGear(device)).status).toBe('ok');
   });
 
-  it('pauses, and does not blame the file, when the thumbnail cannot be saved', async () => {
+  it('pauses, and records no errorCode, when the thumbnail cannot be saved', async () => {
     jest
       .spyOn(device.privateStorage, 'writeFile')
       .mockRejectedValue(new FileAccessError('ioFailure', 'write failed'));

@@ -44,7 +44,7 @@ describe('order', () => {
     expect(device.engine.loadedTexts).toEqual(['b']);
   });
 
-  it('marks a file missing that vanished while it waited', async () => {
+  it('marks a file missing that was deleted while it waited', async () => {
     device.fileSystem.deletePath('/Models/a.stl');
     device.analysisQueue.start();
     await device.waitUntilIdle();

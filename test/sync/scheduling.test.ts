@@ -39,7 +39,7 @@ it('does not poll in the background', async () => {
   expect(pull).not.toHaveBeenCalled();
 });
 
-it('pushes a fresh edit at once when the app leaves the foreground', async () => {
+it('pushes a new edit at once when the app leaves the foreground', async () => {
   const push = jest.spyOn(device.api, 'push');
   await device.saveRecord('tag', buildTag());
   device.client.setForeground(false);
