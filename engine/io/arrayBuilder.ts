@@ -1,6 +1,8 @@
 type NumericArray = Float64Array | Float32Array | Int32Array | Uint32Array;
 
 const INITIAL_CAPACITY = 4096;
+/** An array that is filled to this share is not worth copying to free the rest. */
+const MIN_FILL_RATIO = 0.9;
 
 /** A typed array that grows. Hot loops call reserve, write to values and advance length. */
 export class ArrayBuilder<Values extends NumericArray> {
@@ -33,8 +35,9 @@ export class ArrayBuilder<Values extends NumericArray> {
   /** Returns the values in an array of their exact length. The builder must not be used afterward. */
   finish(): Values {
     const { values, length } = this;
-    return length === values.length
-      ? values
-      : (values.slice(0, length) as Values);
+    const isFilled = length >= MIN_FILL_RATIO * values.length;
+    return (
+      isFilled ? values.subarray(0, length) : values.slice(0, length)
+    ) as Values;
   }
 }

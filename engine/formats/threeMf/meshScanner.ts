@@ -1,6 +1,7 @@
 import { ModelFormatError } from '../../../contracts/analysis';
 import { ArrayBuilder } from '../../io/arrayBuilder';
 import type { ByteScanner } from '../../io/byteScanner';
+import { MAX_TRIANGLE_COUNT } from '../../limits';
 import { ElementTokenizer, hashName } from './elementTokenizer';
 import { getDominantExtruder } from './paintCode';
 import { scanPlainTriangles, scanPlainVertices } from './plainElements';
@@ -16,6 +17,9 @@ export interface MeshData {
   /** Null when no triangle has properties. */
   properties: Int32Array | null;
 }
+
+/** A closed mesh has about two. Reserving a little more spares the copies of a growing array. */
+const TRIANGLES_PER_VERTEX = 2.1;
 
 const VERTEX = hashName('vertex');
 const TRIANGLE = hashName('triangle');
@@ -60,6 +64,10 @@ export class MeshScanner {
 
   /** Consumes the triangles at the scanner. Returns false if the last one continues in the next window. */
   scanTriangles(): boolean {
+    if (this.triangleCount === 0) {
+      const expectedCount = Math.ceil(TRIANGLES_PER_VERTEX * this.vertexCount);
+      this.indices.reserve(3 * Math.min(expectedCount, MAX_TRIANGLE_COUNT));
+    }
     do {
       scanPlainTriangles(this.scanner, this.indices, this.vertexCount);
       if (!this.tokenizer.openElement(TRIANGLE)) return true;
