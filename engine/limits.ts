@@ -3,12 +3,12 @@ import type { ModelFormat } from '../contracts/records';
 
 const MEBIBYTE = 2 ** 20;
 
-export const MAX_STREAMED_FILE_SIZE = 1024 * MEBIBYTE;
+const MAX_STREAMED_FILE_SIZE = 1024 * MEBIBYTE;
 export const MAX_BUFFERED_FILE_SIZE = 256 * MEBIBYTE;
-export const MAX_INFLATED_SIZE = 4096 * MEBIBYTE;
+const MAX_INFLATED_SIZE = 4096 * MEBIBYTE;
 export const MAX_TRIANGLE_COUNT = 20_000_000;
-export const MAX_INSTANCE_COUNT = 200_000;
-export const MAX_NESTING_DEPTH = 64;
+const MAX_INSTANCE_COUNT = 200_000;
+const MAX_NESTING_DEPTH = 64;
 
 /** A model with more triangles is previewed with about DECIMATED_TRIANGLE_COUNT. */
 export const MAX_PREVIEW_TRIANGLE_COUNT = 2_000_000;

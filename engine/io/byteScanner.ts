@@ -23,7 +23,7 @@ export function packAscii(text: string): number {
   return new DataView(new TextEncoder().encode(text).buffer).getInt32(0, true);
 }
 
-function isDigit(byte: number): boolean {
+export function isDigit(byte: number): boolean {
   return (byte - DIGIT_ZERO) >>> 0 < 10;
 }
 

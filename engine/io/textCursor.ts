@@ -1,5 +1,6 @@
 import { ModelFormatError } from '../../contracts/analysis';
 import { hasSignature } from './binaryCursor';
+import { isDigit } from './byteScanner';
 
 export const END_OF_FILE = -1;
 const LINE_FEED = 10;
@@ -21,10 +22,6 @@ const textDecoder = new TextDecoder();
 
 export function isLineBreak(byte: number): boolean {
   return byte === LINE_FEED || byte === CARRIAGE_RETURN;
-}
-
-function isDigit(byte: number): boolean {
-  return byte >= ZERO && byte <= ZERO + 9;
 }
 
 export function isWordByte(byte: number): boolean {
