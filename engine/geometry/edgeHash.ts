@@ -2,19 +2,24 @@
 // sign with its direction, so the sum over a closed surface is 0 and no edge map is needed. The sum
 // over an open surface is 0 with a probability of about 2⁻³¹.
 
-const projection = new Float64Array(1);
-const projectionWords = new Int32Array(projection.buffer);
+/** Adding this rounds away the residue, such as 5e-16, that CAD programs write for 0 in some facets. */
+const ROUNDING_OFFSET = 2 ** 16;
 
 function mixBits(value: number): number {
   const product = Math.imul(value, 0x85ebca6b);
   return product ^ (product >>> 15);
 }
 
-/** Hashes the vertex's projection onto an irrational direction, which no two vertices share in practice. */
+/**
+ * Hashes the vertex's projection onto an irrational direction, which no two vertices share in
+ * practice. The first 32 bits of its fraction tell apart vertices a billionth of a millimeter apart.
+ */
 function hashVertex(x: number, y: number, z: number): number {
-  // Adding 0 turns -0 into 0.
-  projection[0] = x * Math.E + y * Math.PI + z * Math.SQRT2 + 0;
-  return mixBits(projectionWords[0] ^ mixBits(projectionWords[1]));
+  const projection =
+    (x + ROUNDING_OFFSET) * Math.E +
+    (y + ROUNDING_OFFSET) * Math.PI +
+    (z + ROUNDING_OFFSET) * Math.SQRT2;
+  return mixBits((projection * 2 ** 32) | 0);
 }
 
 /**

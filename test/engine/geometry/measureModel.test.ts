@@ -42,10 +42,23 @@ it('finds a surface open when one triangle is flipped', () => {
   ).toBe(false);
 });
 
-it('treats -0 as 0', () => {
+it.each([1e-4, 1, 1e6])(
+  'finds any missing triangle of a cube of size %d',
+  size => {
+    const { vertices, triangles } = createCube(size);
+    const closedFlags = triangles.map(
+      (_, index) =>
+        measureMesh({ vertices, triangles: triangles.toSpliced(index, 1) })
+          .isClosed,
+    );
+    expect(closedFlags).not.toContain(true);
+  },
+);
+
+it.each([-0, 5e-16, -1.4e-14])('treats the coordinate %p as 0', zero => {
   const [[, b, c], ...others] = cube.triangles;
   const mesh = {
-    vertices: [...cube.vertices, [-0, -0, -0]],
+    vertices: [...cube.vertices, [zero, zero, zero]],
     triangles: [[8, b, c], ...others],
   };
   expect(measureMesh(mesh).isClosed).toBe(true);
