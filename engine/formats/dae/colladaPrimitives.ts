@@ -145,9 +145,12 @@ function convertPrimitive(
   inputs.forEach((input, offset) =>
     triangles.appendChild(input).setAttribute('offset', String(offset)),
   );
-  triangles.appendChild(createElement('p')).textContent = corners
-    .flatMap(corner => offsets.map(offset => getIndex(corner, offset)))
-    .join(' ');
+  const outputIndices: number[] = [];
+  for (const corner of corners) {
+    for (const offset of offsets) outputIndices.push(getIndex(corner, offset));
+  }
+  triangles.appendChild(createElement('p')).textContent =
+    outputIndices.join(' ');
   return triangles;
 }
 
