@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { utimes } from 'node:fs/promises';
 import { join } from 'node:path';
-import { PassThrough } from 'node:stream';
 import { openTemporaryEnvironment } from '../../dev/sync/serverEnvironment';
 import { spawnServer } from '../../dev/sync/serverProcess';
 import {
@@ -58,14 +57,6 @@ function listMissingIds(expectedIds: string[], records: { id: string }[]) {
   return expectedIds.filter(id => !storedIds.has(id));
 }
 
-async function startCopyUpload(client: TestClient, itemId: string) {
-  const body = new PassThrough();
-  body.write(Buffer.alloc(100_000));
-  const response = client.putCopy(itemId, body).catch(() => null);
-  await waitUntil(async () => (await server.countIncomingFiles()) > 0);
-  return { body, response };
-}
-
 it('loses no acknowledged record when killed during pushes', async () => {
   const second = await spawnSecondServer();
   const client = await server.createClient(second.url);
@@ -83,7 +74,7 @@ it('leaves no partial media when killed during an upload', async () => {
   const client = await server.createClient(second.url);
   const itemId = randomUUID();
   await client.putCopy(itemId, 'acknowledged');
-  const { body } = await startCopyUpload(client, itemId);
+  const { body } = await server.startCopyUpload(client, itemId);
   await second.stop('SIGKILL');
   body.end();
 
@@ -103,7 +94,7 @@ it('leaves no partial media when killed during an upload', async () => {
 
 it("keeps another instance's running upload at start", async () => {
   const client = await server.createClient();
-  const { body, response } = await startCopyUpload(client, randomUUID());
+  const { body, response } = await server.startCopyUpload(client, randomUUID());
   await (await startTestServer(server.environment)).stop();
   body.end();
   expect((await response).status).toBe(204);
@@ -112,7 +103,7 @@ it("keeps another instance's running upload at start", async () => {
 it('finishes a running upload on SIGTERM, then exits', async () => {
   const second = await spawnSecondServer();
   const client = await server.createClient(second.url);
-  const { body, response } = await startCopyUpload(client, randomUUID());
+  const { body, response } = await server.startCopyUpload(client, randomUUID());
   const exitCode = second.stop('SIGTERM');
   await waitUntil(() =>
     fetch(`${second.url}/health`).then(

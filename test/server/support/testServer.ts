@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { queryDatabase } from '../../../dev/sync/postgres';
 import {
@@ -112,6 +113,14 @@ export function setUpTestServer(variables = {}) {
     async countIncomingFiles() {
       const paths = await fixture.listMediaPaths();
       return paths.filter(path => path.startsWith('incoming/')).length;
+    },
+    /** Resolves once the server writes the chunked upload to disk. A failed request responds null. */
+    async startCopyUpload(client: TestClient, itemId: string) {
+      const body = new PassThrough();
+      body.write('first half');
+      const response = client.putCopy(itemId, body).catch(() => null);
+      await waitUntil(async () => (await fixture.countIncomingFiles()) > 0);
+      return { body, response };
     },
   };
   beforeAll(async () => {
