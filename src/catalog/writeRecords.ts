@@ -132,7 +132,7 @@ export function saveEdits<Type extends RecordType>(
   );
 }
 
-/** Saves background results. updatedAt is unchanged, so that they never beat a user's edit. */
+/** Saves background results. updatedAt is unchanged, so that they never override a user's edit. */
 export function saveAnalysis(tx: Transaction, items: Item[]): Promise<void> {
   return writeRecords(tx, 'item', items, 'local', (item, previous = item) => ({
     ...item,

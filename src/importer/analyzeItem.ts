@@ -24,7 +24,7 @@ import { isStorageFullError } from './errorMessages';
 import { checkFiles, hasSameReference } from './fileCheck';
 import { getDownloadedInfo } from './foundFiles';
 
-/** Attempts are counted before they start, so a file that kills the app is not retried forever. */
+/** Attempts are counted before they start, so a file that crashes the app is not retried forever. */
 export const MAXIMUM_ATTEMPT_COUNT = 3;
 
 interface Outcome {

@@ -82,7 +82,7 @@ export async function planImport(
     deletedItemId: itemId,
   }));
   // Linking a synced or moved directory must not undo the deletions made in it. Any other import
-  // of such a file is the user's wish to have it.
+  // of such a file adds it again.
   const movedDeletedFiles = result.movedDeletedFiles.map(({ file }) => file);
   const isRelinking = result.relinkedFiles.length > 0;
   const omittedFiles = isRelinking ? movedDeletedFiles : [];

@@ -12,7 +12,7 @@ import {
 } from './rejectionMessages';
 import type { QueueEntry } from './syncQueue';
 
-/** The upload may finish long after the user asked for it, so it must not beat a later edit. */
+/** The upload may finish long after the user asked for it, so it must not override a later edit. */
 function recordUploadedCopy(
   { catalog }: SyncContext,
   itemId: string,
