@@ -156,14 +156,14 @@ function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
       const arrayText = readArrayText(cursor);
       if (arrayText) record.decodeArray = () => decodeTextArray(arrayText);
       else record.children = readTextRecords(cursor, depth + 1);
-    } else if (record && cursor.skipText('"')) {
-      const text = stringDecoder.decode(readBytesUntil(cursor, '"'));
-      if (cursor.skipText(':')) records.push(createRecord(text));
-      else record.values.push(text);
     } else {
-      const word = cursor.readWhile(isTextWordByte);
-      if (cursor.skipText(':')) records.push(createRecord(word));
-      else if (record && word) record.values.push(Number(word));
+      const isQuoted = cursor.skipText('"');
+      const text = isQuoted
+        ? stringDecoder.decode(readBytesUntil(cursor, '"'))
+        : cursor.readWhile(isTextWordByte);
+      if (cursor.skipText(':')) records.push(createRecord(text));
+      else if (record && isQuoted) record.values.push(text);
+      else if (record && text) record.values.push(Number(text));
       else throw cursor.createError('a record name');
     }
   }

@@ -26,6 +26,14 @@ it('skips comments inside a text array', async () => {
   expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
 });
 
+it('reads a text file with a quoted record name', async () => {
+  const file = writeTextFbx([
+    ...createFbxScene(BOX),
+    ['Takes', [], [['"Zoom Settings"', [], []]]],
+  ]);
+  expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
+});
+
 it('tells version 6 objects apart whose names are not UTF-8', async () => {
   const text = writeTextFbx(createVersion6Scene(BOX, ['\xe0', '\xe1']));
   const file = Buffer.from(text, 'latin1');
