@@ -7,13 +7,20 @@ import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, useToastClearance } from '@/components/common';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
-import { MAXIMUM_FONT_SCALE, TEXT_STYLES, usePalette } from '@/theme';
+import {
+  MAXIMUM_FONT_SCALE,
+  SIZE,
+  SPACE,
+  TEXT_STYLES,
+  useIsShortWindow,
+  usePalette,
+} from '@/theme';
 import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
 
@@ -28,11 +35,12 @@ function createTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarLabel: ({ focused }) => (
+    tabBarLabel: ({ focused, position }) => (
       <AppText
         variant="micro"
         color={focused ? 'accent' : 'secondaryText'}
         numberOfLines={1}
+        style={position === 'beside-icon' && styles.sideLabel}
       >
         {title}
       </AppText>
@@ -47,7 +55,10 @@ export function PhoneTabs() {
   const { fontScale } = useWindowDimensions();
   const labelHeight =
     TEXT_STYLES.micro.lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
-  const barHeight = TAB_ICON_AREA_HEIGHT + labelHeight;
+  const isShortWindow = useIsShortWindow();
+  const barHeight = isShortWindow
+    ? SIZE.touchTarget
+    : TAB_ICON_AREA_HEIGHT + labelHeight;
   useToastClearance(barHeight);
   return (
     <Tabs.Navigator
@@ -61,10 +72,10 @@ export function PhoneTabs() {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.secondaryText,
-        tabBarLabelPosition: 'below-icon',
+        tabBarLabelPosition: isShortWindow ? 'beside-icon' : 'below-icon',
         tabBarStyle: {
           height: barHeight + insets.bottom,
-          paddingTop: 2,
+          paddingTop: isShortWindow ? 0 : 2,
         },
       }}
     >
@@ -86,3 +97,5 @@ export function PhoneTabs() {
     </Tabs.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ sideLabel: { marginLeft: SPACE.sm } });

@@ -70,7 +70,11 @@ export function NoticeBanner({
               { backgroundColor: palette.floatingControl },
             ]}
           >
-            <AppText variant="label" color={color} isCentered>
+            <AppText
+              variant="label"
+              color={color === 'secondaryText' ? 'text' : color}
+              isCentered
+            >
               {action.label}
             </AppText>
           </View>

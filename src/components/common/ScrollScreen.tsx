@@ -7,7 +7,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { createThemedStyles, SIZE, SPACE } from '@/theme';
+import { createThemedStyles, SIZE, SPACE, useIsShortWindow } from '@/theme';
 
 interface ScrollScreenProps
   extends
@@ -17,7 +17,7 @@ interface ScrollScreenProps
       'contentContainerStyle' | 'refreshControl' | 'onScroll'
     > {
   header?: ReactNode;
-  /** Stays above the keyboard and the home indicator, e.g. a Save button. */
+  /** E.g. a Save button. It stays above the keyboard, or follows the content in a short window. */
   footer?: ReactNode;
 }
 
@@ -31,6 +31,7 @@ export function ScrollScreen({
   children,
 }: ScrollScreenProps) {
   const styles = useStyles();
+  const isFooterFixed = !useIsShortWindow() && Boolean(footer);
   const bottomPadding = { paddingBottom: useBottomInset() + SPACE.lg };
 
   return (
@@ -43,13 +44,14 @@ export function ScrollScreen({
         scrollEventThrottle={50}
         contentContainerStyle={[
           styles.column,
-          !footer && bottomPadding,
+          !isFooterFixed && bottomPadding,
           contentContainerStyle,
         ]}
       >
         {children}
+        {!isFooterFixed && footer}
       </ScrollView>
-      {footer && (
+      {isFooterFixed && (
         <View style={styles.footerBar}>
           <View style={[styles.column, styles.footer, bottomPadding]}>
             {footer}

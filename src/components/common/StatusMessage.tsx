@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ChapterId } from '@/handbook/types';
-import { SPACE, type ColorName } from '@/theme';
+import { SPACE, useIsShortWindow, type ColorName } from '@/theme';
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { HandbookLink } from './HandbookLink';
@@ -28,12 +28,15 @@ export function StatusMessage({
   chapterId,
   children,
 }: StatusMessageProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView
       contentContainerStyle={styles.container}
       keyboardShouldPersistTaps="handled"
     >
-      <IconTile icon={icon} color={iconColor} size={72} isRound />
+      {!isShortWindow && (
+        <IconTile icon={icon} color={iconColor} size={72} isRound />
+      )}
       <View style={styles.texts}>
         <AppText role="heading" variant="title" isCentered>
           {title}

@@ -1,25 +1,30 @@
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { CatalogItem } from '@/catalog/types';
 import { Touchable } from '@/components/common';
 import { ItemThumbnail } from '@/components/items/ItemThumbnail';
 import { useAppNavigation } from '@/navigation/useAppNavigation';
-import { createThemedStyles, RADIUS, SIZE, SPACE, usePalette } from '@/theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SIZE,
+  SPACE,
+  useIsShortWindow,
+  usePalette,
+} from '@/theme';
 
 export const STAGE_ASPECT_RATIO = 1.35;
-/** Below this height, as on a phone in landscape, the usual stage would fill the window. */
-const SHORT_WINDOW_HEIGHT = 500;
 
 /** The large thumbnail, which opens the viewer while the file is readable. */
 export function ItemStage({ item }: { item: CatalogItem }) {
   const palette = usePalette();
   const styles = useStyles();
   const { navigate } = useAppNavigation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const stageStyle = [
     styles.stage,
     item.status !== 'ok' && styles.compact,
-    height < SHORT_WINDOW_HEIGHT && styles.short,
+    isShortWindow && styles.short,
   ];
 
   if (item.status !== 'ok') {

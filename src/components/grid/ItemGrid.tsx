@@ -11,7 +11,7 @@ import { FLOATING_BUTTON_CLEARANCE } from '@/components/common';
 import { EntryList } from '@/components/items/EntryList';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { getListKey } from '@/store/browseState';
-import { usePalette } from '@/theme';
+import { useIsShortWindow, usePalette } from '@/theme';
 import { getColumnCount, GRID_PADDING } from './gridMetrics';
 import { GridSkeleton } from './GridSkeleton';
 import { ItemCard } from './ItemCard';
@@ -37,7 +37,7 @@ export function ItemGrid({
   const { fontScale } = useWindowDimensions();
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE;
   const [width, setWidth] = useState(0);
-  const columnCount = getColumnCount(width, fontScale);
+  const columnCount = getColumnCount(width, fontScale, useIsShortWindow());
 
   const renderEntry = useCallback<ListRenderItem<GridEntry>>(
     ({ item: entry }) =>

@@ -7,13 +7,18 @@ export const GRID_PADDING = SPACE.lg - CELL_PADDING;
 const PREFERRED_CELL_WIDTH = 190;
 const MINIMUM_CELL_WIDTH = 140;
 
-/** Large text gets fewer, wider cards. */
-export function getColumnCount(gridWidth: number, fontScale: number): number {
+/** Large text gets fewer, wider cards. A short window gets the smallest, so that a whole row fits. */
+export function getColumnCount(
+  gridWidth: number,
+  fontScale: number,
+  isShortWindow = false,
+): number {
   const width = gridWidth - 2 * GRID_PADDING;
   const textFactor = Math.max(1, fontScale * 0.75);
   const preferredCount = Math.round(
     width / (PREFERRED_CELL_WIDTH * textFactor),
   );
   const maximumCount = Math.floor(width / (MINIMUM_CELL_WIDTH * textFactor));
-  return Math.max(1, Math.min(Math.max(2, preferredCount), maximumCount));
+  const count = isShortWindow ? maximumCount : Math.max(2, preferredCount);
+  return Math.max(1, Math.min(count, maximumCount));
 }

@@ -74,7 +74,7 @@ export function DestinationPicker({
       {destination.kind === 'new' && (
         <LabeledInput
           label="Library name"
-          placeholder="Leave empty to use the folder’s name"
+          placeholder="Same as the folder"
           value={destination.name}
           onChangeText={name => onChange({ kind: 'new', name })}
           maxLength={TEXT_LIMITS.libraryName}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/common';
-import { RADIUS, SPACE } from '@/theme';
+import { RADIUS, SPACE, useIsShortWindow } from '@/theme';
 import { RecentThumbnail } from './RecentThumbnail';
 
 const SLOT_COUNT = 5;
@@ -16,6 +16,10 @@ export function RecentThumbnails({
   itemIds,
   pendingCount,
 }: RecentThumbnailsProps) {
+  const isShortWindow = useIsShortWindow();
+  if (isShortWindow) {
+    return null;
+  }
   return (
     <View aria-hidden style={styles.row}>
       {Array.from({ length: SLOT_COUNT }, (_, index) => (

@@ -1,7 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 import { AppText, IconTile, Touchable } from '@/components/common';
-import { createThemedStyles, RADIUS, SPACE } from '@/theme';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACE,
+  useHasLargeText,
+  useIsShortWindow,
+} from '@/theme';
 
 interface SourceTileProps {
   icon: LucideIcon;
@@ -17,15 +23,17 @@ export function SourceTile({
   onPress,
 }: SourceTileProps) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
+  const isHorizontal = useHasLargeText() || isShortWindow;
   return (
     <Touchable
       aria-label={label}
       accessibilityHint={description}
       onPress={() => onPress()}
-      style={styles.tile}
+      style={[styles.tile, isHorizontal && styles.horizontal]}
     >
       <IconTile icon={icon} size={44} />
-      <View>
+      <View style={styles.texts}>
         <AppText variant="headline">{label}</AppText>
         <AppText variant="caption" color="secondaryText">
           {description}
@@ -45,4 +53,6 @@ const useStyles = createThemedStyles(palette => ({
     borderColor: palette.border,
     backgroundColor: palette.surface,
   },
+  horizontal: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flexShrink: 1 },
 }));

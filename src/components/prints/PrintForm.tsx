@@ -12,6 +12,7 @@ import type { CatalogItem } from '@/catalog/types';
 import {
   ActionButton,
   DiscardDialog,
+  FieldError,
   FormInput,
   IconButton,
   RowGroup,
@@ -37,6 +38,14 @@ interface PrintFormProps {
   onClose(): void;
 }
 
+const FIELD_LABELS: Record<keyof PrintFormValues, string> = {
+  printer: 'Printer',
+  filament: 'Filament',
+  quality: 'Quality',
+  printedOn: 'Date',
+  note: 'Note',
+};
+
 function describePrintCount(printCount: number): string {
   return printCount === 0
     ? 'Not printed yet'
@@ -61,7 +70,7 @@ export function PrintForm({
   const {
     control,
     handleSubmit,
-    formState: { isDirty },
+    formState: { isDirty, isSubmitted, errors },
   } = useForm<PrintFormValues>({
     defaultValues: initialValues,
     // The form can stay open past midnight, so each validation reads the clock.
@@ -78,6 +87,10 @@ export function PrintForm({
     values => savePrint(printId, values),
     Keyboard.dismiss,
   );
+  // An invalid field can be scrolled out of view when Save is pressed.
+  const invalidLabels = Object.entries(FIELD_LABELS)
+    .filter(([name]) => name in errors)
+    .map(([, label]) => label);
   const confirmDiscard = () => setIsConfirmingDiscard(true);
   useBackHandler(isDirty, confirmDiscard);
 
@@ -106,7 +119,14 @@ export function PrintForm({
         />
       }
       footer={
-        <ActionButton label="Save" isBusy={isSaving} onPress={submitForm} />
+        <>
+          {isSubmitted && invalidLabels.length > 0 && (
+            <FieldError
+              message={`Not saved yet. Check: ${invalidLabels.join(', ')}`}
+            />
+          )}
+          <ActionButton label="Save" isBusy={isSaving} onPress={submitForm} />
+        </>
       }
     >
       <RowGroup>

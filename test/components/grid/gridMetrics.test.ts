@@ -12,3 +12,7 @@ it.each([
     expect(getColumnCount(width, fontScale)).toBe(expectedCount);
   },
 );
+
+it('uses the smallest cards in a short window', () => {
+  expect(getColumnCount(844, 1, true)).toBe(5);
+});
