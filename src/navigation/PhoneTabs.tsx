@@ -7,7 +7,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Library from 'lucide-react-native/icons/library';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, useToastClearance } from '@/components/common';
 import { BackgroundProgress } from '@/components/import/BackgroundProgress';
@@ -16,7 +16,6 @@ import { SettingsScreen } from '@/screens/SettingsScreen';
 import {
   MAXIMUM_FONT_SCALE,
   SIZE,
-  SPACE,
   TEXT_STYLES,
   useIsShortWindow,
   usePalette,
@@ -35,12 +34,11 @@ function createTabOptions(
   return {
     title,
     tabBarAccessibilityLabel: title,
-    tabBarLabel: ({ focused, position }) => (
+    tabBarLabel: ({ focused }) => (
       <AppText
         variant="micro"
         color={focused ? 'accent' : 'secondaryText'}
         numberOfLines={1}
-        style={position === 'beside-icon' && styles.sideLabel}
       >
         {title}
       </AppText>
@@ -97,5 +95,3 @@ export function PhoneTabs() {
     </Tabs.Navigator>
   );
 }
-
-const styles = StyleSheet.create({ sideLabel: { marginLeft: SPACE.sm } });

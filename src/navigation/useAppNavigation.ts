@@ -78,6 +78,13 @@ function openSettings(): void {
   }
 }
 
+/** Does nothing unless the viewer is the current screen. */
+function closeViewer(): void {
+  if (navigationRef.getCurrentRoute()?.name === 'Viewer') {
+    navigationRef.goBack();
+  }
+}
+
 const appNavigation = {
   navigate: navigationRef.navigate,
   goBack: (): void => navigationRef.goBack(),
@@ -86,6 +93,7 @@ const appNavigation = {
   openItem,
   openSearch,
   openSettings,
+  closeViewer,
 };
 
 /** Returns stable navigation functions that work with both tabs and columns. */

@@ -141,7 +141,7 @@ export const scenes: Scene[] = [
     catalog: 'empty',
     async show(app, layout) {
       await openCopySheet(app, layout);
-      await configureApi(app, { delayMs: 10_000 });
+      await configureApi(app, { delayMs: 120_000 });
       await app.getButton(/^Upload copy/).click();
     },
   },
@@ -155,7 +155,7 @@ export const scenes: Scene[] = [
     catalog: 'empty',
     async show(app, layout) {
       await openResolverWithCopy(app, layout);
-      await configureApi(app, { delayMs: 10_000 });
+      await configureApi(app, { delayMs: 120_000 });
       await app.writeFiles({ '/Saved/notes.txt': '' });
       await app.answerPicker(['/Saved']);
       await app.getButton(/^Download copy/).click();

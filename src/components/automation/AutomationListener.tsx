@@ -27,6 +27,8 @@ export function AutomationListener() {
     }
     // An open sheet would cover the screen.
     closeOpenSheets();
+    // A covered viewer would keep its WebView and mesh in memory.
+    navigation.closeViewer();
     switch (destination.kind) {
       case 'search':
         return navigation.openSearch(destination.searchText);

@@ -7,7 +7,7 @@ export const GRID_PADDING = SPACE.lg - CELL_PADDING;
 const PREFERRED_CELL_WIDTH = 190;
 const MINIMUM_CELL_WIDTH = 140;
 
-/** Large text gets fewer, wider cards. A short window gets the smallest, so that a whole row fits. */
+/** Large text gets fewer, wider cards. A short window gets the smallest cards. */
 export function getColumnCount(
   gridWidth: number,
   fontScale: number,

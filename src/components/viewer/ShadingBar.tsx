@@ -2,7 +2,7 @@ import Box from 'lucide-react-native/icons/box';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '@/theme';
+import { SPACE, useHasLargeText } from '@/theme';
 import { BarButton } from './BarButton';
 import { FloatingBar } from './FloatingBar';
 
@@ -17,24 +17,25 @@ export function ShadingBar({
   onWireframeChange,
   onReset,
 }: ShadingBarProps) {
+  const hasIcons = !useHasLargeText();
   return (
     <FloatingBar style={styles.bar}>
       <BarButton
         label="Solid"
-        icon={Box}
+        icon={hasIcons ? Box : undefined}
         isSelected={!isWireframe}
         onPress={() => onWireframeChange(false)}
       />
       <BarButton
         label="Wireframe"
-        icon={Grid3x3}
+        icon={hasIcons ? Grid3x3 : undefined}
         isSelected={isWireframe}
         onPress={() => onWireframeChange(!isWireframe)}
       />
       <BarButton
         label="Reset"
         accessibilityLabel="Reset view"
-        icon={RotateCcw}
+        icon={hasIcons ? RotateCcw : undefined}
         onPress={onReset}
       />
     </FloatingBar>
