@@ -9,17 +9,17 @@ import { useRescanFlow } from './useRescanFlow';
 
 /** Offers, once at launch, the files that the last import did not reach. */
 export function UnfinishedImportDialog() {
-  const { catalog, reportError } = useAppRuntime();
+  const { catalog, reportBackgroundError } = useAppRuntime();
   const { startRescan } = useRescanFlow();
   const [isOpen, setIsOpen] = useState(false);
 
   useEffect(() => {
-    hasUnfinishedImport(catalog).then(setIsOpen, reportError);
-  }, [catalog, reportError]);
+    hasUnfinishedImport(catalog).then(setIsOpen, reportBackgroundError);
+  }, [catalog, reportBackgroundError]);
 
   function closeDialog() {
     setIsOpen(false);
-    clearUnfinishedImport(catalog).catch(reportError);
+    clearUnfinishedImport(catalog).catch(reportBackgroundError);
   }
 
   if (!isOpen) {
