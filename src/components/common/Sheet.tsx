@@ -51,7 +51,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
-  const topInset = insets.top + SPACE.lg;
+  // The gap is not part of topInset: after a rotation, the library does not move a sheet to offset 0.
+  const maximumHeight = window.height - insets.top - SPACE.lg;
 
   useEffect(() => {
     const modal = modalRef.current;
@@ -107,8 +108,8 @@ export function Sheet({
         keyboardBlurBehavior="restore"
         enableBlurKeyboardOnGesture
         animationConfigs={ANIMATION}
-        topInset={topInset}
-        maxDynamicContentSize={window.height - topInset}
+        topInset={insets.top}
+        maxDynamicContentSize={maximumHeight}
         style={{
           marginHorizontal: Math.max(
             0,

@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common';
-import { createThemedStyles, RADIUS, SPACE } from '@/theme';
+import { createThemedStyles, RADIUS, SPACE, useIsShortWindow } from '@/theme';
 import { StageOverlay } from './StageOverlay';
 
 interface StageCardProps extends PropsWithChildren {
@@ -12,9 +12,13 @@ interface StageCardProps extends PropsWithChildren {
 /** Explains, below the thumbnail, why there is no live model. Children are its actions. */
 export function StageCard({ title, message, children }: StageCardProps) {
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <StageOverlay>
-      <View aria-live="polite" style={styles.card}>
+      <View
+        aria-live="polite"
+        style={[styles.card, isShortWindow && styles.besideModel]}
+      >
         <View style={styles.texts}>
           <AppText role="heading" variant="bodyStrong" isCentered>
             {title}
@@ -40,5 +44,6 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.lg,
     backgroundColor: palette.floatingControl,
   },
+  besideModel: { width: '36%', alignSelf: 'flex-end' },
   texts: { gap: SPACE.xs },
 }));
