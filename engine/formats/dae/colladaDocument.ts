@@ -25,6 +25,15 @@ export function findChild(
   return path.reduce((element, name) => listChildren(element, name)[0], parent);
 }
 
+export function findInput(
+  parent: Element | undefined,
+  semantic: string,
+): Element | undefined {
+  return listChildren(parent, 'input').find(
+    input => input.getAttribute('semantic') === semantic,
+  );
+}
+
 export function readNumbers(element: Element | undefined): Float64Array {
   const cursor = new TextCursor(
     new TextEncoder().encode(element?.textContent ?? ''),

@@ -42,10 +42,7 @@ function readTransform(element: Element): Matrix4 {
   }
 }
 
-/**
- * Flattens the scene. ColladaLoader's own hierarchy loses shear, replaces the transform of an
- * instanced node, and copies nodes that instance each other without bound.
- */
+/** Flattens the scene's hierarchy, with its instanced nodes. */
 export function listPlacements(document: ColladaDocument): Placement[] {
   const placements: Placement[] = [];
   let nodeCount = 0;

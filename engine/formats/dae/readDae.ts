@@ -1,13 +1,15 @@
-import { Matrix4, Mesh as LoaderMesh } from 'three';
-import { ColladaLoader } from 'three/addons/loaders/ColladaLoader.js';
 import { ModelFormatError } from '../../../contracts/analysis';
 import type { Model } from '../../model';
 import { getOrCreate } from '../scene/getOrCreate';
-import { convertLoaderMesh } from '../scene/loaderMesh';
-import { SceneBuilder, type UpAxis } from '../scene/sceneBuilder';
-import { ColladaDocument, findChild, listChildren } from './colladaDocument';
+import {
+  SceneBuilder,
+  type SceneGeometry,
+  type UpAxis,
+} from '../scene/sceneBuilder';
+import { readBoundColors } from './colladaColors';
+import { ColladaDocument, findChild } from './colladaDocument';
+import { hasFaces, readMesh } from './colladaMesh';
 import { listPlacements, type Placement } from './colladaPlacements';
-import { convertToTriangles, hasFaces } from './colladaPrimitives';
 
 const UP_AXES = new Map<string | undefined, UpAxis>([
   ['X_UP', 'X'],
@@ -24,121 +26,47 @@ function createSceneBuilder({ root }: ColladaDocument): SceneBuilder {
   return new SceneBuilder(Number(meters) * 1000, UP_AXES.get(upAxis) ?? 'Y');
 }
 
-/** Returns the color element that a material binding leads to. Textures are separate files. */
-function findDiffuseColor(
+/** Placements that bind the same colors share their meshes. */
+function addPlacements(
   document: ColladaDocument,
-  binding: Element,
-): Element | undefined {
-  const material = document.findTarget(binding, 'target', 'material');
-  const effect = document.findTarget(
-    findChild(material, 'instance_effect'),
-    'url',
-    'effect',
-  );
-  return effect?.querySelector('diffuse > color') ?? undefined;
-}
-
-/**
- * Returns a document with one untransformed node per placement and nothing that ColladaLoader
- * would fetch or could fail on: no images, animations, skins, cameras or lights.
- */
-function normalizeDocument(
-  document: ColladaDocument,
+  scene: SceneBuilder,
+  geometry: Element,
   placements: Placement[],
-): string {
-  const serializer = new XMLSerializer();
-  const idsByGeometry = new Map<Element, string>();
-  const idsByColor = new Map<Element, string>();
-
-  const nodes = placements.map(({ geometry, instance }) => {
-    const bindings = listChildren(
-      findChild(instance, 'bind_material', 'technique_common'),
-      'instance_material',
+): void {
+  const { materialSymbols, ...mesh } = readMesh(document, geometry);
+  const geometriesByColors = new Map<string, SceneGeometry>();
+  for (const { instance, transform } of placements) {
+    const colorsBySymbol = readBoundColors(document, instance);
+    const colors = materialSymbols.map(symbol => colorsBySymbol.get(symbol));
+    const sceneGeometry = getOrCreate(geometriesByColors, colors.join(), () =>
+      scene.addGeometry({
+        ...mesh,
+        materials: colors.map(color => ({ color })),
+      }),
     );
-    const boundMaterials = bindings.flatMap(binding => {
-      const color = findDiffuseColor(document, binding);
-      if (!color) return [];
-      const copy = binding.cloneNode() as Element;
-      copy.setAttribute(
-        'target',
-        `#${getOrCreate(idsByColor, color, () => `color${idsByColor.size}`)}`,
-      );
-      return serializer.serializeToString(copy);
-    });
-    const geometryId = getOrCreate(
-      idsByGeometry,
-      geometry,
-      () => `geometry${idsByGeometry.size}`,
-    );
-    return `<node><instance_geometry url="#${geometryId}"><bind_material>${boundMaterials.join('')}</bind_material></instance_geometry></node>`;
-  });
-  const geometries = [...idsByGeometry].map(([geometry, id]) => {
-    const mesh = findChild(geometry, 'mesh')!;
-    return `<geometry id="${id}">${serializer.serializeToString(mesh)}</geometry>`;
-  });
-  const effects = [...idsByColor].map(
-    ([color, id]) =>
-      `<effect id="${id}"><profile_COMMON><technique><lambert><diffuse>${serializer.serializeToString(color)}</diffuse></lambert></technique></profile_COMMON></effect>`,
-  );
-  const materials = [...idsByColor.values()].map(
-    id => `<material id="${id}"><instance_effect url="#${id}"/></material>`,
-  );
-
-  return `<COLLADA><asset/>
-    <library_effects>${effects.join('')}</library_effects>
-    <library_materials>${materials.join('')}</library_materials>
-    <library_geometries>${geometries.join('')}</library_geometries>
-    <library_visual_scenes><visual_scene id="scene">${nodes.join('')}</visual_scene></library_visual_scenes>
-    <scene><instance_visual_scene url="#scene"/></scene>
-  </COLLADA>`;
+    scene.addPart([sceneGeometry], transform);
+  }
 }
 
 /** Needs DOMParser, and so runs in the page. */
 export function readDae(bytes: Uint8Array): Model {
   const document = new ColladaDocument(bytes);
   const scene = createSceneBuilder(document);
-  const allPlacements = listPlacements(document);
-  if (allPlacements.some(({ geometry }) => findChild(geometry, 'brep'))) {
-    throw new ModelFormatError(
-      'unsupportedVariant',
-      'The scene has a <brep> surface',
+  const placementsByGeometry = new Map<Element, Placement[]>();
+  for (const placement of listPlacements(document)) {
+    getOrCreate(placementsByGeometry, placement.geometry, () => []).push(
+      placement,
     );
   }
-  const placements = allPlacements.filter(({ geometry }) => hasFaces(geometry));
-  const distinctPlacements = [
-    ...new Map(
-      placements.map(placement => [placement.instance, placement]),
-    ).values(),
-  ];
-
-  const offsetsByGeometry = new Map<Element, Matrix4>();
-  for (const geometry of new Set(
-    placements.map(placement => placement.geometry),
-  )) {
-    const origin = convertToTriangles(findChild(geometry, 'mesh')!, document);
-    offsetsByGeometry.set(geometry, new Matrix4().setPosition(origin));
-  }
-
-  const nodes = new ColladaLoader().parse(
-    normalizeDocument(document, distinctPlacements),
-    '',
-  )!.scene.children;
-  const geometriesByInstance = new Map(
-    distinctPlacements.map(({ instance }, index) => {
-      const node = nodes[index];
-      return [
-        instance,
-        node instanceof LoaderMesh
-          ? [scene.addGeometry(convertLoaderMesh(node))]
-          : [],
-      ];
-    }),
-  );
-  for (const { geometry, instance, transform } of placements) {
-    scene.addPart(
-      geometriesByInstance.get(instance)!,
-      transform.multiply(offsetsByGeometry.get(geometry)!),
-    );
+  for (const [geometry, placements] of placementsByGeometry) {
+    if (findChild(geometry, 'brep')) {
+      throw new ModelFormatError(
+        'unsupportedVariant',
+        'The scene has a <brep> surface',
+      );
+    }
+    if (hasFaces(geometry))
+      addPlacements(document, scene, geometry, placements);
   }
   return scene.buildModel();
 }

@@ -116,6 +116,45 @@ it('reads a material’s color', async () => {
   ).toBe(0x0000ff);
 });
 
+it('reads a color with decimal commas', async () => {
+  const file = writeBoundBox('<color>0,2 0,4 1,0 1,0</color>');
+  expect((await readScene('dae', file)).meshes[0].color).toBe(0x3366ff);
+});
+
+describe('vertex colors', () => {
+  const COLOR_INPUT = '<input semantic="COLOR" source="#colors" offset="1"/>';
+  const writeTriangle = (name: string, content: string) =>
+    writeDae(NESTED_SQUARES, {
+      primitives: `<source id="colors"><float_array>1 0 0 1 0 1 0 1 0 0 1 1</float_array>
+        <technique_common><accessor stride="4"/></technique_common></source>
+        <${name} count="1">${VERTEX_INPUT}${content}</${name}>`,
+    });
+
+  it.each(['triangles', 'trifans'])(
+    'follow the indices of <%s>',
+    async name => {
+      const file = writeTriangle(name, `${COLOR_INPUT}<p>0 2 1 1 2 0</p>`);
+      const [{ vertexColors }] = (await readScene('dae', file)).meshes;
+      expect([...vertexColors]).toEqual([0, 0, 255, 0, 255, 0, 255, 0, 0]);
+    },
+  );
+
+  it('can belong to <vertices>', async () => {
+    const file = writeTriangle('triangles', '<p>0 1 2</p>').replace(
+      '</vertices>',
+      `${COLOR_INPUT}$&`,
+    );
+    const [{ vertexColors }] = (await readScene('dae', file)).meshes;
+    expect([...vertexColors]).toEqual([255, 0, 0, 0, 255, 0, 0, 0, 255]);
+  });
+});
+
+it('shares one mesh between the nodes that instance it', async () => {
+  const nodes = `<node>${DAE_INSTANCE}</node>`.repeat(3);
+  const { meshes } = await readScene('dae', writeDae(BOX, { nodes }));
+  expect(meshes).toHaveLength(1);
+});
+
 it('leaves the gray of an exporter’s default material to the renderer', async () => {
   expect(
     (await readScene('dae', writeBoundBox('<color>0.8 0.8 0.8 1</color>')))
