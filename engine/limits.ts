@@ -6,7 +6,11 @@ const MEBIBYTE = 2 ** 20;
 const MAX_STREAMED_FILE_SIZE = 1024 * MEBIBYTE;
 export const MAX_BUFFERED_FILE_SIZE = 256 * MEBIBYTE;
 const MAX_INFLATED_SIZE = 4096 * MEBIBYTE;
+/** Mesh data deflates by 5 to 30 times. Content far beyond that is refused unread, unless it is small. */
+const MAX_COMPRESSION_RATIO = 200;
+const MIN_RATIO_CHECKED_SIZE = 16 * MEBIBYTE;
 export const MAX_TRIANGLE_COUNT = 20_000_000;
+const MAX_VERTEX_COUNT = 3 * MAX_TRIANGLE_COUNT;
 const MAX_INSTANCE_COUNT = 200_000;
 const MAX_NESTING_DEPTH = 64;
 
@@ -34,6 +38,25 @@ export function checkInflatedSize(
     throw new ModelFormatError(
       'inflatedTooLarge',
       `inflatedSize ${inflatedSize} exceeds ${limit}`,
+    );
+  }
+}
+
+export function checkCompressionRatio(
+  inflatedSize: number,
+  fileSize: number,
+): void {
+  checkInflatedSize(
+    inflatedSize,
+    Math.max(fileSize * MAX_COMPRESSION_RATIO, MIN_RATIO_CHECKED_SIZE),
+  );
+}
+
+export function checkVertexCount(vertexCount: number): void {
+  if (vertexCount > MAX_VERTEX_COUNT) {
+    throw new ModelFormatError(
+      'tooManyTriangles',
+      `vertexCount ${vertexCount} exceeds ${MAX_VERTEX_COUNT}`,
     );
   }
 }

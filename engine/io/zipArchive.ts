@@ -1,11 +1,11 @@
-import { checkInflatedSize, MAX_BUFFERED_FILE_SIZE } from '../limits';
+import {
+  checkCompressionRatio,
+  checkInflatedSize,
+  MAX_BUFFERED_FILE_SIZE,
+} from '../limits';
 import { readBytes, type ByteSource } from './byteSource';
 import { inflateEntry } from './inflateEntry';
 import { readZipDirectory, type ZipEntry } from './zipDirectory';
-
-/** Mesh data deflates by 5 to 30 times. Content far beyond that is refused unread, unless it is small. */
-const MAX_COMPRESSION_RATIO = 200;
-const MIN_RATIO_CHECKED_SIZE = 16 * 2 ** 20;
 
 export interface ZipArchive {
   /** In the order of the central directory. */
@@ -25,10 +25,7 @@ export async function openZipArchive(source: ByteSource): Promise<ZipArchive> {
   function streamEntry(entry: ZipEntry): AsyncIterable<Uint8Array> {
     totalInflatedSize += entry.inflatedSize;
     checkInflatedSize(totalInflatedSize);
-    checkInflatedSize(
-      totalInflatedSize,
-      Math.max(source.fileSize * MAX_COMPRESSION_RATIO, MIN_RATIO_CHECKED_SIZE),
-    );
+    checkCompressionRatio(totalInflatedSize, source.fileSize);
     return inflateEntry(source, entry);
   }
 

@@ -12,7 +12,6 @@ interface Connection {
 
 /** A property's values follow its name, type, flags and, from version 7, a label. */
 const PROPERTY_HEADER_LENGTHS: Record<string, number> = { P: 4, Property: 3 };
-const COLOR_PROPERTY = /DiffuseColor$|base_?color|color_map/i;
 
 /** An object's values start with its id, which in version 6 is its name, and end with its type. */
 export function getObjectType(object: FbxRecord): string {
@@ -156,10 +155,9 @@ export class FbxDocument {
       .at(-1);
   }
 
-  /** Returns the material's color texture if the file embeds it. */
-  findColorImage(material: FbxRecord): Uint8Array | undefined {
-    const [texture] = this.listSources(material, 'Texture', COLOR_PROPERTY);
-    const [video] = texture ? this.listSources(texture, 'Video') : [];
+  /** Returns the texture's image if the file embeds it. */
+  findImage(texture: FbxRecord): Uint8Array | undefined {
+    const [video] = this.listSources(texture, 'Video');
     return video && this.imagesByFileName.get(getRelativeFilename(video));
   }
 }

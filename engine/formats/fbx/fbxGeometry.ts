@@ -1,3 +1,4 @@
+import { ModelFormatError } from '../../../contracts/analysis';
 import type { MeshAttribute, PolygonMesh } from '../scene/polygonMesh';
 import { findChild, type FbxRecord } from './fbxOutline';
 
@@ -12,7 +13,7 @@ const RGBA_STRIDE = 4;
 const UV_STRIDE = 2;
 
 /** Version 6 stores an array as the record's values. */
-function readArray(
+export function readArray(
   record: FbxRecord | undefined,
   name: string,
 ): ArrayLike<number> | undefined {
@@ -35,6 +36,12 @@ function readPolygons(
     cornerCounts.push(corner + 1 - firstCorner);
     firstCorner = corner + 1;
   });
+  if (firstCorner < vertexIndices.length) {
+    throw new ModelFormatError(
+      'damagedFile',
+      `The polygon at corner ${firstCorner} has no last corner`,
+    );
+  }
   return { cornerCounts, vertexIndices };
 }
 
@@ -75,19 +82,6 @@ function readPaintedColors(geometry: FbxRecord): MeshAttribute | undefined {
   return isPainted ? colors : undefined;
 }
 
-function readMaterialIndices(
-  geometry: FbxRecord,
-  faceCount: number,
-): ArrayLike<number> | undefined {
-  const indices = readArray(
-    findChild(geometry, 'LayerElementMaterial'),
-    'Materials',
-  );
-  return indices?.length === 1
-    ? new Int32Array(faceCount).fill(indices[0])
-    : indices;
-}
-
 /** Reads a record from FbxDocument.findMesh. One without polygons is empty, not a point cloud. */
 export function readPolygonMesh(
   geometry: FbxRecord,
@@ -108,9 +102,5 @@ export function readPolygonMesh(
           UV_STRIDE,
         )
       : undefined,
-    materialIndices: readMaterialIndices(
-      geometry,
-      polygons.cornerCounts.length,
-    ),
   };
 }

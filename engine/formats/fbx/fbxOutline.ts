@@ -6,6 +6,7 @@ import {
 } from '../../io/binaryCursor';
 import { END_OF_FILE, isWordByte, TextCursor } from '../../io/textCursor';
 import {
+  checkCompressionRatio,
   checkInflatedSize,
   checkNestingDepth,
   MAX_BUFFERED_FILE_SIZE,
@@ -49,6 +50,12 @@ function createRecord(name: string): FbxRecord {
   return { name, values: [], children: [] };
 }
 
+/** Keeps a 64-bit id as text where a number would round it to the id of another object. */
+function parseValue(text: string): number | string {
+  const value = Number(text);
+  return Math.abs(value) > Number.MAX_SAFE_INTEGER ? text : value;
+}
+
 function checkVersion(version: number): void {
   if (version < MIN_VERSION) {
     throw new ModelFormatError(
@@ -81,15 +88,14 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       arrayType || 'SR'.includes(code) ? cursor.readNumber('uint32') : 0;
     const scalarType = SCALAR_TYPES[code];
     if (scalarType) values.push(cursor.readNumber(scalarType));
-    else if (code === 'L') values.push(cursor.readInt64());
+    else if (code === 'L') values.push(parseValue(String(cursor.readBigInt())));
     else if (code === 'S')
       values.push(stringDecoder.decode(cursor.readBytes(length)));
     else if (code === 'R') values.push(cursor.readBytes(length));
     else if (arrayType) {
-      checkInflatedSize(
-        (arraySize += length * Float64Array.BYTES_PER_ELEMENT),
-        MAX_ARRAY_SIZE,
-      );
+      arraySize += length * Float64Array.BYTES_PER_ELEMENT;
+      checkInflatedSize(arraySize, MAX_ARRAY_SIZE);
+      checkCompressionRatio(arraySize, bytes.length);
       const isCompressed = cursor.readNumber('uint32') !== 0;
       const content = cursor.readBytes(cursor.readNumber('uint32'));
       record.decodeArray = () =>
@@ -163,7 +169,7 @@ function readTextRecords(cursor: TextCursor, depth: number): FbxRecord[] {
         : cursor.readWhile(isTextWordByte);
       if (cursor.skipText(':')) records.push(createRecord(text));
       else if (record && isQuoted) record.values.push(text);
-      else if (record && text) record.values.push(Number(text));
+      else if (record && text) record.values.push(parseValue(text));
       else throw cursor.createError('a record name');
     }
   }

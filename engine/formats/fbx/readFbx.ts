@@ -1,8 +1,6 @@
 import { ModelFormatError } from '../../../contracts/analysis';
 import type { Model } from '../../model';
-import { packColor } from '../scene/colors';
 import { getOrCreate } from '../scene/getOrCreate';
-import type { Material } from '../scene/polygonMesh';
 import {
   SceneBuilder,
   type SceneGeometry,
@@ -11,7 +9,7 @@ import {
 import { checkHierarchy } from './checkHierarchy';
 import { FbxDocument, getObjectType } from './fbxDocument';
 import { readPolygonMesh } from './fbxGeometry';
-import type { FbxRecord } from './fbxOutline';
+import { readFaceMaterials } from './fbxMaterials';
 import { FbxTransforms } from './fbxTransforms';
 
 const MILLIMETERS_PER_CENTIMETER = 10;
@@ -40,17 +38,6 @@ function checkSurfaceTypes({ objects }: FbxDocument): void {
     );
 }
 
-/** Diffuse, where present, is DiffuseColor multiplied by its factor. */
-function readMaterial(document: FbxDocument, material: FbxRecord): Material {
-  const color =
-    document.getNumbers(material, 'Diffuse') ??
-    document.getNumbers(material, 'DiffuseColor');
-  return {
-    color: color && packColor(color),
-    imageBytes: document.findColorImage(material),
-  };
-}
-
 export function readFbx(bytes: Uint8Array): Model {
   const document = new FbxDocument(bytes);
   checkHierarchy(document);
@@ -64,12 +51,14 @@ export function readFbx(bytes: Uint8Array): Model {
     if (!mesh) continue;
     const materials = document.listSources(model, 'Material');
     const key = [mesh, ...materials].map(({ values }) => values[0]).join();
-    const geometry = getOrCreate(geometriesByKey, key, () =>
-      scene.addGeometry({
-        ...readPolygonMesh(mesh, document.hasImages),
-        materials: materials.map(material => readMaterial(document, material)),
-      }),
-    );
+    const geometry = getOrCreate(geometriesByKey, key, () => {
+      const polygons = readPolygonMesh(mesh, document.hasImages);
+      const faceCount = polygons.cornerCounts.length;
+      return scene.addGeometry({
+        ...polygons,
+        ...readFaceMaterials(document, model, mesh, faceCount),
+      });
+    });
     scene.addPart([geometry], transforms.getMeshTransform(model));
   }
   return scene.buildModel();

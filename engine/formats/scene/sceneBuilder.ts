@@ -1,7 +1,11 @@
 import { Matrix4, Vector3 } from 'three';
 import { ModelFormatError } from '../../../contracts/analysis';
 import { isNeutralColor } from '../../colors';
-import { checkInstanceCount, checkTriangleCount } from '../../limits';
+import {
+  checkInstanceCount,
+  checkTriangleCount,
+  checkVertexCount,
+} from '../../limits';
 import {
   getTriangleCount,
   type Mesh,
@@ -42,6 +46,7 @@ export class SceneBuilder {
   private readonly meshes: Mesh[] = [];
   private readonly parts: MeshInstance[][] = [];
   private triangleCount = 0;
+  private vertexCount = 0;
   private nodeCount = 0;
 
   constructor(millimetersPerUnit = 1, upAxis: UpAxis = 'Z') {
@@ -62,6 +67,9 @@ export class SceneBuilder {
   }
 
   addGeometry(mesh: PolygonMesh): SceneGeometry {
+    // Unused vertices cost time too, once for each set of materials on their mesh.
+    this.vertexCount += mesh.positions.length / 3;
+    checkVertexCount(this.vertexCount);
     const origin = findLocalOrigin(mesh.positions);
     return {
       meshIndices: buildMeshes(mesh, origin.toArray()).map(

@@ -61,6 +61,15 @@ it('leaves out a hidden object', async () => {
   ).toBe(1);
 });
 
+it('leaves out the hole faces of a SubD', async () => {
+  const subdivisionSurface = createAlembicMesh(BOX);
+  subdivisionSurface.schema = 'AbcGeom_SubD_v1';
+  subdivisionSurface.properties['.geom']['.holes'] = Int32Array.of(0, 3);
+  expect(
+    await measureScene('abc', writeAbc([subdivisionSurface])),
+  ).toMatchObject({ triangleCount: 10, isClosed: false });
+});
+
 it('refuses an instance of its own ancestor', async () => {
   const file = writeAbc([
     createXform('node', [], [], [createInstance('/node')]),
