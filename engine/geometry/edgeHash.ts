@@ -5,20 +5,26 @@
 /** Adding this rounds away the residue, such as 5e-16, that CAD programs write for 0 in some facets. */
 const ROUNDING_OFFSET = 2 ** 16;
 
+// Arbitrary digits. A known constant would not do: a part that is turned by 45° has coordinates that
+// are multiples of √2, and their products with √2 all have the fraction 0.
+const X_WEIGHT = 2.7593018462371;
+const Y_WEIGHT = 3.0947265183549;
+const Z_WEIGHT = 1.3729540867213;
+
 function mixBits(value: number): number {
   const product = Math.imul(value, 0x85ebca6b);
   return product ^ (product >>> 15);
 }
 
 /**
- * Hashes the vertex's projection onto an irrational direction, which no two vertices share in
+ * Hashes the vertex's projection onto an arbitrary direction, which no two vertices share in
  * practice. The first 32 bits of its fraction tell apart vertices a billionth of a millimeter apart.
  */
 function hashVertex(x: number, y: number, z: number): number {
   const projection =
-    (x + ROUNDING_OFFSET) * Math.E +
-    (y + ROUNDING_OFFSET) * Math.PI +
-    (z + ROUNDING_OFFSET) * Math.SQRT2;
+    (x + ROUNDING_OFFSET) * X_WEIGHT +
+    (y + ROUNDING_OFFSET) * Y_WEIGHT +
+    (z + ROUNDING_OFFSET) * Z_WEIGHT;
   return mixBits((projection * 2 ** 32) | 0);
 }
 
