@@ -12,6 +12,8 @@ const MIN_RATIO_CHECKED_SIZE = 16 * MEBIBYTE;
 export const MAX_TRIANGLE_COUNT = 20_000_000;
 const MAX_VERTEX_COUNT = 3 * MAX_TRIANGLE_COUNT;
 const MAX_INSTANCE_COUNT = 200_000;
+/** Ear clipping takes quadratic time, and several hundred bytes per corner. */
+const MAX_POLYGON_CORNER_COUNT = 100_000;
 const MAX_NESTING_DEPTH = 64;
 
 /** A model with more triangles is previewed with about DECIMATED_TRIANGLE_COUNT. */
@@ -66,6 +68,15 @@ export function checkTriangleCount(triangleCount: number): void {
     throw new ModelFormatError(
       'tooManyTriangles',
       `triangleCount ${triangleCount} exceeds ${MAX_TRIANGLE_COUNT}`,
+    );
+  }
+}
+
+export function checkPolygonSize(cornerCount: number): void {
+  if (cornerCount > MAX_POLYGON_CORNER_COUNT) {
+    throw new ModelFormatError(
+      'unsupportedVariant',
+      `A polygon's cornerCount ${cornerCount} exceeds ${MAX_POLYGON_CORNER_COUNT}`,
     );
   }
 }

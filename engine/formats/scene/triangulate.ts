@@ -1,4 +1,5 @@
 import { ShapeUtils, Vector2, Vector3 } from 'three';
+import { checkPolygonSize } from '../../limits';
 
 /** Returns the position of a corner in target. */
 export type CornerReader = (corner: number, target: Vector3) => Vector3;
@@ -79,6 +80,9 @@ export function triangulatePolygon(
   holes: number[][],
   readCorner: CornerReader,
 ): number[] {
+  checkPolygonSize(
+    holes.reduce((sum, hole) => sum + hole.length, outline.length),
+  );
   const projectCorner = createProjection(outline, readCorner);
   const rings = [
     outline,

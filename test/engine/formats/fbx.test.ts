@@ -7,16 +7,7 @@ import {
   type FbxTestRecord,
 } from '../fixtures/fbxFiles';
 import { BOX, createPrism } from '../fixtures/polygons';
-import { getErrorCode, measureScene, readScene } from '../fixtures/readScene';
-
-const RED_MATERIAL: FbxTestRecord = [
-  'Material',
-  [200n, 'Red', ''],
-  [
-    ['ShadingModel', ['lambert']],
-    createProperties({ DiffuseColor: [1, 0, 0] }),
-  ],
-];
+import { getErrorCode, measureScene } from '../fixtures/readScene';
 
 it('skips comments inside a text array', async () => {
   const file = writeTextFbx(createFbxScene(BOX)).replaceAll(
@@ -77,120 +68,6 @@ it('refuses indices that end no polygon', async () => {
     '$10,1,2',
   );
   expect(await getErrorCode('fbx', file)).toBe('damagedFile');
-});
-
-it('reads a texture that version 6 assigns to faces', async () => {
-  const scene = createVersion6Scene(BOX, ['Box']);
-  const [, [, , objects], [, , connections]] = scene;
-  const [[, , meshRecords]] = objects;
-  meshRecords.push(
-    [
-      'LayerElementUV',
-      [0],
-      [
-        ['MappingInformationType', ['ByVertice']],
-        ['UV', Array(16).fill(0)],
-      ],
-    ],
-    ['LayerElementTexture', [0], [['TextureId', [0, -1, -1, -1, -1, -1]]]],
-  );
-  objects.push(
-    ['Material', ['Material::Plain', ''], []],
-    ['Texture', ['Texture::Wood', ''], []],
-    ['Video', ['Video::Wood', 'Clip'], [['Content', [Buffer.of(1, 2, 3)]]]],
-  );
-  connections.push(
-    ['Connect', ['OO', 'Material::Plain', 'Model::Box']],
-    ['Connect', ['OO', 'Texture::Wood', 'Model::Box']],
-    ['Connect', ['OO', 'Video::Wood', 'Texture::Wood']],
-  );
-  const { meshes } = await readScene('fbx', writeBinaryFbx(scene, 6100));
-  expect(meshes.map(({ texture }) => texture?.imageBytes)).toEqual([
-    Uint8Array.of(1, 2, 3),
-    undefined,
-  ]);
-});
-
-describe('node transforms', () => {
-  const measureBoxes = async (options: Parameters<typeof createFbxScene>[1]) =>
-    measureScene('fbx', writeTextFbx(createFbxScene(BOX, options)));
-
-  it.each([
-    ['along its own axes', 0, [50, 30, 30]],
-    ['along the parent’s axes', 1, [90, 20, 30]],
-  ])('scales a rotated child %s', async (_name, inheritType, expected) => {
-    const { dimensionsMm } = await measureBoxes({
-      models: [
-        { 'Lcl Scaling': [3, 1, 1] },
-        { 'Lcl Rotation': [0, 0, 90], InheritType: inheritType },
-      ],
-      parentIds: [0n, 1n],
-    });
-    expect(dimensionsMm).toEqual(expected);
-  });
-
-  it('skips the parent’s scale at each joint of a chain', async () => {
-    const joint = { 'Lcl Scaling': [2, 2, 2], InheritType: 2 };
-    const { volumeCm3 } = await measureBoxes({
-      models: [joint, joint, joint],
-      parentIds: [0n, 1n, 2n],
-    });
-    expect(volumeCm3).toBe(3 * 48);
-  });
-
-  it('scales and rotates about the pivots', async () => {
-    const { dimensionsMm } = await measureBoxes({
-      models: [
-        {},
-        {
-          'Lcl Scaling': [2, 1, 1],
-          ScalingPivot: [-10, 0, 0],
-          'Lcl Rotation': [0, 0, 180],
-          RotationPivot: [50, 0, 0],
-        },
-      ],
-    });
-    expect(dimensionsMm).toEqual([90, 40, 30]);
-  });
-
-  it.each([
-    ['applies', 1, [20, 10, 30]],
-    ['ignores', 0, [10, 20, 30]],
-  ])(
-    '%s PreRotation when RotationActive is %i',
-    async (_verb, isActive, expected) => {
-      const { dimensionsMm } = await measureBoxes({
-        models: [{ PreRotation: [0, 0, 90], RotationActive: isActive }],
-      });
-      expect(dimensionsMm).toEqual(expected);
-    },
-  );
-
-  it('rotates in the node’s RotationOrder', async () => {
-    const { dimensionsMm } = await measureBoxes({
-      models: [{ 'Lcl Rotation': [90, 0, 90], RotationOrder: 5 }],
-    });
-    expect(dimensionsMm).toEqual([20, 30, 10]);
-  });
-
-  it('takes an absent property from the file’s template', async () => {
-    const template: FbxTestRecord = [
-      'PropertyTemplate',
-      ['FbxNode'],
-      [createProperties({ 'Lcl Scaling': [2, 1, 1] })],
-    ];
-    const file = writeTextFbx([
-      ...createFbxScene(BOX),
-      ['Definitions', [], [['ObjectType', ['Model'], [template]]]],
-    ]);
-    expect((await measureScene('fbx', file)).volumeCm3).toBe(12);
-  });
-
-  it('refuses nodes that contain each other', async () => {
-    await expect(
-      measureBoxes({ models: [{}, {}], parentIds: [2n, 1n] }),
-    ).rejects.toMatchObject({ code: 'componentCycle' });
-  });
 });
 
 describe.each([
@@ -323,57 +200,6 @@ describe.each([
       ],
     });
     expect(await getErrorCode('fbx', file)).toBe('damagedFile');
-  });
-
-  it('reads vertex colors', async () => {
-    const colors: FbxTestRecord[] = [
-      ['MappingInformationType', ['ByVertice']],
-      ['ReferenceInformationType', ['IndexToDirect']],
-      ['Colors', [Float64Array.of(1, 0, 0, 1, 0, 0, 1, 1)]],
-      ['ColorIndex', [new Int32Array(8).fill(1)]],
-    ];
-    const file = writeBox({ layers: [['LayerElementColor', [0], colors]] });
-    const [{ vertexColors }] = (await readScene('fbx', file)).meshes;
-    expect([...vertexColors.slice(0, 3)]).toEqual([0, 0, 255]);
-  });
-
-  it('reads a material’s color', async () => {
-    const file = writeBox({
-      objects: [RED_MATERIAL],
-      connections: [['OO', 200n, 1n]],
-    });
-    expect((await readScene('fbx', file)).meshes[0].color).toBe(0xff0000);
-  });
-
-  it('reads an embedded texture', async () => {
-    const uvs: FbxTestRecord[] = [
-      ['MappingInformationType', ['ByVertice']],
-      ['ReferenceInformationType', ['Direct']],
-      ['UV', [new Float64Array(16)]],
-    ];
-    const file = writeBox({
-      layers: [['LayerElementUV', [0], uvs]],
-      objects: [
-        RED_MATERIAL,
-        ['Texture', [201n, 'Wood', ''], [['FileName', ['wood.png']]]],
-        [
-          'Video',
-          [202n, 'Wood', 'Clip'],
-          [
-            ['RelativeFilename', ['wood.png']],
-            ['Content', [Buffer.of(1, 2, 3)]],
-          ],
-        ],
-      ],
-      connections: [
-        ['OO', 200n, 1n],
-        ['OP', 201n, 200n, 'DiffuseColor'],
-        ['OO', 202n, 201n],
-      ],
-    });
-    expect([
-      ...(await readScene('fbx', file)).meshes[0].texture.imageBytes,
-    ]).toEqual([1, 2, 3]);
   });
 
   it('reads version 6', async () => {

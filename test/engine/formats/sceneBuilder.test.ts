@@ -10,3 +10,14 @@ it('refuses more than 60 million vertices, even if faces use few of them', () =>
     'vertexCount 60000001 exceeds',
   );
 });
+
+it('refuses a polygon of more than 100,000 corners', () => {
+  const mesh = {
+    positions: [0, 0, 0],
+    cornerCounts: [100_001],
+    vertexIndices: new Uint32Array(100_001),
+  };
+  expect(() => new SceneBuilder().addGeometry(mesh)).toThrow(
+    'cornerCount 100001 exceeds',
+  );
+});
