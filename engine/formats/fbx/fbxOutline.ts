@@ -120,7 +120,8 @@ function readBinaryRecords(bytes: Uint8Array): FbxRecord[] {
       const valueCount = readSize();
       readSize();
       const nameLength = cursor.readNumber('uint8');
-      if (recordEnd === 0) break;
+      // Some exporters write recordEnd 0 for a record without children.
+      if (recordEnd === 0 && nameLength === 0) break;
       const record = createRecord(cursor.readText(nameLength));
       while (record.values.length < valueCount) readValue(record);
       record.children = readRecords(recordEnd, depth + 1);

@@ -2,6 +2,7 @@ import {
   createFbxScene,
   createProperties,
   createVersion6Scene,
+  RECORD_HEADER_SIZE,
   writeBinaryFbx,
   writeTextFbx,
   type FbxTestRecord,
@@ -55,6 +56,12 @@ it.each([
     });
   },
 );
+
+it('reads a binary record whose end offset is 0', async () => {
+  const file = writeBinaryFbx(createFbxScene(BOX));
+  file.writeUInt32LE(0, file.indexOf('Vertices') - RECORD_HEADER_SIZE);
+  expect((await measureScene('fbx', file)).volumeCm3).toBe(6);
+});
 
 it('refuses a small file whose arrays inflate to a huge size', async () => {
   const layers: FbxTestRecord[] = [['Edges', [new Int32Array(3_000_000)]]];
