@@ -95,7 +95,6 @@ export function SearchResults({
           />
         )}
         onEndReached={loadMore}
-
         contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom }}
       />
       {isSelecting && <SelectionBar />}
