@@ -32,10 +32,17 @@ export function listenForRequests(
     }
   }
 
+  function reportResult(result: RequestResult): void {
+    onResult(result);
+    if (result.failureMessage) {
+      onError(result.failureMessage);
+    }
+  }
+
   async function drainQueue(): Promise<void> {
     for (const request of await incomingRequests.dequeueRequests()) {
       await runRequest(request, context)
-        .then(result => result && onResult(result))
+        .then(result => result && reportResult(result))
         .catch(reportError);
     }
   }

@@ -4,6 +4,7 @@ import type { PrintFormValues } from '@contracts/printForm';
 import type { Catalog } from '@/catalog/catalog';
 import { createLibrary } from '@/catalog/libraries';
 import { createPrint } from '@/catalog/prints';
+import { describeKnownError } from '@/importer/errorMessages';
 import type { IncomingFile, IncomingRequest } from '@/platform/automation';
 import type { Clock } from '@/platform/system';
 import { toCalendarDate } from '@/utils/calendarDate';
@@ -27,8 +28,12 @@ export type Destination =
   | { kind: 'importSheet'; libraryId?: string }
   | { kind: 'quickPreview'; file: IncomingFile };
 
-/** A notice is a sentence for the user about what happened or what to do next. */
-export type RequestResult = Destination & { notice?: string };
+export type RequestResult = Destination & {
+  /** A sentence for the user about what happened or what to do next. */
+  notice?: string;
+  /** Tells the user that a write failed; the destination offers to retry it. */
+  failureMessage?: string;
+};
 
 export interface RequestContext {
   catalog: Catalog;
@@ -56,16 +61,22 @@ async function logPrint(
   itemId: string,
   { catalog, clock, canWrite }: ActionContext,
 ): Promise<RequestResult> {
-  if (canWrite && printer && filament && quality) {
-    const printedOn = toCalendarDate(clock.getNowMs());
-    const values = { printer, filament, quality, note, printedOn };
-    await createPrint(catalog, { itemId, ...values });
-    return { kind: 'item', itemId, notice: 'Print logged' };
-  }
   // An empty value would replace the form's own suggestion.
   const entries = Object.entries({ printer, filament, quality, note });
   const prefill = Object.fromEntries(entries.filter(([, value]) => value));
-  return { kind: 'printForm', itemId, prefill };
+  const form: Destination = { kind: 'printForm', itemId, prefill };
+  if (!canWrite || !printer || !filament || !quality) {
+    return form;
+  }
+  const printedOn = toCalendarDate(clock.getNowMs());
+  const values = { printer, filament, quality, note, printedOn };
+  try {
+    await createPrint(catalog, { itemId, ...values });
+    return { kind: 'item', itemId, notice: 'Print logged' };
+  } catch (error) {
+    const advice = describeKnownError(error) ?? 'Tap Save to try again.';
+    return { ...form, failureMessage: `The print wasn’t saved. ${advice}` };
+  }
 }
 
 async function runItemAction(

@@ -1,8 +1,10 @@
 import { listenForRequests } from '@/automation/requestListener';
+import { saveEdits } from '@/catalog/writeRecords';
 import { VirtualFileSystem } from '../../dev/standIns/virtualFileSystem';
 import { VirtualIncomingRequests } from '../../dev/standIns/virtualIncomingRequests';
 import { openTestCatalog } from '../fakes/catalog';
 import { FakeClock } from '../fakes/clock';
+import { buildItem } from '../fakes/records';
 
 let incomingRequests;
 let context;
@@ -60,4 +62,18 @@ it('names full storage as the cause of a failed intent', async () => {
   expect(await collectEvents(1)).toEqual([
     expect.stringContaining('out of storage'),
   ]);
+});
+
+it('says that a print was not saved', async () => {
+  const item = buildItem({ name: 'Hook' });
+  await context.catalog.write(tx => saveEdits(tx, 'item', [item]));
+  context.catalog.write = () => Promise.reject(new Error('disk I/O error'));
+  const values = { printer: 'P1', filament: 'PLA', quality: 4 };
+  incomingRequests.sendRequest({
+    kind: 'intent',
+    action: { type: 'logPrint', item: 'Hook', ...values },
+  });
+  expect(await collectEvents(2)).toContain(
+    'The print wasn’t saved. Tap Save to try again.',
+  );
 });

@@ -98,6 +98,13 @@ describe('logPrint', () => {
     });
   });
 
+  it('prefills the form with the values of a print that fails to save', async () => {
+    catalog.write = () => Promise.reject(new Error('disk I/O error'));
+    expect(
+      await runIntent({ type: 'logPrint', item: hook.id, ...printValues }),
+    ).toMatchObject({ kind: 'printForm', prefill: printValues });
+  });
+
   it('saves nothing for a complete link', async () => {
     await runLink(
       `log-print?item=${hook.id}&printer=P1&filament=PLA&quality=4`,
