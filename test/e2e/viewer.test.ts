@@ -44,8 +44,11 @@ afterEach(async () => {
   await goBack(app);
 });
 
-it('acceptance check 4: the viewer shows both scaled copies of a repeated object', async () => {
+it('acceptance check 4: a 3MF object placed twice at 150% is two scaled parts in the detail and the viewer', async () => {
   await openItem(app, 'Pair');
+  await expect(app.getText(/^3MF · .* · 2 parts$/)).toBeVisible();
+  await expect(app.getText('80 × 30 × 30 mm')).toBeVisible();
+
   await openLivePreview(app);
   await app.getButton('Front view').click();
 
