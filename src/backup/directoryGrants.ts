@@ -1,5 +1,5 @@
 import type { Catalog } from '@/catalog/catalog';
-import { listImportedDirectories } from '@/catalog/grants';
+import { hasGrant } from '@/catalog/grants';
 import type { FileAccess } from '@/platform/fileAccess';
 import { useSettings } from '@/store/settings';
 
@@ -11,15 +11,14 @@ export async function releaseUnusedDirectory(
   { catalog, fileAccess }: { catalog: Catalog; fileAccess: FileAccess },
   bookmark: string,
 ): Promise<void> {
-  const importedDirectories = await catalog.read(listImportedDirectories);
+  const isInCatalog = await catalog.read(db => hasGrant(db, bookmark));
   const { backupDirectoryBookmark, cloudCopyDirectory } =
     useSettings.getState();
-  const usedBookmarks = [
+  const settingsBookmarks = [
     backupDirectoryBookmark,
     cloudCopyDirectory?.bookmark,
-    ...importedDirectories.map(directory => directory.bookmark),
   ];
-  if (!usedBookmarks.includes(bookmark)) {
+  if (!isInCatalog && !settingsBookmarks.includes(bookmark)) {
     await fileAccess.releaseGrants([bookmark]);
   }
 }

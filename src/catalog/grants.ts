@@ -42,8 +42,38 @@ export async function saveImportedDirectory(
   bookmark: string,
   libraryId: string | null,
 ): Promise<void> {
-  const row = { bookmark, isDirectory: true, libraryId };
+  const row = { bookmark, isDirectory: true, isOutputOnly: false, libraryId };
   await insertRows(db, grants, [row], 'update');
+}
+
+/** Registers a directory that received a file, without rescans. A known directory is unchanged. */
+export async function saveOutputDirectory(
+  { db }: Transaction,
+  bookmark: string,
+): Promise<void> {
+  const row = { bookmark, isDirectory: true, isOutputOnly: true };
+  await insertRows(db, grants, [row], 'ignore');
+}
+
+export async function enableRescans(
+  { db }: Transaction,
+  bookmark: string,
+): Promise<void> {
+  await db
+    .update(grants)
+    .set({ isOutputOnly: false })
+    .where(eq(grants.bookmark, bookmark));
+}
+
+export async function hasGrant(
+  db: Database,
+  bookmark: string,
+): Promise<boolean> {
+  const rows = await db
+    .select({ id: grants.id })
+    .from(grants)
+    .where(eq(grants.bookmark, bookmark));
+  return rows.length > 0;
 }
 
 export async function listImportedDirectories(
@@ -54,7 +84,8 @@ export async function listImportedDirectories(
     from ${grants}
     left join ${libraries} on ${libraries.id} = ${grants.libraryId} and not ${libraries.deleted}
     left join ${itemIndex} on ${itemIndex.id} = ${firstLiveItemId}
-    where ${grants.isDirectory} order by ${grants.id} desc`);
+    where ${grants.isDirectory} and not ${grants.isOutputOnly}
+    order by ${grants.id} desc`);
   return rows.map(([bookmark, libraryId, sampleItemId]) => ({
     bookmark,
     libraryId,

@@ -117,6 +117,8 @@ export const grants = sqliteTable(
     id: integer().primaryKey({ autoIncrement: true }),
     bookmark: text().notNull(),
     isDirectory: booleanColumn(),
+    /** The directory was picked only to receive a file, so a rescan does not list it. */
+    isOutputOnly: booleanColumn().default(false),
     /** The destination of the files that a rescan finds. */
     libraryId: text(),
   },

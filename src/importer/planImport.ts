@@ -1,4 +1,4 @@
-import { saveImportedDirectory } from '@/catalog/grants';
+import { saveImportedDirectory, saveOutputDirectory } from '@/catalog/grants';
 import type { PickedDocument } from '@/platform/documentPicker';
 import type { NewFile } from './addItems';
 import type { ImporterContext, RunOptions } from './context';
@@ -46,6 +46,18 @@ function toSkippedFiles(
   return files.map(file => ({ path: getListedPath(file), reason }));
 }
 
+/** A file that the app wrote is reached through its directory's grant, but imported alone. */
+async function saveOutputDirectories(
+  { catalog }: ImporterContext,
+  documents: PickedDocument[],
+): Promise<void> {
+  for (const { bookmark, relativePath } of documents) {
+    if (relativePath) {
+      await catalog.write(tx => saveOutputDirectory(tx, bookmark));
+    }
+  }
+}
+
 async function listSource(
   context: ImporterContext,
   { source, libraryId }: ImportRequest,
@@ -55,6 +67,7 @@ async function listSource(
   }
   if (source.kind === 'files') {
     await ensureGrantCapacity(context, source.documents);
+    await saveOutputDirectories(context, source.documents);
   }
   const { files, skippedFiles } = await (source.kind === 'files'
     ? listDocuments(context.fileAccess, source.documents)

@@ -1,3 +1,4 @@
+import { enableRescans } from '@/catalog/grants';
 import { countScopes } from '@/catalog/libraries';
 import type { PickedDocument } from '@/platform/documentPicker';
 import type { ImporterContext, RunOptions } from './context';
@@ -18,6 +19,9 @@ export async function relinkDirectory(
 ): Promise<RelinkResult> {
   const { files } = await listDirectory(context.fileAccess, directory.bookmark);
   const { relinkedFiles } = await reconcileFiles(context, files, options);
+  if (relinkedFiles.length > 0) {
+    await context.catalog.write(tx => enableRescans(tx, directory.bookmark));
+  }
   await releaseUnusedGrants(context);
   const { missing } = await countScopes(context.catalog);
   return { linkedCount: relinkedFiles.length, stillMissingCount: missing };

@@ -1,3 +1,4 @@
+import { saveOutputDirectory } from '@/catalog/grants';
 import { linkFiles } from '@/catalog/itemFiles';
 import { getFileName } from '@/catalog/paths';
 import type { CatalogItem } from '@/catalog/types';
@@ -89,7 +90,10 @@ export class CopyDownloader {
         getFileName(item.file.displayPath),
       );
       const reference = { bookmark, relativePath: info.relativePath };
-      await catalog.write(tx => linkFiles(tx, [{ itemId, reference, info }]));
+      await catalog.write(async tx => {
+        await saveOutputDirectory(tx, bookmark);
+        await linkFiles(tx, [{ itemId, reference, info }]);
+      });
       return 'saved';
     } finally {
       await privateStorage.deletePath(privatePath);

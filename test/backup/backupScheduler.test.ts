@@ -1,5 +1,5 @@
 import { createBackupScheduler } from '@/backup/backupScheduler';
-import { saveImportedDirectory } from '@/catalog/grants';
+import { saveImportedDirectory, saveOutputDirectory } from '@/catalog/grants';
 import { editItems } from '@/catalog/items';
 import { updateSettings, useSettings } from '@/store/settings';
 import { buildItem, buildLibrary } from '../fakes/records';
@@ -169,6 +169,15 @@ describe("the previous directory's grant", () => {
   it('is kept when the directory was also imported', async () => {
     const { bookmark } = device.fileSystem.grantAccess('/Backups');
     await device.catalog.write(tx => saveImportedDirectory(tx, bookmark, null));
+
+    await pickDirectory('/Other');
+
+    expect(listGrantedPaths()).toContain('/Backups');
+  });
+
+  it('is kept when the directory also received a model file', async () => {
+    const { bookmark } = device.fileSystem.grantAccess('/Backups');
+    await device.catalog.write(tx => saveOutputDirectory(tx, bookmark));
 
     await pickDirectory('/Other');
 

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { listImportedDirectories } from '@/catalog/grants';
 import { getItem } from '@/catalog/items';
 import { SyncApiError } from '@/platform/syncApi';
 import { FILE_MISSING_MESSAGE } from '@/sync/rejectionMessages';
@@ -45,6 +46,13 @@ describe('a file copy', () => {
     const { displayPath } = await tablet.getFile(itemId);
     expect(await readTabletFile(displayPath)).toBe('solid cube');
     expect(await readTabletFile('/Models/cube.stl')).toBe('unrelated');
+  });
+
+  it('does not register its download directory for rescans', async () => {
+    await phone.client.queueCopyUpload(itemId);
+    await waitForUploads();
+    await downloadCopy();
+    expect(await tablet.catalog.read(listImportedDirectories)).toEqual([]);
   });
 
   it('is announced to other devices without a new updatedAt', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE `grants` ADD `isOutputOnly` integer DEFAULT false NOT NULL;
