@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { formatCount } from '@contracts/formatting';
@@ -21,11 +20,11 @@ import {
 } from '@/components/common';
 import { ItemSummaryRow } from '@/components/detail/ItemSummaryRow';
 import { useServices } from '@/hooks/useAppRuntime';
-import { useBackHandler } from '@/hooks/useBackHandler';
 import { toCalendarDate } from '@/utils/calendarDate';
 import { DateField } from './DateField';
 import { QualityField } from './QualityField';
 import { SuggestingInput } from './SuggestingInput';
+import { useDiscardGuard } from './useDiscardGuard';
 import { usePrintActions } from './usePrintActions';
 
 interface PrintFormProps {
@@ -61,11 +60,6 @@ export function PrintForm({
   onClose,
 }: PrintFormProps) {
   const { clock } = useServices();
-  const { savePrint, deletePrint, isSaving } = usePrintActions(
-    item.id,
-    onClose,
-  );
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const savedDate = printId === undefined ? undefined : initialValues.printedOn;
   const {
     control,
@@ -81,6 +75,11 @@ export function PrintForm({
     mode: 'onChange',
     shouldFocusError: false,
   });
+  const { dialogProps, disableGuard } = useDiscardGuard(isDirty);
+  const { savePrint, deletePrint, isSaving } = usePrintActions(item.id, () => {
+    disableGuard();
+    onClose();
+  });
 
   // The keyboard could cover an error.
   const submitForm = handleSubmit(
@@ -91,8 +90,6 @@ export function PrintForm({
   const invalidLabels = Object.entries(FIELD_LABELS)
     .filter(([name]) => name in errors)
     .map(([, label]) => label);
-  const confirmDiscard = () => setIsConfirmingDiscard(true);
-  useBackHandler(isDirty, confirmDiscard);
 
   return (
     <ScrollScreen
@@ -100,11 +97,7 @@ export function PrintForm({
         <ScreenHeader
           title={printId === undefined ? 'Log print' : 'Edit print'}
           leading={
-            <ActionButton
-              variant="plain"
-              label="Cancel"
-              onPress={isDirty ? confirmDiscard : onClose}
-            />
+            <ActionButton variant="plain" label="Cancel" onPress={onClose} />
           }
           trailing={
             printId !== undefined && (
@@ -157,12 +150,7 @@ export function PrintForm({
         placeholder="What would you change next time?"
         multiline
       />
-      {isConfirmingDiscard && (
-        <DiscardDialog
-          onDiscard={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
+      {dialogProps && <DiscardDialog {...dialogProps} />}
     </ScrollScreen>
   );
 }
