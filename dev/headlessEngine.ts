@@ -1,6 +1,6 @@
 import { open, stat } from 'node:fs/promises';
 import { extname } from 'node:path';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, CDPSession, Page } from 'playwright-core';
 import { MODEL_FORMATS } from '@contracts/records';
 import type { EngineConnection } from '@/platform/engineConnection';
 import type { FileAccess } from '@/platform/fileAccess';
@@ -48,6 +48,15 @@ export async function createDiskSource(path: string): Promise<ModelSource> {
   };
 }
 
+/** Dispatches message in the page of session, as the WebView's bridge does. */
+export async function deliverMessage(
+  session: CDPSession,
+  message: string,
+): Promise<void> {
+  const expression = `dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
+  await session.send('Runtime.evaluate', { expression });
+}
+
 /** Hosts the engine page in a new Chromium page, as the WebView does on a phone. */
 export async function mountHeadlessEngine(
   browser: Browser,
@@ -67,9 +76,8 @@ export async function mountHeadlessEngine(
   const session = await page.context().newCDPSession(page);
   connection.attachHost({
     postMessage(message) {
-      const expression = `dispatchEvent(new MessageEvent('message', { data: ${JSON.stringify(message)} }))`;
       // Delivery fails only once the page has crashed or closed, and a crash is reported above.
-      session.send('Runtime.evaluate', { expression }).catch(() => undefined);
+      deliverMessage(session, message).catch(() => undefined);
     },
   });
   await page.goto(PAGE_URL);
