@@ -14,16 +14,16 @@ export interface ScreenVector {
   y: number;
 }
 
-export const MINIMUM_DISTANCE = 0.25;
-export const MAXIMUM_DISTANCE = 24;
+export const MIN_DISTANCE = 0.25;
+export const MAX_DISTANCE = 24;
 /** The target stays this close to the model's center, so that the model cannot be lost. */
-export const MAXIMUM_TARGET_OFFSET = 1.5;
+export const MAX_TARGET_OFFSET = 1.5;
 
 const RADIANS_PER_POINT = 0.009;
 /** Inertia loses 63% of its speed in this time. */
 const INERTIA_TIME_CONSTANT_MS = 280;
 /** In points per second. */
-const MINIMUM_INERTIA_SPEED = 12;
+const MIN_INERTIA_SPEED = 12;
 
 function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
@@ -31,8 +31,8 @@ function clampValue(value: number, minimum: number, maximum: number): number {
 
 function limitTarget(target: Vector): Vector {
   const length = Math.hypot(...target);
-  return length > MAXIMUM_TARGET_OFFSET
-    ? addScaled([0, 0, 0], target, MAXIMUM_TARGET_OFFSET / length)
+  return length > MAX_TARGET_OFFSET
+    ? addScaled([0, 0, 0], target, MAX_TARGET_OFFSET / length)
     : target;
 }
 
@@ -74,8 +74,8 @@ export function zoomPose(
 ): CameraPose {
   const distance = clampValue(
     pose.distance / scale,
-    MINIMUM_DISTANCE,
-    MAXIMUM_DISTANCE,
+    MIN_DISTANCE,
+    MAX_DISTANCE,
   );
   const drift = 1 - pose.distance / distance;
   const correction = {
@@ -97,7 +97,7 @@ export function getInertiaDrag(
 }
 
 export function getInertiaDurationMs(velocity: ScreenVector): number {
-  const speedRatio = Math.hypot(velocity.x, velocity.y) / MINIMUM_INERTIA_SPEED;
+  const speedRatio = Math.hypot(velocity.x, velocity.y) / MIN_INERTIA_SPEED;
   return INERTIA_TIME_CONSTANT_MS * Math.log(Math.max(speedRatio, 1));
 }
 

@@ -2,7 +2,7 @@ import { useReducer, useState, type ChangeEvent } from 'react';
 import { useStore } from 'zustand';
 import type { PreviewDevice } from './previewDevice';
 
-const MAXIMUM_ROW_COUNT = 300;
+const MAX_ROW_COUNT = 300;
 
 function listDirectories(filePaths: string[]): string[] {
   const directoryPaths = filePaths.flatMap(path =>
@@ -84,7 +84,7 @@ export function DevicePanel({
       <ul onClick={refreshRows}>
         {paths
           .sort()
-          .slice(0, MAXIMUM_ROW_COUNT)
+          .slice(0, MAX_ROW_COUNT)
           .map(path => (
             <li key={path}>
               <span>{path}</span>

@@ -1,7 +1,7 @@
 /** Faces that meet at a greater angle keep a hard edge. */
 const CREASE_COSINE = Math.cos((32 * Math.PI) / 180);
 /** Smoothing costs valence² per vertex, so the center of a large fan keeps its face normals. */
-const MAXIMUM_VALENCE = 96;
+const MAX_VALENCE = 96;
 const NO_CORNER = -1;
 
 /** Links the corners that share a position into lists, and returns the lists' heads and links. */
@@ -123,7 +123,7 @@ export function computeCreasedNormals(positions: Float32Array): Int16Array {
       group[valence++] = corner;
     }
     for (let index = 0; index < valence; index++) {
-      writeNormal(group[index], valence > MAXIMUM_VALENCE ? 0 : valence);
+      writeNormal(group[index], valence > MAX_VALENCE ? 0 : valence);
     }
   }
   return normals;

@@ -12,7 +12,7 @@ import { forEachVertex, type Layout } from './layout';
 
 /** The share of the square tile that the model's outline spans. */
 const FILL_RATIO = 0.8;
-const MINIMUM_FIT_DISTANCE = 1.5;
+const MIN_FIT_DISTANCE = 1.5;
 
 /** A three-quarter view that turns toward the large face of a flat part. */
 function chooseHomeOrientation([x, y, z]: Vector): Orientation {
@@ -56,7 +56,7 @@ function fitCamera(layout: Layout, orientation: Orientation): CameraPose {
   return {
     ...orientation,
     target: addScaled(addScaled([0, 0, 0], right, centerX), up, centerY),
-    distance: Math.max(span / (2 * slope), MINIMUM_FIT_DISTANCE),
+    distance: Math.max(span / (2 * slope), MIN_FIT_DISTANCE),
   };
 }
 

@@ -18,7 +18,7 @@ import { SceneRenderer } from './sceneRenderer';
 import { captureThumbnail, renderThumbnail } from './thumbnail';
 
 /** With multisampling, a higher ratio costs fill rate and looks the same. */
-const MAXIMUM_PIXEL_RATIO = 2;
+const MAX_PIXEL_RATIO = 2;
 
 interface LiveViewerOptions {
   container: HTMLElement;
@@ -111,7 +111,7 @@ export class LiveViewer {
   private drawView(): void {
     const { clientWidth, clientHeight } = this.renderer.canvas;
     if (!this.view || clientWidth === 0 || clientHeight === 0) return;
-    const pixelRatio = Math.min(window.devicePixelRatio, MAXIMUM_PIXEL_RATIO);
+    const pixelRatio = Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO);
     const size = {
       width: Math.round(clientWidth * pixelRatio),
       height: Math.round(clientHeight * pixelRatio),

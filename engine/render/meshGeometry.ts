@@ -8,7 +8,7 @@ import { computeCreasedNormals } from './creasedNormals';
 import type { MeshCopies } from './layout';
 
 /** Above this count a triangle covers about one pixel, and face normals look the same. */
-const MAXIMUM_SMOOTHED_TRIANGLE_COUNT = 600_000;
+const MAX_SMOOTHED_TRIANGLE_COUNT = 600_000;
 
 /** Repeats each vertex's values once per triangle corner. */
 function expandIndexed<Values extends Float32Array | Uint8Array>(
@@ -69,7 +69,7 @@ export function createMeshGeometry(
 
   const isSmoothed =
     mesh.primitive === 'triangles' &&
-    positions.length / 9 <= MAXIMUM_SMOOTHED_TRIANGLE_COUNT;
+    positions.length / 9 <= MAX_SMOOTHED_TRIANGLE_COUNT;
   // The shader replaces a zero normal with the face's normal.
   geometry.setAttribute(
     'normal',

@@ -20,7 +20,7 @@ const OCCLUSION_RADIUS = 0.2;
 const HOME_DISTANCE = 5;
 /** A point's diameter is POINT_COVERAGE / √pointCount, which about closes a scanned surface. */
 const POINT_COVERAGE = 2.2;
-const MAXIMUM_POINT_DIAMETER = 0.1;
+const MAX_POINT_DIAMETER = 0.1;
 
 /** The uniforms of all shaders; each shader declares the ones that it uses. */
 export type Uniforms = Record<string, IUniform>;
@@ -71,7 +71,7 @@ export function updateUniforms(
     .filter(part => part.primitive === 'points')
     .reduce((sum, { geometry }) => sum + geometry.attributes.position.count, 0);
   uniforms.pointDiameter.value = Math.min(
-    MAXIMUM_POINT_DIAMETER,
+    MAX_POINT_DIAMETER,
     POINT_COVERAGE / Math.sqrt(pointCount),
   );
 

@@ -6,7 +6,7 @@ import { createSortKey, foldText } from '@/catalog/textKeys';
 import type { Entities, NamedEntity } from '@/platform/automation';
 
 /** Siri reads the whole index for each query. Older items are still found by their exact name. */
-const MAXIMUM_INDEXED_ITEM_COUNT = 5000;
+const MAX_INDEXED_ITEM_COUNT = 5000;
 
 /** Returns the ID of the one live item with this ID or name; null when there are none or several. */
 export async function findItemId(
@@ -55,7 +55,7 @@ export async function listEntities(catalog: Catalog): Promise<Entities> {
         .from(itemIndex)
         .innerJoin(items, eq(items.id, itemIndex.id))
         .orderBy(itemIndex.dateRank, itemIndex.sortName)
-        .limit(MAXIMUM_INDEXED_ITEM_COUNT),
+        .limit(MAX_INDEXED_ITEM_COUNT),
     ),
     libraries: await listLibraryEntities(catalog),
   };

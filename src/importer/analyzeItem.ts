@@ -25,7 +25,7 @@ import { checkFiles, hasSameReference } from './fileCheck';
 import { getDownloadedInfo } from './foundFiles';
 
 /** Attempts are counted before they start, so a file that crashes the app is not retried forever. */
-export const MAXIMUM_ATTEMPT_COUNT = 3;
+export const MAX_ATTEMPT_COUNT = 3;
 
 interface Outcome {
   fields: Partial<Item>;
@@ -109,7 +109,7 @@ async function runEngine(
   const { modelId } = analysis;
   try {
     // A model that can be measured but not drawn ends up readable, without a thumbnail.
-    const isLastAttempt = item.file.attemptCount === MAXIMUM_ATTEMPT_COUNT - 1;
+    const isLastAttempt = item.file.attemptCount === MAX_ATTEMPT_COUNT - 1;
     const thumbnail = await thumbnailRenderer
       .renderThumbnail(modelId)
       .catch(error => (isLastAttempt ? null : Promise.reject(error)));
@@ -208,7 +208,7 @@ export async function analyzeItem(
     return;
   }
   const { attemptCount } = item.file;
-  if (attemptCount >= MAXIMUM_ATTEMPT_COUNT) {
+  if (attemptCount >= MAX_ATTEMPT_COUNT) {
     return saveFailure(context, item, 'engineCrashed');
   }
   const cancelAttempt = () =>

@@ -15,7 +15,7 @@ import {
 import { trackAnalysis } from './trackAnalysis';
 import { saveUnfinishedImport } from './unfinishedImport';
 
-export const MAXIMUM_RUN_SIZE = 5000;
+export const MAX_RUN_SIZE = 5000;
 
 export interface Importer {
   state: StoreApi<ImportState>;
@@ -90,7 +90,7 @@ export function createImporter(
   ): Promise<void> {
     const { densityGcm3 } = request;
     const createdAt = new Date(catalog.clock.getNowMs()).toISOString();
-    const runFiles = files.slice(0, MAXIMUM_RUN_SIZE);
+    const runFiles = files.slice(0, MAX_RUN_SIZE);
     let remainingCount = files.length;
     state.setState(({ addedCount }) => ({
       phase: 'adding',

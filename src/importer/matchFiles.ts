@@ -5,7 +5,7 @@ import type { ImporterContext, RunOptions } from './context';
 import { getDownloadedInfo, type FoundFile } from './foundFiles';
 
 /** The number of trailing path segments that are compared to pair identical copies. */
-const MAXIMUM_PATH_DEPTH = 6;
+const MAX_PATH_DEPTH = 6;
 
 export interface FileMatch<File> {
   file: File;
@@ -110,7 +110,7 @@ function pairByPath<File extends FoundFile>(
   const matches: FileMatch<File>[] = [];
   let unpairedFiles = files;
   let unpairedMissingFiles = missingFiles;
-  for (let depth = MAXIMUM_PATH_DEPTH; depth >= minimumDepth; depth--) {
+  for (let depth = MAX_PATH_DEPTH; depth >= minimumDepth; depth--) {
     if (unpairedMissingFiles.length === 0) {
       break;
     }

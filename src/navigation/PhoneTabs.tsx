@@ -14,7 +14,7 @@ import { BackgroundProgress } from '@/components/import/BackgroundProgress';
 import { SearchScreen } from '@/screens/SearchScreen';
 import { SettingsScreen } from '@/screens/SettingsScreen';
 import {
-  MAXIMUM_FONT_SCALE,
+  MAX_FONT_SCALE,
   SIZE,
   TEXT_STYLES,
   useIsShortWindow,
@@ -52,7 +52,7 @@ export function PhoneTabs() {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const labelHeight =
-    TEXT_STYLES.micro.lineHeight * Math.min(fontScale, MAXIMUM_FONT_SCALE);
+    TEXT_STYLES.micro.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   const isShortWindow = useIsShortWindow();
   const barHeight = isShortWindow
     ? SIZE.touchTarget

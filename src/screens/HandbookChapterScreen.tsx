@@ -13,7 +13,7 @@ import type { AppScreenProps } from '@/navigation/routes';
 import { SPACE } from '@/theme';
 
 /** Keeps the longest word of a title on one line of a narrow phone. */
-const MAXIMUM_TITLE_SCALE = 1.5;
+const MAX_TITLE_SCALE = 1.5;
 
 export function HandbookChapterScreen({
   navigation,
@@ -40,7 +40,7 @@ export function HandbookChapterScreen({
         <AppText
           role="heading"
           variant="display"
-          maxFontSizeMultiplier={MAXIMUM_TITLE_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
         >
           {chapter.title}
         </AppText>

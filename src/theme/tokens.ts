@@ -109,7 +109,7 @@ export const SIZE = {
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;
 
 /** Text follows the system's size setting up to this factor. */
-export const MAXIMUM_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export const TEXT_STYLES = {
   display: { fontSize: 24, lineHeight: 30, fontWeight: '700' },

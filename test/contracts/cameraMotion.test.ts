@@ -4,9 +4,9 @@ import {
   getInertiaDrag,
   getInertiaDurationMs,
   interpolatePose,
-  MAXIMUM_DISTANCE,
-  MAXIMUM_TARGET_OFFSET,
-  MINIMUM_DISTANCE,
+  MAX_DISTANCE,
+  MAX_TARGET_OFFSET,
+  MIN_DISTANCE,
   panPose,
   rotatePose,
   zoomPose,
@@ -48,7 +48,7 @@ describe('panPose', () => {
 
   it('keeps the target near the model', () => {
     const { target } = panPose(POSE, { x: 1e5, y: 1e5 }, VIEWPORT);
-    expect(Math.hypot(...target)).toBeCloseTo(MAXIMUM_TARGET_OFFSET);
+    expect(Math.hypot(...target)).toBeCloseTo(MAX_TARGET_OFFSET);
   });
 });
 
@@ -75,8 +75,8 @@ describe('zoomPose', () => {
 
   it.each([
     [2, 2.5],
-    [1e6, MINIMUM_DISTANCE],
-    [1e-6, MAXIMUM_DISTANCE],
+    [1e6, MIN_DISTANCE],
+    [1e-6, MAX_DISTANCE],
   ])('turns scale %d into distance %d', (scale, distance) => {
     expect(zoomPose(POSE, scale, CENTER, VIEWPORT).distance).toBe(distance);
   });

@@ -1,5 +1,5 @@
 import { requeueItem } from '@/catalog/analysisState';
-import { MAXIMUM_ATTEMPT_COUNT } from '@/importer/analyzeItem';
+import { MAX_ATTEMPT_COUNT } from '@/importer/analyzeItem';
 import { FileAccessError } from '@/platform/fileAccess';
 import { launchTestDevice, type TestDevice } from '../fakes/device';
 import { getGear, importGear, returnToForeground } from './gearFile';
@@ -15,13 +15,13 @@ describe('failures', () => {
     expect((await importGear(device, 'crash')).file.errorCode).toBe(
       'engineCrashed',
     );
-    expect(device.engine.loadedTexts).toHaveLength(MAXIMUM_ATTEMPT_COUNT);
+    expect(device.engine.loadedTexts).toHaveLength(MAX_ATTEMPT_COUNT);
   });
 
   it('caps the attempts at a file that ends the app', async () => {
     device.stopAnalysis();
     await importGear(device);
-    for (let launch = 0; launch < MAXIMUM_ATTEMPT_COUNT; launch++) {
+    for (let launch = 0; launch < MAX_ATTEMPT_COUNT; launch++) {
       await new Promise<void>(resolve => {
         device.engine.onLoad = () => new Promise(() => resolve());
         launchTestDevice(device.services);
@@ -83,8 +83,8 @@ describe('failures', () => {
     });
 
     it('finishes once space is free, however often it failed', async () => {
-      for (let retry = 0; retry <= MAXIMUM_ATTEMPT_COUNT; retry++) {
-        device.fileSystem.isStorageFull = retry < MAXIMUM_ATTEMPT_COUNT;
+      for (let retry = 0; retry <= MAX_ATTEMPT_COUNT; retry++) {
+        device.fileSystem.isStorageFull = retry < MAX_ATTEMPT_COUNT;
         device.analysisQueue.resume();
         await device.waitUntilIdle();
       }

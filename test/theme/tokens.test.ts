@@ -1,6 +1,6 @@
 import { DARK_PALETTE, getPaletteTint, LIGHT_PALETTE } from '@/theme/tokens';
 
-const MINIMUM_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 function parseChannels(hexColor) {
   return hexColor.match(/\w\w/g).map(digits => parseInt(digits, 16) / 255);
@@ -47,7 +47,7 @@ describe.each([DARK_PALETTE, LIGHT_PALETTE])('$scheme palette', palette => {
         parseChannels(palette[textName]),
         parseChannels(palette[fillName]),
       ),
-    ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
+    ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   it('has readable text on the accent tint', () => {
@@ -56,6 +56,6 @@ describe.each([DARK_PALETTE, LIGHT_PALETTE])('$scheme palette', palette => {
         parseChannels(palette.onAccentTint),
         compositeTint('accent', palette.background),
       ),
-    ).toBeGreaterThanOrEqual(MINIMUM_TEXT_CONTRAST);
+    ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 });

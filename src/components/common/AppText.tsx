@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
-  MAXIMUM_FONT_SCALE,
+  MAX_FONT_SCALE,
   TEXT_STYLES,
   usePalette,
   type ColorName,
@@ -26,7 +26,7 @@ export function AppText({
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         TEXT_STYLES[variant],

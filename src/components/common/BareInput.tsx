@@ -6,12 +6,7 @@ import {
   TextInput,
   type TextInputProps,
 } from 'react-native';
-import {
-  MAXIMUM_FONT_SCALE,
-  TEXT_STYLES,
-  usePalette,
-  type Palette,
-} from '@/theme';
+import { MAX_FONT_SCALE, TEXT_STYLES, usePalette, type Palette } from '@/theme';
 import { IsInSheetContext } from './Sheet';
 
 export interface BareInputProps extends TextInputProps {
@@ -38,7 +33,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <Input
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={palette.secondaryText}
       {...getSelectionProps(palette)}
       keyboardAppearance={palette.scheme}

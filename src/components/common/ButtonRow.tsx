@@ -2,7 +2,7 @@ import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACE } from '@/theme';
 
-const MINIMUM_BUTTON_WIDTH = 130;
+const MIN_BUTTON_WIDTH = 130;
 
 /** Equal-width buttons side by side. They stack when large text needs the width. */
 export function ButtonRow({ children }: PropsWithChildren) {
@@ -14,10 +14,7 @@ export function ButtonRow({ children }: PropsWithChildren) {
         .map(button => (
           <View
             key={button.key}
-            style={[
-              styles.cell,
-              { flexBasis: MINIMUM_BUTTON_WIDTH * fontScale },
-            ]}
+            style={[styles.cell, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}
           >
             {button}
           </View>

@@ -9,7 +9,7 @@ interface StarRatingProps {
   hasEmptyStars?: boolean;
 }
 
-export const MAXIMUM_RATING = 5;
+export const MAX_RATING = 5;
 
 /** A read-only rating. */
 export function StarRating({
@@ -21,11 +21,11 @@ export function StarRating({
   return (
     <View
       role="img"
-      aria-label={`${rating} of ${MAXIMUM_RATING} stars`}
+      aria-label={`${rating} of ${MAX_RATING} stars`}
       style={styles.row}
     >
       {Array.from(
-        { length: hasEmptyStars ? MAXIMUM_RATING : rating },
+        { length: hasEmptyStars ? MAX_RATING : rating },
         (_, index) => (
           <Star
             key={index}

@@ -1,7 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, usePalette } from '@/theme';
-import { MAXIMUM_RATING } from './StarRating';
+import { MAX_RATING } from './StarRating';
 import { Touchable } from './Touchable';
 
 interface StarRatingInputProps {
@@ -13,7 +13,7 @@ interface StarRatingInputProps {
   isClearable?: boolean;
 }
 
-const RATINGS = Array.from({ length: MAXIMUM_RATING }, (_, index) => index + 1);
+const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
 export function StarRatingInput({
   label,

@@ -21,7 +21,7 @@ import { useKeyboardHeight } from './useKeyboardHeight';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
 /** Clears the button at the bottom of a form or a sheet. */
-const MINIMUM_CLEARANCE = 80;
+const MIN_CLEARANCE = 80;
 
 function getDurationMs({ action, tone }: ToastMessage): number {
   return action || tone === 'error' || tone === 'warning'
@@ -69,7 +69,7 @@ export function ToastHost() {
   const coveredHeight = Math.max(useKeyboardHeight(), useBottomBarsHeight());
   const bottom =
     useSafeAreaInsets().bottom +
-    Math.max(coveredHeight + SPACE.md, MINIMUM_CLEARANCE);
+    Math.max(coveredHeight + SPACE.md, MIN_CLEARANCE);
 
   useEffect(() => {
     if (toast) {

@@ -14,7 +14,7 @@ import {
 } from '@/theme';
 
 /** Fits every option, also with large text, so that the list does not scroll inside the screen. */
-const MAXIMUM_LIST_HEIGHT = 1000;
+const MAX_LIST_HEIGHT = 1000;
 
 interface DensityPickerProps {
   /** Read by screen readers before the selected material. */
@@ -63,7 +63,7 @@ export function DensityPicker({
       open={isOpen}
       setOpen={setIsOpen}
       closeOnBackPressed
-      maxHeight={MAXIMUM_LIST_HEIGHT}
+      maxHeight={MAX_LIST_HEIGHT}
       listMode="SCROLLVIEW"
       dropDownDirection="BOTTOM"
       props={{

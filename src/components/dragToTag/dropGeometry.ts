@@ -12,7 +12,7 @@ export interface Rect extends Point {
 const VERTICAL_TOLERANCE = 16;
 const HORIZONTAL_TOLERANCE = 4;
 const SCROLL_EDGE_WIDTH = 48;
-const MAXIMUM_SCROLL_STEP = 12;
+const MAX_SCROLL_STEP = 12;
 
 function isLevelWith(rect: Rect, point: Point): boolean {
   return (
@@ -37,7 +37,7 @@ export function getAutoScrollStep(row: Rect, point: Point): number {
   const getEdgeDepth = (distance: number) =>
     Math.min(1, Math.max(0, 1 - distance / SCROLL_EDGE_WIDTH));
   return (
-    MAXIMUM_SCROLL_STEP *
+    MAX_SCROLL_STEP *
     (getEdgeDepth(row.x + row.width - point.x) - getEdgeDepth(point.x - row.x))
   );
 }

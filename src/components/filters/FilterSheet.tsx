@@ -26,7 +26,7 @@ const FORMATS_BY_POPULARITY: ModelFormat[] = [
   'dae',
   'abc',
 ];
-const MINIMUM_RATINGS = [1, 2, 3, 4, 5];
+const MIN_RATINGS = [1, 2, 3, 4, 5];
 const PRINTED_OPTIONS = [
   { value: undefined, label: 'Any' },
   { value: true, label: 'Printed' },
@@ -80,7 +80,7 @@ export function FilterSheet({ listKey, query, onClose }: FilterSheetProps) {
         ))}
       </ChipGroup>
       <ChipGroup title="Rating">
-        {MINIMUM_RATINGS.map(rating => (
+        {MIN_RATINGS.map(rating => (
           <ChoiceChip
             key={rating}
             icon={Star}

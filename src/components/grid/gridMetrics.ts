@@ -5,7 +5,7 @@ export const CELL_PADDING = SPACE.md / 2;
 export const GRID_PADDING = SPACE.lg - CELL_PADDING;
 
 const PREFERRED_CELL_WIDTH = 190;
-const MINIMUM_CELL_WIDTH = 140;
+const MIN_CELL_WIDTH = 140;
 
 /** Large text gets fewer, wider cards. A short window gets the smallest cards. */
 export function getColumnCount(
@@ -18,7 +18,7 @@ export function getColumnCount(
   const preferredCount = Math.round(
     width / (PREFERRED_CELL_WIDTH * textFactor),
   );
-  const maximumCount = Math.floor(width / (MINIMUM_CELL_WIDTH * textFactor));
+  const maximumCount = Math.floor(width / (MIN_CELL_WIDTH * textFactor));
   const count = isShortWindow ? maximumCount : Math.max(2, preferredCount);
   return Math.max(1, Math.min(count, maximumCount));
 }

@@ -20,7 +20,7 @@ import {
 import { ProgressStrip } from './ProgressStrip';
 
 /** A single item is done too soon for the strip to be worth a layout shift. */
-const MINIMUM_SHOWN_PENDING_COUNT = 2;
+const MIN_SHOWN_PENDING_COUNT = 2;
 
 /** Shows an import or the analysis queue while the user browses; nothing when both are idle. */
 export function BackgroundProgress() {
@@ -78,7 +78,7 @@ export function BackgroundProgress() {
       </ProgressStrip>
     );
   }
-  if (pendingCount >= MINIMUM_SHOWN_PENDING_COUNT) {
+  if (pendingCount >= MIN_SHOWN_PENDING_COUNT) {
     return (
       <ProgressStrip
         icon={Ruler}

@@ -5,7 +5,7 @@ import { formatCount, formatInteger } from '@contracts/formatting';
 import { NoticeBanner } from '@/components/common';
 import { useAnalysisQueue, useAnalysisState } from '@/hooks/useAnalysis';
 import { useImporter } from '@/hooks/useImport';
-import { MAXIMUM_RUN_SIZE } from '@/importer/importer';
+import { MAX_RUN_SIZE } from '@/importer/importer';
 import type { ImportState } from '@/importer/importState';
 import { describePause } from './importStatus';
 
@@ -51,8 +51,8 @@ export function RunNotices({ state }: { state: ImportState }) {
           color="accent"
           title={`${formatCount(remainingCount, 'more file')} to import`}
           message={
-            addedCount >= MAXIMUM_RUN_SIZE
-              ? `One import takes up to ${formatInteger(MAXIMUM_RUN_SIZE)} files.`
+            addedCount >= MAX_RUN_SIZE
+              ? `One import takes up to ${formatInteger(MAX_RUN_SIZE)} files.`
               : undefined
           }
           action={{ label: 'Import the rest', onPress: importer.importRest }}

@@ -4,7 +4,7 @@ import type { PrintFormValues } from '@contracts/printForm';
 import { ChipGroup, ChoiceChip, FormInput } from '@/components/common';
 import { SPACE } from '@/theme';
 
-const MAXIMUM_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 4;
 
 interface SuggestingInputProps {
   control: Control<PrintFormValues>;
@@ -22,7 +22,7 @@ function selectSuggestions(suggestions: string[], text: string): string[] {
     : text.trim().toLowerCase();
   return suggestions
     .filter(suggestion => suggestion.toLowerCase().includes(searchText))
-    .slice(0, MAXIMUM_SUGGESTION_COUNT);
+    .slice(0, MAX_SUGGESTION_COUNT);
 }
 
 export function SuggestingInput({

@@ -12,8 +12,8 @@ interface CameraGesturesProps {
   onReset(): void;
 }
 
-const MINIMUM_DRAG_POINTS = 2;
-const MAXIMUM_TAP_TRAVEL_POINTS = 16;
+const MIN_DRAG_POINTS = 2;
+const MAX_TAP_TRAVEL_POINTS = 16;
 
 function createGesture({
   camera,
@@ -28,7 +28,7 @@ function createGesture({
   const drag = Gesture.Pan()
     .withTestId('camera-drag')
     .runOnJS(true)
-    .minDistance(MINIMUM_DRAG_POINTS)
+    .minDistance(MIN_DRAG_POINTS)
     .averageTouches(true)
     .onBegin(() => {
       touch.hadSecondFinger = false;
@@ -57,7 +57,7 @@ function createGesture({
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
-    .maxDistance(MAXIMUM_TAP_TRAVEL_POINTS)
+    .maxDistance(MAX_TAP_TRAVEL_POINTS)
     .onStart(onReset);
 
   return Gesture.Simultaneous(drag, pinch, doubleTap);

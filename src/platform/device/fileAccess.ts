@@ -17,7 +17,7 @@ import {
 import { getRejectionCode } from './rejections';
 import NativeFileAccess, { type NativeStat } from './specs/NativeFileAccess';
 
-const MAXIMUM_COPY_NUMBER = 1000;
+const MAX_COPY_NUMBER = 1000;
 
 function toFileStat(stat: NativeStat, reference: FileReference): FileStat {
   if (!stat.file || isInTrash(stat.file)) {
@@ -37,7 +37,7 @@ async function copyUnderUnusedName(
   fileName: string,
 ): Promise<ListedFile> {
   assertContainedPath(fileName);
-  for (let copyNumber = 1; copyNumber <= MAXIMUM_COPY_NUMBER; copyNumber++) {
+  for (let copyNumber = 1; copyNumber <= MAX_COPY_NUMBER; copyNumber++) {
     try {
       const file = await NativeFileAccess.copyIntoDirectory(
         resolvePrivatePath(privatePath),
@@ -60,7 +60,7 @@ async function copyUnderUnusedName(
   }
   throw new FileAccessError(
     'ioFailure',
-    `fileName "${fileName}" exists with every number up to ${MAXIMUM_COPY_NUMBER}`,
+    `fileName "${fileName}" exists with every number up to ${MAX_COPY_NUMBER}`,
   );
 }
 
