@@ -20,7 +20,7 @@ function mixBits(value: number): number {
  * Hashes the vertex's projection onto an arbitrary direction, which no two vertices share in
  * practice. The first 32 bits of its fraction tell apart vertices a billionth of a millimeter apart.
  */
-function hashVertex(x: number, y: number, z: number): number {
+export function hashVertex(x: number, y: number, z: number): number {
   const projection =
     (x + ROUNDING_OFFSET) * X_WEIGHT +
     (y + ROUNDING_OFFSET) * Y_WEIGHT +
@@ -32,25 +32,11 @@ function hashVertex(x: number, y: number, z: number): number {
  * Returns the sum, modulo 2³², of the hashes of the edges between three vertex hashes. The edge from
  * a to b has the hash a·mix(b) − b·mix(a); the three together factor into two products.
  */
-function hashTriangleEdges(a: number, b: number, c: number): number {
+export function hashTriangleEdges(a: number, b: number, c: number): number {
   const mixedA = mixBits(a);
   return (
     (Math.imul(b - a, mixBits(c) - mixedA) -
       Math.imul(c - a, mixBits(b) - mixedA)) |
     0
   );
-}
-
-/** Returns the sum, modulo 2³², of the edge hashes of triangles with nine coordinates each. */
-export function sumEdgeHashes(corners: Float32Array | Float64Array): number {
-  let sum = 0;
-  for (let offset = 0; offset < corners.length; offset += 9) {
-    const edgesHash = hashTriangleEdges(
-      hashVertex(corners[offset], corners[offset + 1], corners[offset + 2]),
-      hashVertex(corners[offset + 3], corners[offset + 4], corners[offset + 5]),
-      hashVertex(corners[offset + 6], corners[offset + 7], corners[offset + 8]),
-    );
-    sum = (sum + edgesHash) | 0;
-  }
-  return sum;
 }
