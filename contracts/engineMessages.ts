@@ -29,10 +29,11 @@ export const RELEASE_MODEL = defineMethod<{ modelId: string }, void>(
 
 /**
  * Transfers the whole file first, so that durationMs covers only reading and measuring it. With
- * runCount, it does so that many times, and durationMs is the median.
+ * runCount, it does so that many times, and durationMs is the median. With isMeshKept, it also
+ * stores the triangles of an STL, as LOAD_MODEL does.
  */
 export const MEASURE_FILE = defineMethod<
-  ServedFile & { format: ModelFormat; runCount?: number },
+  ServedFile & { format: ModelFormat; runCount?: number; isMeshKept?: boolean },
   { measurements: Measurements; durationMs: number }
 >('measureFile');
 

@@ -3,7 +3,7 @@ import type { ModelFormat } from '../contracts/records';
 import type { ModelReader, ReadOptions } from './formats/modelReader';
 import { measureModel } from './geometry/measureModel';
 import type { ByteSource } from './io/byteSource';
-import { checkFileSize } from './limits';
+import { checkFileSize, MAX_PREVIEW_TRIANGLE_COUNT } from './limits';
 import type { MeasuredModel } from './modelStore';
 
 /** Reads and measures a file within the limits. Every failure is a ModelFormatError. */
@@ -11,7 +11,7 @@ export async function analyzeModel(
   source: ByteSource,
   format: ModelFormat,
   readModel: ModelReader,
-  options: ReadOptions = { isFullDetail: false },
+  options: ReadOptions = { maxKeptCount: MAX_PREVIEW_TRIANGLE_COUNT },
 ): Promise<MeasuredModel> {
   checkFileSize(source.fileSize, format);
   try {

@@ -16,7 +16,11 @@ import { GET_PREVIEW_MODEL, READ_MODEL_IN_PAGE } from './internalMessages';
 import { decodeBase64 } from './io/base64';
 import { createMemorySource, readBytes } from './io/byteSource';
 import { ChunkedFile } from './io/chunkedFile';
-import { checkFileSize } from './limits';
+import {
+  checkFileSize,
+  MAX_PREVIEW_TRIANGLE_COUNT,
+  MAX_TRIANGLE_COUNT,
+} from './limits';
 import type { ModelStore } from './modelStore';
 
 function openFile(
@@ -46,7 +50,9 @@ export function registerModelHandlers(
     const { fileId, format, isFullDetail } = params;
     const file = openFile(page, params, context);
     const model = await analyzeModel(file, format, getReader(page, format), {
-      isFullDetail,
+      maxKeptCount: isFullDetail
+        ? MAX_TRIANGLE_COUNT
+        : MAX_PREVIEW_TRIANGLE_COUNT,
     });
     const contentHash = await file.computeHash();
     context.signal.throwIfAborted();
@@ -56,7 +62,8 @@ export function registerModelHandlers(
   });
 
   page.handle(MEASURE_FILE, async (params, context) => {
-    const { fileSize, format, runCount = 1 } = params;
+    const { fileSize, format, runCount = 1, isMeshKept = false } = params;
+    const maxKeptCount = isMeshKept ? MAX_PREVIEW_TRIANGLE_COUNT : 0;
     checkFileSize(fileSize, format);
     const source = createMemorySource(
       await readBytes(openFile(page, params, context)),
@@ -68,6 +75,7 @@ export function registerModelHandlers(
         source,
         format,
         getReader(page, format),
+        { maxKeptCount },
       );
       runs.push({ measurements, durationMs: performance.now() - startMs });
     }

@@ -5,6 +5,7 @@ import { RpcPeer } from '../contracts/rpcPeer';
 import { PAGE_READERS } from './formats/pageReaders';
 import { PING_WORKER, READ_MODEL_IN_PAGE } from './internalMessages';
 import { createMemorySource } from './io/byteSource';
+import { MAX_TRIANGLE_COUNT } from './limits';
 
 /** The bundle of worker.ts, defined by the build. */
 declare const WORKER_SOURCE: string;
@@ -38,7 +39,9 @@ export function startWorker(onError: (reason: string) => void): RpcPeer {
         `No reader for format ${format}`,
       );
     }
-    return readModel(createMemorySource(bytes), { isFullDetail: true });
+    return readModel(createMemorySource(bytes), {
+      maxKeptCount: MAX_TRIANGLE_COUNT,
+    });
   });
   return worker;
 }

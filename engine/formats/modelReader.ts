@@ -2,8 +2,8 @@ import { readBytes, type ByteSource } from '../io/byteSource';
 import type { Model } from '../model';
 
 export interface ReadOptions {
-  /** False allows a streaming reader to keep a reduced mesh; see Model.measurements. */
-  isFullDetail: boolean;
+  /** Of more triangles than this, a streaming reader may keep a reduced mesh; see Model.measurements. */
+  maxKeptCount: number;
 }
 
 /** Rejects with ModelFormatError; any other exception is reported as damagedFile. */

@@ -39,7 +39,7 @@ export class TriangleCollector {
   }
 
   get isDecimated(): boolean {
-    return this.grid !== null;
+    return this.kept.length < this.triangleCount * 9;
   }
 
   flushBatch(coordinateCount: number): void {
@@ -49,6 +49,7 @@ export class TriangleCollector {
     this.triangleCount += coordinateCount / 9;
     checkTriangleCount(this.triangleCount);
     this.meter.addTriangles(corners);
+    if (this.capacity === 0) return;
 
     if (kept.length + coordinateCount > this.capacity * 9) this.decimateKept();
     kept.reserve(coordinateCount);

@@ -1,6 +1,5 @@
 import { ModelFormatError } from '../../../contracts/analysis';
 import { readBytes } from '../../io/byteSource';
-import { MAX_PREVIEW_TRIANGLE_COUNT, MAX_TRIANGLE_COUNT } from '../../limits';
 import type { ModelReader } from '../modelReader';
 import { readAsciiStl } from './asciiStl';
 import { hasExactBinarySize, readBinaryStl } from './binaryStl';
@@ -22,10 +21,7 @@ const OTHER_SIGNATURES = [
 ];
 
 /** Reads a binary or ASCII STL. The content decides which: many binary headers also start with "solid". */
-export const readStl: ModelReader = async (source, { isFullDetail }) => {
-  const maxKeptCount = isFullDetail
-    ? MAX_TRIANGLE_COUNT
-    : MAX_PREVIEW_TRIANGLE_COUNT;
+export const readStl: ModelReader = async (source, { maxKeptCount }) => {
   const head = await readBytes(source, 0, HEAD_SIZE);
   if (hasExactBinarySize(head, source.fileSize))
     return readBinaryStl(source, head, maxKeptCount);

@@ -64,6 +64,13 @@ describe('decimateModel', () => {
   });
 });
 
+it('measures an STL in full when maxKeptCount is 0', async () => {
+  const source = createMemorySource(torusBytes);
+  expect((await readBinaryStl(source, torusBytes, 0)).measurements).toEqual(
+    (await analyzeStl(torusBytes)).measurements,
+  );
+});
+
 describe('an STL above the preview limit', () => {
   it('is measured in full', async () => {
     expect((await readDecimated(torusBytes)).measurements).toEqual(
