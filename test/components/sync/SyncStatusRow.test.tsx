@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { AppRuntimeProvider } from '@/hooks/AppRuntimeProvider';
 import { createAppRuntime } from '@/hooks/appRuntime';
@@ -23,6 +23,7 @@ it('asks for an update when records of a later release were skipped', async () =
       <SyncStatusRow />
     </AppRuntimeProvider>,
   );
+  await act(() => runtime.fileMonitor.requestCheck());
 
   expect(screen.getByText(/^Update Meshfolio/)).toBeTruthy();
 });
